@@ -1,0 +1,93 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+
+/** Each layer may import only from itself and from the layers after it. */
+const LAYERS = [
+  ['navigation', 'screens'],
+  ['components'],
+  ['hooks', 'theme'],
+  ['store'],
+  ['backup', 'reports'],
+  ['storage'],
+  ['services', 'locales'],
+  ['domain'],
+];
+
+const layerZones = LAYERS.slice(1).map((directories, layerIndex) => ({
+  target: directories.map((directory) => `src/${directory}`),
+  from: LAYERS.slice(0, layerIndex + 1)
+    .flat()
+    .map((directory) => `src/${directory}`),
+}));
+
+const hermesRestrictions = [
+  {
+    selector: 'MemberExpression[property.name=/^(toSorted|toLocaleString|formatToParts)$/]',
+    message: 'Missing, slow or faulty on Hermes.',
+  },
+  {
+    selector: 'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+    message: 'Hermes has no groupBy; use lodash/groupBy.',
+  },
+  {
+    selector: 'CallExpression[callee.object.name="Math"] > SpreadElement',
+    message: 'Spreading a long array overflows the Hermes stack; use lodash/max or lodash/min.',
+  },
+];
+
+const tokenRestrictions = [
+  {
+    selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+    message: 'Take colours from the theme.',
+  },
+  {
+    selector: 'Property[key.name="fontSize"] > Literal',
+    message: 'Take font sizes from the theme.',
+  },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'output', 'android', 'ios']),
+  expoConfig,
+  prettierConfig,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, { target: 'src', from: ['dev', 'test'] }] },
+      ],
+      'no-restricted-globals': ['error', 'Worker', 'crypto', '__DEV__', 'window', 'document'],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'react-native',
+              importNames: ['Alert', 'Modal'],
+              message: 'They take volume keys from the Android activity; use Sheet.',
+            },
+            { name: 'react-native', importNames: ['Text'], message: 'Use AppText.' },
+            { name: 'lodash', message: 'Import single functions, such as lodash/sumBy.' },
+          ],
+        },
+      ],
+      'no-restricted-syntax': ['error', ...hermesRestrictions],
+    },
+  },
+  {
+    files: ['src/{screens,components,navigation}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', ...hermesRestrictions, ...tokenRestrictions] },
+  },
+]);

@@ -1,0 +1,1 @@
+export type Feedback = 'start' | 'step' | 'cycleEnd' | 'interruption' | 'stop' | 'undo';

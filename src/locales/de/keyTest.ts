@@ -1,0 +1,3 @@
+import type { keyTest as english } from '../en/keyTest';
+
+export const keyTest: typeof english = {};

@@ -1,0 +1,3 @@
+import type { recorder as english } from '../en/recorder';
+
+export const recorder: typeof english = {};

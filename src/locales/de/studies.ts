@@ -1,0 +1,3 @@
+import type { studies as english } from '../en/studies';
+
+export const studies: typeof english = {};

@@ -1,0 +1,3 @@
+import type { studyDetail as english } from '../en/studyDetail';
+
+export const studyDetail: typeof english = {};

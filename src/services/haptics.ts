@@ -1,0 +1,3 @@
+import type { Feedback } from '@/domain/recorder/feedback';
+
+export type Haptics = { playFeedback: (feedback: Feedback) => void };

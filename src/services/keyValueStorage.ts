@@ -1,0 +1,7 @@
+/** Only a single `setItem` is assumed to be atomic. */
+export type KeyValueStorage = {
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  setItem: (key: string, value: string) => Promise<void>;
+  multiRemove: (keys: readonly string[]) => Promise<void>;
+};

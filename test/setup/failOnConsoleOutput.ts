@@ -1,0 +1,14 @@
+import { format } from 'node:util';
+
+const messages = [];
+
+beforeEach(() => {
+  for (const method of ['error', 'warn']) {
+    jest.spyOn(console, method).mockImplementation((...values) => messages.push(format(...values)));
+  }
+});
+
+afterEach(() => {
+  const output = messages.splice(0).join('\n');
+  if (output) throw new Error(`Unexpected console output:\n${output}`);
+});
