@@ -1,0 +1,1 @@
+export { analyzeLine } from './line/analyzeLine';
