@@ -1,0 +1,14 @@
+export const CAPTURED_IMAGE_URI = 'data:image/png;base64,Y2hhcnQ=';
+
+/** Writes the HTML in place of the PDF, so that a test can read what would be printed. */
+export function createFakePrinting(files) {
+  return {
+    loadFonts: async () => ({ title: '', text: '', textBold: '', figure: '' }),
+    captureView: async () => CAPTURED_IMAGE_URI,
+    async printToPdf(html, path) {
+      const writer = await files.openWriter(path);
+      await writer.appendBytes(Buffer.from(html));
+      await writer.close();
+    },
+  };
+}
