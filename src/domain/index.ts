@@ -1,1 +1,5 @@
 export { analyzeLine } from './line/analyzeLine';
+export { formatDuration } from './numbers/formatDuration';
+export { parseDuration } from './numbers/parseDuration';
+export { calculateAccuracy } from './statistics/calculateAccuracy';
+export { calculateStatistics } from './statistics/calculateStatistics';
