@@ -47,6 +47,8 @@ export const timeEntrySchema = z.object({
   /** The cumulative time: the offset of the press that ended the entry. Absent on a typed time. */
   endMs: millisecondsSchema.optional(),
   deleted: z.boolean(),
+  /** Set if the removal of its step deleted the entry; restoring the step restores it. */
+  isDeletedWithStep: z.boolean().optional(),
   isTyped: z.boolean().optional(),
   /** Present once `durationMs` was corrected. */
   measuredDurationMs: millisecondsSchema.optional(),
