@@ -1,4 +1,4 @@
-import jStat from 'jstat';
+import { normal, studentt } from 'jstat';
 import memoize from 'lodash/memoize';
 import { calculateMoments } from './moments';
 
@@ -11,14 +11,14 @@ export type Accuracy = {
 };
 
 const PROBABILITY = 0.975;
-const NORMAL_QUANTILE = jStat.normal.inv(PROBABILITY, 0, 1);
+const NORMAL_QUANTILE = normal.inv(PROBABILITY, 0, 1);
 /** Beyond this, Student's t equals the normal quantile to 6 digits and jStat loses precision. */
 const MAX_DEGREES_OF_FREEDOM = 1e6;
 
 const getStudentQuantile = memoize((degreesOfFreedom: number): number =>
   degreesOfFreedom > MAX_DEGREES_OF_FREEDOM
     ? NORMAL_QUANTILE
-    : jStat.studentt.inv(PROBABILITY, degreesOfFreedom),
+    : studentt.inv(PROBABILITY, degreesOfFreedom),
 );
 
 function calculateEpsilon(variationRatio: number, sampleCount: number): number {
