@@ -24,7 +24,8 @@ test('a target of 0 is refused', () => {
   expect(() => calculateAccuracy([8, 7], 0)).toThrow('targetRatio is 0');
 });
 
-// The two-sided 95 % column of the standard table of Student's t, by degrees of freedom.
+// Student's t at 0.975 by degrees of freedom, as in table B.1 of
+// https://bookdown.org/pingapang9/linear_models_bookdown/appt.html
 const T_TABLE = [
   ...[
     12.706, 4.303, 3.182, 2.776, 2.571, 2.447, 2.365, 2.306, 2.262, 2.228, 2.201, 2.179, 2.16,
