@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildStudy, createTestId } from '@test/builders';
 import { LimitError } from '../limits';
 import { getAllItems } from '../pagedList';
