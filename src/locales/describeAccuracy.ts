@@ -1,0 +1,15 @@
+import { formatPercent } from '@/domain/numbers/formatNumber';
+import type { Language } from '@/domain/settings';
+import type { Accuracy } from '@/domain/statistics/calculateAccuracy';
+import { TRANSLATORS } from './translate';
+
+/** Returns a phrase such as '±6.1 %, about 2 more cycles'. */
+export function describeAccuracy(accuracy: Accuracy | null, language: Language): string {
+  const t = TRANSLATORS[language];
+  if (!accuracy) return t('statistics.accuracy.unknown');
+  const epsilon = formatPercent(accuracy.epsilonRatio, 1, language);
+  const missingCount = accuracy.requiredSampleCount - accuracy.sampleCount;
+  return missingCount > 0
+    ? t('statistics.accuracy.insufficient', { epsilon, count: missingCount })
+    : t('statistics.accuracy.sufficient', { epsilon });
+}
