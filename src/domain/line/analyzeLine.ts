@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import { MS_PER_HOUR } from '../numbers/units';
 import {
   calculateEffectiveTimeMs,
   calculateNetTimeMs,
@@ -85,7 +86,7 @@ export function analyzeLine(elements: readonly ElementModel[]): LineAnalysis {
   return {
     bottleneckIndex,
     lineCycleMs,
-    outputPerHour: 3_600_000 / lineCycleMs,
+    outputPerHour: MS_PER_HOUR / lineCycleMs,
     balanceRatio: stationEffectiveSumMs / (stations.length * lineCycleMs),
     leadTimeMs: sumBy(analyses, ({ passageMs, queueMs }) => passageMs + queueMs),
     stationCount: stations.length,

@@ -1,7 +1,6 @@
 import sumBy from 'lodash/sumBy';
+import { MS_PER_HOUR } from '../numbers/units';
 import type { ElementModel, StopModel } from './model';
-
-const HOUR_MS = 3_600_000;
 
 /** A buffer of capacity 0 passes parts straight on: its handling times and stops do not apply. */
 export function isDirectTransfer(element: ElementModel): boolean {
@@ -36,7 +35,7 @@ export function calculateNetTimeMs(element: ElementModel): number {
 
 function calculateSingleStopShareMs(stop: StopModel, cycleMs: number): number {
   if (stop.trigger === 'everyParts') return stop.durationMs / stop.interval;
-  return (stop.durationMs * cycleMs) / (stop.interval * HOUR_MS);
+  return (stop.durationMs * cycleMs) / (stop.interval * MS_PER_HOUR);
 }
 
 /**

@@ -4,6 +4,7 @@ import { workOrderSchema } from '../balance/schema';
 import { dateTimeSchema, idSchema, nameSchema } from '../commonSchemas';
 import { LIMITS } from '../limits';
 import { valueClassSchema } from '../study/schema';
+import { hasWorkingTime } from './workingTime';
 
 const MAX_DURATION_S = 720 * 3600;
 
@@ -25,10 +26,6 @@ export const lineNumberSchemas = {
     .max(8_760),
   stopIntervalParts: z.int().min(1),
 };
-
-export function hasWorkingTime(shift: { shiftHours: number; breakMinutes: number }): boolean {
-  return Math.round(shift.breakMinutes * 60_000) < Math.round(shift.shiftHours * 3_600_000);
-}
 
 const stopFields = {
   id: idSchema,

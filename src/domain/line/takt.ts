@@ -1,6 +1,7 @@
 import type { LineAnalysis } from './analyzeLine';
 import { isLongerThan } from './elementTimes';
 import type { Line } from './schema';
+import { calculateWorkingTimeMs } from './workingTime';
 
 export type TaktAnalysis = {
   taktMs: number;
@@ -10,11 +11,6 @@ export type TaktAnalysis = {
   /** The work content divided by the takt, rounded up. Each parallel machine counts as one. */
   minimumStationCount: number;
 };
-
-/** The shift less its breaks. */
-export function calculateWorkingTimeMs(line: Pick<Line, 'shiftHours' | 'breakMinutes'>): number {
-  return Math.round(line.shiftHours * 3_600_000) - Math.round(line.breakMinutes * 60_000);
-}
 
 /** Returns undefined for a line without a demand. */
 export function analyzeTakt(line: Line, analysis: LineAnalysis): TaktAnalysis | undefined {
