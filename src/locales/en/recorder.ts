@@ -1,1 +1,9 @@
-export const recorder = {};
+export const recorder = {
+  ready: 'Ready',
+  interruption: 'Interruption',
+  start: 'Start',
+  interrupt: 'Interrupt',
+  endInterruption: 'Continue',
+  stop: 'Stop',
+  notification: { channelName: 'Recording', next: 'Next' },
+};

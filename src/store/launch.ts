@@ -1,0 +1,16 @@
+import type { Services } from '@/services/services';
+import { loadDatabase } from './databaseStore';
+import { restoreRecorder, type InitialScreen } from './recorder/restoreRecorder';
+import { setServices } from './services';
+
+export { NewerSchemaError } from '@/storage/generations';
+
+/** `initialScreen` opens on top of the tabs. */
+export type LaunchResult = { initialScreen?: InitialScreen };
+
+/** Loads all data and resumes a running recording. Throws NewerSchemaError for a newer store. */
+export async function launchApp(services: Services): Promise<LaunchResult> {
+  setServices(services);
+  await loadDatabase();
+  return { initialScreen: await restoreRecorder() };
+}

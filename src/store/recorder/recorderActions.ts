@@ -1,0 +1,101 @@
+import { LimitError, LIMITS } from '@/domain/limits';
+import { getTimeLimit } from '@/domain/recorder/applyJournal';
+import type { RecorderInput } from '@/domain/recorder/journal';
+import { createRecording, createRecordingId, isRecordingActive } from '@/domain/recorder/recording';
+import type { Recording } from '@/domain/recorder/schema';
+import {
+  discardUnfinishedMeasurement,
+  keepUnfinishedMeasurement,
+} from '@/domain/recorder/unfinishedMeasurement';
+import type { Study } from '@/domain/study/schema';
+import { getCurrentRevision } from '@/domain/study/study';
+import { getDatabase, updateDatabase } from '../databaseStore';
+import { getServices } from '../services';
+import { RecordingActiveError, updateRevision } from '../studyUpdates';
+import { refreshInputStatus, startCapture, stopCapture } from './capture';
+import { syncJournal } from './journalSync';
+
+let lastTransition: Promise<unknown> = Promise.resolve();
+
+/** Opening and closing await native calls, so they run in order rather than interleaved. */
+function enqueueTransition(transition: () => Promise<void>): Promise<void> {
+  const result = lastTransition.then(transition);
+  lastTransition = result.catch(() => undefined);
+  return result;
+}
+
+export function resetTransitionQueue(): void {
+  lastTransition = Promise.resolve();
+}
+
+function getRecording(): Recording | undefined {
+  return getDatabase().recorder.recording;
+}
+
+function setRecording(recording: Recording | undefined): void {
+  updateDatabase((database) => ({ ...database, recorder: { ...database.recorder, recording } }));
+}
+
+function prepareRecording(studyId: string): Recording {
+  const database = getDatabase();
+  const study = database.studies[studyId];
+  const revision = getCurrentRevision(study);
+  const { maxCount, name } = getTimeLimit(database, revision);
+  if (revision.timeEntries.itemCount >= maxCount) throw new LimitError(name, LIMITS[name] + 1);
+  const recordingId = createRecordingId(studyId, getServices().device.createUuid());
+  const recording = createRecording(study, recordingId);
+  setRecording(recording);
+  return recording;
+}
+
+/** Captures input for the study: for its running recording, or for a new one that awaits Start. */
+export function openRecorder(studyId: string): Promise<void> {
+  return enqueueTransition(async () => {
+    await syncJournal({ isLive: false });
+    const recording = getRecording();
+    if (!recording || !isRecordingActive(recording)) await startCapture(prepareRecording(studyId));
+    else if (recording.studyId === studyId) await startCapture(recording);
+    else throw new RecordingActiveError(recording.studyId);
+    await refreshInputStatus();
+  });
+}
+
+/** Releases the keys and drops the recording, unless it has started. */
+export function closeRecorder(): Promise<void> {
+  return enqueueTransition(async () => {
+    if (getRecording()?.progress.phase !== 'ready') return;
+    await stopCapture();
+    // Start may have been pressed just before capture ended.
+    await syncJournal({ isLive: false });
+    const recording = getRecording();
+    if (recording && isRecordingActive(recording)) await startCapture(recording);
+    else if (recording?.progress.phase === 'ready') setRecording(undefined);
+  });
+}
+
+/** Continues the stopped recording as if Stop had not been pressed. */
+export function resumeRecording(): Promise<void> {
+  return enqueueTransition(async () => {
+    const recording = getRecording();
+    const snapshot = recording?.undoStack.at(-1);
+    if (recording?.progress.phase !== 'stopped' || !snapshot) return;
+    await startCapture({ ...recording, progress: snapshot.progress });
+    sendInput({ type: 'action', action: 'undo' });
+    await syncJournal({ isLive: true });
+    if (!isRecordingActive(getRecording())) await stopCapture();
+  });
+}
+
+export function sendInput(input: RecorderInput): void {
+  getServices().recorderInput.appendInput(input);
+}
+
+export function keepUnfinishedTime(study: Study, revisionId: string): void {
+  updateRevision(study.id, revisionId, (revision) =>
+    keepUnfinishedMeasurement(revision, study.mode, getServices().device.createUuid),
+  );
+}
+
+export function discardUnfinishedTime(study: Study, revisionId: string): void {
+  updateRevision(study.id, revisionId, discardUnfinishedMeasurement);
+}
