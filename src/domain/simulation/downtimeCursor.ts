@@ -38,8 +38,8 @@ export function createDowntimeCursor(
   return cursor;
 }
 
-/** Advances past the next downtime and returns the element's uptime at its end. */
-export function skipDowntime(cursor: DowntimeCursor): number {
+/** Advances past the downtime that begins at `upUntilMs`. */
+export function skipDowntime(cursor: DowntimeCursor): void {
   const { pending, upFromMs } = cursor;
   const { startMs, durationMs, repeatAfterMs } = pending.pop()!;
   const endMs = startMs + durationMs;
@@ -51,5 +51,4 @@ export function skipDowntime(cursor: DowntimeCursor): number {
   if (repeatAfterMs !== undefined) {
     addDowntime(cursor, { startMs: endMs + repeatAfterMs, durationMs, repeatAfterMs });
   }
-  return cursor.upFromMs - cursor.downtimeMs;
 }

@@ -76,7 +76,6 @@ export function createFillRecorder(capacity: number, periodMs: number): Recorder
 
   return {
     observePart(arrivalMs, departureMs) {
-      if (departureMs === arrivalMs) return;
       recordUntil(arrivalMs);
       departuresMs[(oldestIndex + partCount) % capacity] = departureMs;
       partCount += 1;
