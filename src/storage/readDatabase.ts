@@ -1,5 +1,6 @@
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
+import { z } from 'zod';
 import type { Database, Table } from '@/domain/database';
 import { lineSchema } from '@/domain/line/schema';
 import { getAllItems } from '@/domain/pagedList';
@@ -28,8 +29,12 @@ export type StoredData = {
   archivedRecords: DamagedRecord[];
 };
 
+// These two run once per stored row, which makes them most of the launch time.
+const compiledCycleSchema = z.compile(cycleSchema);
+const compiledTimeEntrySchema = z.compile(timeEntrySchema);
+
 function isCycle(item: unknown): item is Cycle {
-  return cycleSchema.safeParse(item).success;
+  return z.validate(compiledCycleSchema, item);
 }
 
 function readRevisions(reader: DocumentReader, studyId: string): Revision[] {
@@ -40,8 +45,11 @@ function readRevisions(reader: DocumentReader, studyId: string): Revision[] {
     const stepIds = new Set([undefined, ...header.steps.map(({ id }) => id)]);
 
     function isTimeEntry(item: unknown): item is TimeEntry {
-      const { data } = timeEntrySchema.safeParse(item);
-      return data !== undefined && cycleIds.has(data.cycleId) && stepIds.has(data.stepId);
+      return (
+        z.validate(compiledTimeEntrySchema, item) &&
+        cycleIds.has(item.cycleId) &&
+        stepIds.has(item.stepId)
+      );
     }
 
     return {

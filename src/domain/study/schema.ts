@@ -10,6 +10,8 @@ export const unitSchema = z.enum(['HM', 's', 'mmss', 'TMU']);
 export const methodSchema = z.enum(['mean', 'median', 'iqr']);
 export const valueClassSchema = z.enum(['valueAdding', 'necessary', 'waste']);
 const millisecondsSchema = z.int().nonnegative();
+/** Cycle and time IDs are in no storage key, and a pattern check would double the launch time. */
+const rowIdSchema = z.string();
 const detailSchema = z.string().max(LIMITS.nameLength).optional();
 
 export const stepSchema = z.object({
@@ -27,18 +29,18 @@ export const stepSchema = z.object({
 });
 
 export const cycleSchema = z.object({
-  id: idSchema,
+  id: rowIdSchema,
   /** Zero-based and unique in its revision. A missed press can leave a gap. */
   index: z.int().nonnegative(),
   deleted: z.boolean(),
 });
 
 export const timeEntrySchema = z.object({
-  id: idSchema,
+  id: rowIdSchema,
   /** Absent only on a time of a rare step or a special time that belongs to no cycle. */
-  cycleId: idSchema.optional(),
+  cycleId: rowIdSchema.optional(),
   /** On a special time: the step that it interrupted. */
-  stepId: idSchema.optional(),
+  stepId: rowIdSchema.optional(),
   /** A 'skipped' entry marks a step as not performed; its `durationMs` is 0 and is no value. */
   kind: z.enum(['step', 'special', 'lap', 'skipped']),
   durationMs: millisecondsSchema,
