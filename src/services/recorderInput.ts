@@ -7,10 +7,13 @@ export type DisplayState = {
   /** True in a time study. Otherwise volume up repeats the current step. */
   advancesStep: boolean;
   stepNames: string[];
-  phase: Progress['phase'];
+  /** In 'keyTest' no input starts or ends anything, and the notification shows `labels.ready`. */
+  phase: Progress['phase'] | 'keyTest';
   stepIndex: number;
   /** The time on the step's or the interruption's clock at the moment of the call. */
   elapsedMs: number;
+  /** During an interruption, the step's time before it. */
+  accumulatedStepMs: number;
   /** This state includes every journal entry up to this one. */
   sequenceNumber: number;
   labels: {
@@ -33,6 +36,7 @@ export type RecorderInputStatus = {
 
 /** Timestamps raw input and keeps it in a journal on disk until it is acknowledged. */
 export type RecorderInputService = {
+  /** Native code ends the capture by itself at Stop, even while JavaScript is paused. */
   startCapture: (recordingId: string, displayState: DisplayState) => Promise<void>;
   stopCapture: () => Promise<void>;
   updateDisplayState: (displayState: DisplayState) => Promise<void>;

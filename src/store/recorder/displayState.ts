@@ -33,6 +33,7 @@ export function getDisplayState(
     phase: recording.progress.phase,
     stepIndex: recording.progress.currentStepIndex,
     elapsedMs: readClocks(recording, now).currentMs,
+    accumulatedStepMs: recording.progress.accumulatedMs,
     sequenceNumber: database.recorder.lastSequenceNumber,
     labels: getNotificationLabels(TRANSLATORS[database.settings.language]),
   };
