@@ -1,7 +1,10 @@
 import type { Device } from './device';
+import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Printing } from './printing';
 import type { RecorderInputService } from './recorderInput';
+import type { Sharing } from './sharing';
 
 /** Every device capability that the app uses. An entry point passes them to `App`. */
 export type Services = {
@@ -9,4 +12,7 @@ export type Services = {
   recorderInput: RecorderInputService;
   haptics: Haptics;
   device: Device;
+  files: Files;
+  sharing: Sharing;
+  printing: Printing;
 };

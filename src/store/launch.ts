@@ -1,5 +1,7 @@
+import noop from 'lodash/noop';
 import type { Services } from '@/services/services';
 import { loadDatabase } from './databaseStore';
+import { pruneExports } from './exportFiles';
 import { restoreRecorder, type InitialScreen } from './recorder/restoreRecorder';
 import { setServices } from './services';
 
@@ -12,5 +14,7 @@ export type LaunchResult = { initialScreen?: InitialScreen };
 export async function launchApp(services: Services): Promise<LaunchResult> {
   setServices(services);
   await loadDatabase();
+  // A failure must not stop the launch; the next export prunes again and reports it.
+  pruneExports().catch(noop);
   return { initialScreen: await restoreRecorder() };
 }

@@ -1,6 +1,9 @@
 import { createFakeDevice } from './device';
+import { createMemoryFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
+import { createFakePrinting } from './printing';
 import { createFakeRecorderInput } from './recorderInput';
+import { createFakeSharing } from './sharing';
 
 function createFakeHaptics() {
   const playedFeedback = [];
@@ -9,11 +12,15 @@ function createFakeHaptics() {
 
 /** Launching twice on the same services is a restart: storage and the journal survive. */
 export function createFakeServices(overrides = {}) {
+  const { files = createMemoryFiles() } = overrides;
   return {
     storage: createMemoryStorage(),
     recorderInput: createFakeRecorderInput(),
     haptics: createFakeHaptics(),
     device: createFakeDevice(),
+    files,
+    sharing: createFakeSharing(files),
+    printing: createFakePrinting(files),
     ...overrides,
   };
 }
