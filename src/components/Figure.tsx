@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { TEXT_STYLES, type TextPreset } from '@/theme/textStyles';
+import { AppText, type AppTextProps } from './AppText';
+
+export const MISSING_VALUE = '–';
+
+const UNIT_PRESETS = {
+  figureClock: 'figureMedium',
+  figureHero: 'figure',
+  figureLarge: 'figureSmall',
+  figureMedium: 'figureMicro',
+  figure: 'figureMicro',
+  figureSmall: 'figureMicro',
+} as const satisfies Partial<Record<TextPreset, TextPreset>>;
+
+export type FigureProps = Omit<AppTextProps, 'preset' | 'children'> & {
+  /** Null shows a dash without the unit. */
+  value: string | null;
+  unit?: string;
+  preset?: keyof typeof UNIT_PRESETS;
+};
+
+export function Figure({ value, unit, preset = 'figure', ...textProps }: FigureProps): ReactNode {
+  // Android applies a nested text's line height to the whole line.
+  const unitStyle = { lineHeight: TEXT_STYLES[preset].lineHeight };
+  return (
+    <AppText preset={preset} numberOfLines={1} {...textProps}>
+      {value ?? MISSING_VALUE}
+      {value !== null && unit ? (
+        <AppText preset={UNIT_PRESETS[preset]} color="textMuted" style={unitStyle}>
+          {` ${unit}`}
+        </AppText>
+      ) : null}
+    </AppText>
+  );
+}

@@ -1,0 +1,69 @@
+import chunk from 'lodash/chunk';
+import { Fragment, type ReactNode } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import type { ColorName } from '@/theme/colors';
+import { SPACING } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/useTheme';
+import { AppText } from './AppText';
+import { Figure, MISSING_VALUE } from './Figure';
+import { RowGroup } from './RowGroup';
+
+type StripFigure = {
+  label: string;
+  value: string | null;
+  unit?: string;
+  color?: ColorName;
+  onPress?: () => void;
+};
+
+/** Below this window width, four figures form two rows. */
+const MIN_WIDTH_FOR_FOUR_COLUMNS = 380;
+/** A longer value is set smaller. */
+const MAX_MEDIUM_VALUE_LENGTH = 6;
+
+/** Two to four key figures side by side. */
+export function FigureStrip({ figures }: { figures: readonly StripFigure[] }): ReactNode {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FOUR_COLUMNS;
+  const hasLongValue = figures.some(({ value }) => (value?.length ?? 0) > MAX_MEDIUM_VALUE_LENGTH);
+  const isWrapped = figures.length > 3 && (isNarrow || hasLongValue);
+  const preset = hasLongValue && !isWrapped ? 'figure' : 'figureMedium';
+  return (
+    <RowGroup>
+      {chunk(figures, isWrapped ? 2 : figures.length).map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {row.map(({ label, value, unit, color, onPress }, columnIndex) => (
+            <Fragment key={label}>
+              {columnIndex > 0 && <View style={styles.separator} />}
+              <Pressable
+                role={onPress ? 'button' : undefined}
+                aria-label={`${label}: ${value === null ? MISSING_VALUE : `${value} ${unit ?? ''}`.trim()}`}
+                onPress={onPress}
+                style={({ pressed }) => [styles.cell, pressed && onPress && styles.pressed]}
+              >
+                <Figure
+                  value={value}
+                  unit={unit}
+                  color={color}
+                  preset={preset}
+                  adjustsFontSizeToFit
+                />
+                <AppText preset="micro" color="textMuted" align="center">
+                  {label}
+                </AppText>
+              </Pressable>
+            </Fragment>
+          ))}
+        </View>
+      ))}
+    </RowGroup>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  row: { flexDirection: 'row' },
+  cell: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 14, paddingHorizontal: 2 },
+  pressed: { backgroundColor: colors.fill },
+  separator: { width: 1, marginVertical: SPACING.md, backgroundColor: colors.divider },
+}));

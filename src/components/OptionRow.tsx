@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/useTheme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { ScalePressable } from './ScalePressable';
+
+type OptionRowProps = {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  /** Passive content before the check mark, such as a figure. */
+  trailing?: ReactNode;
+  isSelected: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+};
+
+/** A radio button as a card. */
+export function OptionRow({
+  title,
+  description,
+  icon,
+  trailing,
+  isSelected,
+  isDisabled,
+  onPress,
+}: OptionRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScalePressable
+      role="radio"
+      aria-label={title}
+      accessibilityHint={description}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selected]}
+    >
+      {icon && <Icon name={icon} />}
+      <View style={styles.text}>
+        <AppText preset="bodyStrong" numberOfLines={2}>
+          {title}
+        </AppText>
+        {description ? (
+          <AppText preset="caption" color="textMuted">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+      <Icon
+        name={isSelected ? 'check-circle' : 'circle'}
+        color={isSelected ? 'textPrimary' : 'textMuted'}
+      />
+    </ScalePressable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZE.button,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderRadius: RADIUS.control,
+    borderWidth: 1.5,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.textPrimary },
+  text: { flex: 1 },
+}));

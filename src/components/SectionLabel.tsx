@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/theme/metrics';
+import { AppText } from './AppText';
+
+/** `trailing` is a note or a small control at the end of the line. */
+export function SectionLabel({
+  label,
+  trailing,
+}: {
+  label: string;
+  trailing?: ReactNode;
+}): ReactNode {
+  return (
+    <View style={styles.row}>
+      <AppText role="heading" preset="label" color="textSecondary" style={styles.label}>
+        {label}
+      </AppText>
+      {typeof trailing === 'string' ? (
+        <AppText preset="caption" color="textMuted" align="right" style={styles.label}>
+          {trailing}
+        </AppText>
+      ) : (
+        trailing
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+    marginTop: SPACING.xs,
+  },
+  label: { flexShrink: 1 },
+});

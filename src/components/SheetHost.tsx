@@ -1,0 +1,79 @@
+import findLast from 'lodash/findLast';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
+import { removeSheet, useSheetStack, type SheetEntry } from './sheetStack';
+
+const OPEN_DURATION_MS = 220;
+const CLOSE_DURATION_MS = 160;
+
+function SheetModal({ entry, isActive }: { entry: SheetEntry; isActive: boolean }): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <View aria-hidden={!isActive} style={[styles.layer, !entry.isOpen && styles.closing]}>
+      <Modal
+        // A native modal would take the volume keys from the Android activity.
+        coverScreen={false}
+        isVisible={entry.isOpen}
+        deviceWidth={width}
+        // The window's height can exclude Android's system bars, which the backdrop must cover.
+        deviceHeight={height + insets.top + insets.bottom}
+        backdropColor={colors.backdrop}
+        backdropOpacity={0.55}
+        animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+        animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+        animationInTiming={OPEN_DURATION_MS}
+        animationOutTiming={CLOSE_DURATION_MS}
+        backdropTransitionInTiming={OPEN_DURATION_MS}
+        backdropTransitionOutTiming={CLOSE_DURATION_MS}
+        onBackdropPress={entry.onDismiss}
+        onBackButtonPress={entry.onDismiss}
+        onModalHide={() => removeSheet(entry.id)}
+        style={styles.modal}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.area}
+        >
+          <View style={[styles.area, { marginTop: insets.top + SPACING.xl }]}>{entry.content}</View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </View>
+  );
+}
+
+/** Draws all sheets over `children`, which screen readers skip while one is open. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const entries = useSheetStack((state) => state.entries);
+  const activeEntry = findLast(entries, (entry) => entry.isOpen);
+
+  useEffect(() => () => useSheetStack.setState({ entries: [] }), []);
+
+  return (
+    <View style={styles.host}>
+      <View aria-hidden={activeEntry !== undefined} collapsable={false} style={styles.host}>
+        {children}
+      </View>
+      {entries.map((entry) => (
+        <SheetModal key={entry.id} entry={entry} isActive={entry === activeEntry} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { flex: 1, overflow: 'hidden' },
+  layer: StyleSheet.absoluteFill,
+  closing: { pointerEvents: 'none' },
+  modal: { margin: 0 },
+  area: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useTranslation } from '@/hooks/useTranslation';
+import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/useTheme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { TONES } from './Notice';
+import { useMaxToastClearance, type ToastContent } from './toast';
+
+/** The area that stays available to a toast, even above a sheet of full height. */
+const MIN_TOAST_AREA_HEIGHT = 104;
+
+function ToastCard({ message, tone = 'success', onUndo }: ToastContent): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <Icon name={TONES[tone].icon} size={18} color={TONES[tone].color} />
+      <AppText preset="caption" style={styles.message}>
+        {message}
+      </AppText>
+      {onUndo && (
+        <Button
+          label={t('common.undo')}
+          size="small"
+          onPress={() => {
+            Toast.hide();
+            onUndo();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  app: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
+    isVisible ? <ToastCard {...props} /> : null,
+  // The library renders this type, hidden, until the first toast.
+  success: () => null,
+};
+
+/** Shows toasts directly above the footer, tab bar, floating button or open sheet. */
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const maxBottom = useWindowDimensions().height - insets.top - MIN_TOAST_AREA_HEIGHT;
+  const bottom = Math.min(useMaxToastClearance(), maxBottom);
+  return (
+    <View style={[styles.area, { bottom }]}>
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={SPACING.sm} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  area: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
+  card: {
+    width: '92%',
+    maxWidth: SIZE.maxContentWidth - 2 * SPACING.lg,
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.surface,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+  },
+  message: { flex: 1 },
+}));

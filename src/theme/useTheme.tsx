@@ -1,0 +1,37 @@
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { useDatabase } from '@/store/databaseStore';
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
+
+export type Theme = { scheme: 'dark' | 'light'; colors: Colors };
+
+const DARK_THEME: Theme = { scheme: 'dark', colors: DARK_COLORS };
+const LIGHT_THEME: Theme = { scheme: 'light', colors: LIGHT_COLORS };
+
+const ThemeContext = createContext(DARK_THEME);
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const setting = useDatabase((database) => database.settings.theme);
+  const systemScheme = useColorScheme();
+  const scheme = setting === 'system' ? systemScheme : setting;
+  return (
+    <ThemeContext value={scheme === 'light' ? LIGHT_THEME : DARK_THEME}>{children}</ThemeContext>
+  );
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Call at module level. The returned hook gives the style sheet of the current theme. */
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const stylesByScheme = {
+    dark: StyleSheet.create(createStyles(DARK_THEME)),
+    light: StyleSheet.create(createStyles(LIGHT_THEME)),
+  };
+  return function useStyles() {
+    return stylesByScheme[useTheme().scheme];
+  };
+}
