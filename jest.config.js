@@ -12,7 +12,13 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    moduleNameMapper: {
+      ...sharedConfig.moduleNameMapper,
+      // The compiled entry lacks the worklet transform; Metro also resolves the source.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/libraryMocks.tsx'],
   };
 }
 

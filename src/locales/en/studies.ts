@@ -1,1 +1,49 @@
-export const studies = {};
+export const studies = {
+  count: { one: '1 study', other: '%{count} studies' },
+  newStudy: 'New study',
+  startStopwatch: 'Start stopwatch',
+  stopwatchName: 'Stopwatch %{dateTime}',
+  lapStepName: 'Lap',
+  revisionNumber: 'Rev. %{number}',
+  noTimes: 'no times yet',
+  search: 'Search studies',
+  closeSearch: 'Close search',
+  empty: {
+    title: 'No studies yet',
+    message: 'Time each work step with the volume keys and keep your eyes on the station.',
+  },
+  noMatch: {
+    title: 'No matching study',
+    message: 'The search covers names, workplaces, parts, operations and observers.',
+    showAll: 'Show all studies',
+  },
+  unsavedData: 'Your latest changes are not saved yet. Free up storage before you close the app.',
+  damaged: {
+    title: { one: '1 record could not be read', other: '%{count} records could not be read' },
+    message: 'Nothing was deleted, and backups include unreadable records. All others are usable.',
+  },
+  menu: {
+    renameTitle: 'Rename study',
+    duplicateDescription: 'Copies the steps, without the times',
+    duplicated: 'Study duplicated',
+    deleteTitle: 'Delete this study?',
+    deleteMessage: '“%{name}” and all its revisions and times will be deleted for good.',
+    deleteConfirm: 'Delete study',
+    deleted: 'Study deleted',
+  },
+  form: {
+    namePlaceholder: 'Station or operation',
+    mode: 'Mode',
+    modeDescriptions: {
+      time: 'The same steps, cycle after cycle',
+      simple: 'Just laps, nothing to set up',
+      steptimer: 'Steps in any order',
+      video: 'Mark steps frame by frame',
+    },
+    videoStepsHint: 'Optional: you can name the steps while you mark them.',
+    stepRequired: 'Add at least one step.',
+    stepNameTooLong: 'Step %{number} is too long. Use at most %{limit} characters.',
+    saveAndRecord: 'Save and record',
+    saveAndPickVideo: 'Save and choose video',
+  },
+};

@@ -1,0 +1,40 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { SheetHost } from '@/components/SheetHost';
+import { NewStudyScreen } from '@/screens/NewStudy/NewStudyScreen';
+import { useTheme } from '@/theme/useTheme';
+import { navigationRef } from './navigationRef';
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function AppNavigator({ initialState }: { initialState?: InitialState }): ReactNode {
+  const { scheme, colors } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.backgroundEnd } };
+  }, [scheme, colors]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <SheetHost>
+        <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="NewStudy" component={NewStudyScreen} />
+        </Stack.Navigator>
+      </SheetHost>
+    </NavigationContainer>
+  );
+}

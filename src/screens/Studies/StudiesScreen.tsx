@@ -1,0 +1,140 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Fab } from '@/components/Fab';
+import { IconButton } from '@/components/IconButton';
+import { listContentStyles, Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { SectionLabel } from '@/components/SectionLabel';
+import { StopwatchIllustration } from '@/components/StopwatchIllustration';
+import type { Study } from '@/domain/study/schema';
+import { findStudies } from '@/domain/study/studyList';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useDatabase } from '@/store/databaseStore';
+import { SPACING } from '@/theme/metrics';
+import { RenameStudySheet } from './RenameStudySheet';
+import { StartStopwatchButton } from './StartStopwatchButton';
+import { StorageNotices } from './StorageNotices';
+import { StudyMenu } from './StudyMenu';
+import { StudyRow } from './StudyRow';
+
+export function StudiesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const studies = useDatabase((database) => database.studies);
+  /** Undefined while the search is closed. */
+  const [query, setQuery] = useState<string>();
+  const [menuStudyId, setMenuStudyId] = useState<string>();
+  const [renamedStudyId, setRenamedStudyId] = useState<string>();
+  const listRef = useRef<FlatList<Study>>(null);
+  useScrollToTop(listRef);
+
+  const listedStudies = useMemo(() => findStudies(studies, query ?? ''), [studies, query]);
+  const hasStudies = Object.keys(studies).length > 0;
+  if (!hasStudies && query !== undefined) setQuery(undefined);
+  const isSearching = query !== undefined;
+  const menuStudy = menuStudyId && studies[menuStudyId];
+  const renamedStudy = renamedStudyId && studies[renamedStudyId];
+
+  const openStudy = useCallback(
+    (studyId: string) => navigation.navigate('StudyDetail', { studyId }),
+    [navigation],
+  );
+  const openNewStudy = (): void => navigation.navigate('NewStudy');
+
+  const searchButton = (
+    <IconButton
+      label={t(isSearching ? 'studies.closeSearch' : 'studies.search')}
+      icon={isSearching ? 'x' : 'search'}
+      onPress={() => setQuery(isSearching ? undefined : '')}
+    />
+  );
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <StorageNotices />
+      {listedStudies.length > 0 && (
+        <SectionLabel
+          label={t('studies.count', { count: listedStudies.length })}
+          trailing={!isSearching && <StartStopwatchButton isCompact />}
+        />
+      )}
+    </View>
+  );
+
+  const emptyState = hasStudies ? (
+    <EmptyState
+      icon="search"
+      title={t('studies.noMatch.title')}
+      message={t('studies.noMatch.message')}
+    >
+      <Button
+        label={t('studies.noMatch.showAll')}
+        variant="outline"
+        onPress={() => setQuery(undefined)}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      illustration={<StopwatchIllustration />}
+      title={t('studies.empty.title')}
+      message={t('studies.empty.message')}
+    >
+      <Button label={t('studies.newStudy')} icon="plus" onPress={openNewStudy} />
+      <StartStopwatchButton />
+    </EmptyState>
+  );
+
+  const showsFab = hasStudies && !isSearching;
+  return (
+    <Screen
+      title={t('common.appName')}
+      backButton="none"
+      layout="fixed"
+      actions={hasStudies && searchButton}
+      floatingAction={showsFab && <Fab label={t('studies.newStudy')} onPress={openNewStudy} />}
+    >
+      {isSearching && (
+        <View style={styles.search}>
+          <SearchField label={t('studies.search')} autoFocus onChangeQuery={setQuery} />
+        </View>
+      )}
+      <FlatList
+        ref={listRef}
+        data={listedStudies}
+        keyExtractor={(study) => study.id}
+        renderItem={({ item, index }) => (
+          <StudyRow
+            study={item}
+            isFirst={index === 0}
+            isLast={index === listedStudies.length - 1}
+            onOpen={openStudy}
+            onOpenMenu={setMenuStudyId}
+          />
+        )}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={emptyState}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={listContentStyles[showsFab ? 'underFab' : 'regular']}
+      />
+      {menuStudy ? (
+        <StudyMenu
+          study={menuStudy}
+          onRename={() => setRenamedStudyId(menuStudy.id)}
+          onClose={() => setMenuStudyId(undefined)}
+        />
+      ) : null}
+      {renamedStudy ? (
+        <RenameStudySheet study={renamedStudy} onClose={() => setRenamedStudyId(undefined)} />
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  listHeader: { gap: SPACING.md, paddingBottom: SPACING.md },
+});

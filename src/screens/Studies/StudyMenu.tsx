@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { MenuSheet } from '@/components/MenuSheet';
+import { runAction } from '@/components/runAction';
+import { showToast } from '@/components/toast';
+import { isRecordingActive } from '@/domain/recorder/recording';
+import type { Study } from '@/domain/study/schema';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useDatabase } from '@/store/databaseStore';
+import { duplicateStudy } from '@/store/studyActions';
+import { confirmAndDeleteStudy } from './confirmAndDeleteStudy';
+
+type StudyMenuProps = { study: Study; onRename: () => void; onClose: () => void };
+
+export function StudyMenu({ study, onRename, onClose }: StudyMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const isBeingRecorded = useDatabase(
+    ({ recorder: { recording } }) =>
+      recording?.studyId === study.id && isRecordingActive(recording),
+  );
+  return (
+    <MenuSheet
+      title={study.name}
+      onClose={onClose}
+      items={[
+        { label: t('common.rename'), icon: 'edit-2', onPress: onRename },
+        {
+          label: t('common.duplicate'),
+          description: t('studies.menu.duplicateDescription'),
+          icon: 'copy',
+          onPress: () =>
+            runAction(() => {
+              duplicateStudy(study.id);
+              showToast({ message: t('studies.menu.duplicated') });
+            }),
+        },
+        {
+          label: t('common.delete'),
+          description: isBeingRecorded ? t('common.errors.recordingActive') : undefined,
+          icon: 'trash-2',
+          isDestructive: true,
+          isDisabled: isBeingRecorded,
+          onPress: () => confirmAndDeleteStudy(study, t),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { CardRow } from '@/components/CardRow';
+import { Duration } from '@/components/Duration';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { MODE_ICONS } from '@/components/modeIcons';
+import type { Study } from '@/domain/study/schema';
+import { getCurrentRevision } from '@/domain/study/study';
+import { summarizeRevision } from '@/domain/study/summarizeRevision';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useDatabase } from '@/store/databaseStore';
+import { SPACING } from '@/theme/metrics';
+
+/** In a narrower window the name needs the icon's space. */
+const MIN_WIDTH_FOR_ICON = 360;
+
+type StudyRowProps = {
+  study: Study;
+  isFirst: boolean;
+  isLast: boolean;
+  onOpen: (studyId: string) => void;
+  onOpenMenu: (studyId: string) => void;
+};
+
+export const StudyRow = memo(function StudyRow({
+  study,
+  isFirst,
+  isLast,
+  onOpen,
+  onOpenMenu,
+}: StudyRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const iqrFactor = useDatabase((database) => database.settings.iqrFactor);
+  const revision = getCurrentRevision(study);
+  const { cycleCount, realCycleMs } = summarizeRevision(revision, {
+    method: study.method,
+    iqrFactor,
+  });
+  const countKey = study.mode === 'simple' ? 'common.lapCount' : 'common.cycleCount';
+  const countText = cycleCount === 0 ? t('studies.noTimes') : t(countKey, { count: cycleCount });
+  const isWide = width / fontScale >= MIN_WIDTH_FOR_ICON;
+
+  return (
+    <CardRow isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        title={study.name}
+        subtitle={`${t(`common.modes.${study.mode}`)} · ${countText.replaceAll(' ', '\u00A0')}`}
+        icon={isWide ? MODE_ICONS[study.mode] : undefined}
+        onPress={() => onOpen(study.id)}
+        onLongPress={() => onOpenMenu(study.id)}
+        trailing={
+          <View style={styles.result}>
+            <Duration
+              durationMs={realCycleMs}
+              unit={study.unit}
+              preset={isWide && study.unit !== 'mmss' ? 'figureMedium' : 'figure'}
+            />
+            <AppText preset="caption" color="textMuted">
+              {t('studies.revisionNumber', { number: revision.number })}
+            </AppText>
+          </View>
+        }
+        action={
+          <IconButton
+            label={t('common.moreFor', { name: study.name })}
+            icon="more-vertical"
+            iconSize={18}
+            color="textMuted"
+            onPress={() => onOpenMenu(study.id)}
+            style={styles.menuButton}
+          />
+        }
+      >
+        {study.isSample && (
+          <View style={styles.badge}>
+            <Badge label={t('common.sample')} />
+          </View>
+        )}
+      </ListRow>
+    </CardRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  result: { alignItems: 'flex-end' },
+  // The touch area overlaps the passive figure, which leaves the name more width.
+  menuButton: { marginLeft: -SPACING.md, paddingLeft: SPACING.sm },
+  badge: { marginTop: SPACING.xs },
+});

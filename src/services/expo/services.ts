@@ -1,0 +1,11 @@
+import type { Services } from '../services';
+import { expoDevice } from './device';
+import { expoHaptics } from './haptics';
+import { expoKeyValueStorage } from './keyValueStorage';
+
+/** Every service but the app's own native module, which Expo Go does not contain. */
+export const EXPO_SERVICES: Omit<Services, 'recorderInput'> = {
+  storage: expoKeyValueStorage,
+  haptics: expoHaptics,
+  device: expoDevice,
+};

@@ -1,0 +1,54 @@
+import omit from 'lodash/omit';
+import { createCopyName } from '@/domain/copyName';
+import { putRow } from '@/domain/database';
+import { assertWithinLimit } from '@/domain/limits';
+import type { Study } from '@/domain/study/schema';
+import { createStudy, type NewStudy } from '@/domain/study/study';
+import { copyStudySteps } from '@/domain/study/studyList';
+import { formatDateTime } from '@/locales/formatDate';
+import { TRANSLATORS } from '@/locales/translate';
+import { getDatabase, updateDatabase } from './databaseStore';
+import { createRecordContext } from './services';
+import { releaseStudyFromRecorder, updateStudy } from './studyUpdates';
+
+function insertStudy(study: Study): Study {
+  updateDatabase((database) => ({ ...database, studies: putRow(database.studies, study) }));
+  return study;
+}
+
+/** Takes the unit and the method from the settings. A stopwatch study gets its implicit step. */
+export function addStudy({ name, mode, stepNames }: Omit<NewStudy, 'unit' | 'method'>): Study {
+  const { defaultUnit: unit, defaultMethod: method, language } = getDatabase().settings;
+  const names = mode === 'simple' ? [TRANSLATORS[language]('studies.lapStepName')] : stepNames;
+  return insertStudy(
+    createStudy({ name, mode, unit, method, stepNames: names }, createRecordContext()),
+  );
+}
+
+/** Adds a stopwatch study that is named after the current time. */
+export function addStopwatchStudy(): Study {
+  const { language } = getDatabase().settings;
+  const dateTime = formatDateTime(createRecordContext().createdAt, language);
+  const name = TRANSLATORS[language]('studies.stopwatchName', { dateTime });
+  return addStudy({ name, mode: 'simple', stepNames: [] });
+}
+
+export function renameStudy(studyId: string, name: string): void {
+  assertWithinLimit('nameLength', name.length);
+  updateStudy(studyId, (study) => ({ ...study, name }));
+}
+
+export function duplicateStudy(studyId: string): Study {
+  const { studies, settings } = getDatabase();
+  const t = TRANSLATORS[settings.language];
+  const study = studies[studyId];
+  const copyName = createCopyName(study.name, (name) => t('common.copyName', { name }));
+  return insertStudy(copyStudySteps(study, copyName, createRecordContext()));
+}
+
+export function deleteStudy(studyId: string): void {
+  updateDatabase((database) => ({
+    ...releaseStudyFromRecorder(database, studyId),
+    studies: omit(database.studies, studyId),
+  }));
+}
