@@ -1,6 +1,9 @@
 import noop from 'lodash/noop';
 import { EXPO_SERVICES } from '@/services/expo/services';
 import type { Services } from '@/services/services';
+import { browserFiles } from './browserFiles';
+import { browserPrinting } from './browserPrinting';
+import { browserSharing } from './browserSharing';
 import { createBrowserRecorderInput } from './recorderInput';
 
 /** Replaces the services that a browser lacks. */
@@ -9,6 +12,9 @@ export function createBrowserServices(): Services {
     ...EXPO_SERVICES,
     recorderInput: createBrowserRecorderInput(),
     haptics: { playFeedback: noop },
+    files: browserFiles,
+    sharing: browserSharing,
+    printing: browserPrinting,
     device: { ...EXPO_SERVICES.device, openAppSettings: async () => {} },
   };
 }

@@ -1,18 +1,18 @@
 jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
+  jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
 // The real modal animates with timers that outlive a test. This one opens and closes at once.
 jest.mock('react-native-modal', () => {
-  const { useEffect, useEffectEvent } = require('react');
-  const { BackHandler } = require('react-native');
+  const { useEffect, useEffectEvent } = jest.requireActual('react');
+  const { BackHandler } = jest.requireActual('react-native');
   return function Modal({ isVisible, onBackButtonPress, onModalHide, children }) {
     const handleBackPress = useEffectEvent(() => {
       onBackButtonPress();

@@ -1,11 +1,17 @@
 import type { Services } from '../services';
 import { expoDevice } from './device';
+import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
 import { expoKeyValueStorage } from './keyValueStorage';
+import { expoPrinting } from './printing';
+import { expoSharing } from './sharing';
 
 /** Every service but the app's own native module, which Expo Go does not contain. */
 export const EXPO_SERVICES: Omit<Services, 'recorderInput'> = {
   storage: expoKeyValueStorage,
   haptics: expoHaptics,
   device: expoDevice,
+  files: expoFiles,
+  sharing: expoSharing,
+  printing: expoPrinting,
 };
