@@ -87,3 +87,7 @@ export function createFillRecorder(capacity: number, periodMs: number): Recorder
     },
   };
 }
+
+export function hasHeldParts({ maxPartCounts }: FillLevels): boolean {
+  return maxPartCounts.some((partCount) => partCount > 0);
+}

@@ -3,7 +3,8 @@ import { createTaskScheduler, TaskCancelledError, type TaskOptions } from '../ta
 import { assertValidInput, type SimulationInput } from './input';
 import { mergeIntervals } from './intervals';
 import { isStation, runForOutput, runInDetail, type FlowElement, type RunContext } from './lineRun';
-import type { SimulationResult } from './schema';
+import { hasHeldParts } from './recorders';
+import type { FillLevels, SimulationResult } from './schema';
 
 function selectFlowElements({ elements, failures, periodMs }: SimulationInput): FlowElement[] {
   const { firstIndex, lastIndex } = getFlowRange(elements);
@@ -14,6 +15,15 @@ function selectFlowElements({ elements, failures, periodMs }: SimulationInput): 
     })
     .slice(firstIndex, lastIndex + 1)
     .filter(({ model }) => !isDirectTransfer(model));
+}
+
+/** Buffers and conveyors that never hold a part and are never down act as direct transfers. */
+function hasStorageEffect(elements: FlowElement[], fillLevels: FillLevels[]): boolean {
+  const canBeDown = ({ model, failures }: FlowElement) => model.stops.length + failures.length > 0;
+  return (
+    elements.some((element) => !isStation(element) && canBeDown(element)) ||
+    fillLevels.some(hasHeldParts)
+  );
 }
 
 /**
@@ -53,7 +63,7 @@ export async function simulateLine(
   const noFailureOutputPartCounts = hasFailures
     ? await runForOutput(noFailureElements, beginRun(elements.length))
     : run.outputPartCounts;
-  const noStorageOutputPartCounts = hasStorage
+  const noStorageOutputPartCounts = hasStorageEffect(elements, run.fillLevels)
     ? await runForOutput(stationElements, beginRun(stationElements.length))
     : run.outputPartCounts;
   options.onProgress?.(1);

@@ -1,0 +1,71 @@
+import isEqual from 'lodash/isEqual';
+import type { LineResolution, ResolvedLine } from '../line/resolveLine';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../numbers/units';
+import type { SimulationInput } from './input';
+import { mergeIntervals, type Interval } from './intervals';
+import type { Failure, LineSnapshot, SimRun } from './schema';
+
+/** What the user chooses for a run. */
+export type SimulationSetup = Pick<SimRun, 'periodH' | 'failures'>;
+
+const DEFAULT_FAILURE_MINUTES = 30;
+
+export function getPeriodMs({ periodH }: Pick<SimRun, 'periodH'>): number {
+  return Math.max(1, Math.round(periodH * MS_PER_HOUR));
+}
+
+export function getFailureInterval({ startH, durationMin }: Omit<Failure, 'elementId'>): Interval {
+  return {
+    startMs: Math.round(startH * MS_PER_HOUR),
+    durationMs: Math.round(durationMin * MS_PER_MINUTE),
+  };
+}
+
+/** The times at which at least one station has failed. */
+export function mergeFailureIntervals(setup: SimulationSetup): Interval[] {
+  return mergeIntervals(setup.failures.map(getFailureInterval), getPeriodMs(setup));
+}
+
+export function startsWithinPeriod(startH: number, periodH: number): boolean {
+  return startH < periodH;
+}
+
+export function isClippedByPeriod(failure: Failure, periodH: number): boolean {
+  const { startMs, durationMs } = getFailureInterval(failure);
+  return startMs + durationMs > getPeriodMs({ periodH });
+}
+
+/** Starts at a quarter of the period, because at 0 h the buffers are empty and save nothing. */
+export function createDefaultFailure(elementId: string, periodH: number): Failure {
+  return { elementId, startH: periodH / 4, durationMin: DEFAULT_FAILURE_MINUTES };
+}
+
+export function createLineSnapshot({ line, models }: ResolvedLine): LineSnapshot {
+  const elements = line.elements.map(({ id, name }, index) => ({ id, name, model: models[index] }));
+  return { name: line.name, elements };
+}
+
+/** True if a name or a simulated value differs, including a time read from a linked study. */
+export function hasLineChanged(run: SimRun, resolution: LineResolution): boolean {
+  return (
+    resolution.status !== 'ready' || !isEqual(run.lineSnapshot, createLineSnapshot(resolution))
+  );
+}
+
+export function hasSetupChanged(run: SimRun, setup: SimulationSetup): boolean {
+  return getPeriodMs(run) !== getPeriodMs(setup) || !isEqual(run.failures, setup.failures);
+}
+
+export function createSimulationInput(
+  { elements }: LineSnapshot,
+  setup: SimulationSetup,
+): SimulationInput {
+  return {
+    periodMs: getPeriodMs(setup),
+    elements: elements.map(({ model }) => model),
+    failures: setup.failures.map((failure) => ({
+      elementIndex: elements.findIndex(({ id }) => id === failure.elementId),
+      ...getFailureInterval(failure),
+    })),
+  };
+}
