@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { SheetHost } from '@/components/SheetHost';
+import { KeyTestScreen } from '@/screens/KeyTest/KeyTestScreen';
 import { NewStudyScreen } from '@/screens/NewStudy/NewStudyScreen';
 import { useTheme } from '@/theme/useTheme';
 import { navigationRef } from './navigationRef';
@@ -32,6 +33,7 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
       <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="KeyTest" component={KeyTestScreen} />
           <Stack.Screen name="NewStudy" component={NewStudyScreen} />
         </Stack.Navigator>
       </SheetHost>

@@ -1,3 +1,87 @@
-import type { keyTest as english } from '../en/keyTest';
-
-export const keyTest: typeof english = {};
+export const keyTest = {
+  title: 'Tastentest',
+  settingsLabel: 'Aufnahme',
+  settingsTitle: 'Lautstärketasten testen',
+  settingsSubtitle: 'Prüfen, was auf diesem Telefon geht',
+  notificationText: 'Schließen Sie den Test, um die Lautstärketasten freizugeben.',
+  progress: 'Prüfung %{number} von %{total}',
+  reportFailure: 'Es passiert nichts',
+  restart: 'Erneut testen',
+  finish: 'Fertig',
+  checksLabel: 'Auf diesem Telefon',
+  checks: {
+    press: {
+      name: 'Lauter drücken',
+      purpose: 'Nächster Abschnitt',
+      instruction: 'Lauter drücken',
+      detail: 'Einmal kurz. Die Lautstärke bleibt, wie sie ist.',
+    },
+    hold: {
+      name: 'Lauter halten',
+      purpose: 'Unterbrechung',
+      instruction: 'Lauter halten',
+      detail: 'Halten Sie die Taste eine volle Sekunde und lassen Sie dann los.',
+    },
+    volumeDown: {
+      name: 'Leiser drücken',
+      purpose: 'Start und Stopp',
+      instruction: 'Leiser drücken',
+      detail: 'Einmal kurz.',
+    },
+    screenOffPress: {
+      name: 'Drücken bei Display aus',
+      purpose: 'Nächster Abschnitt',
+      instruction: 'Display ausschalten',
+      detail:
+        'Drücken Sie dann Lauter, achten Sie auf die Vibration und kehren Sie hierher zurück.',
+    },
+    screenOffHold: {
+      name: 'Halten bei Display aus',
+      purpose: 'Unterbrechung',
+      instruction: 'Display erneut ausschalten',
+      detail: 'Halten Sie dann Lauter eine volle Sekunde und kehren Sie hierher zurück.',
+    },
+  },
+  results: { pending: 'Offen', passed: 'Geht', failed: 'Geht nicht', unsupported: 'Entfällt' },
+  resultLabel: 'Ergebnis',
+  verdicts: {
+    complete: {
+      title: 'Alles funktioniert',
+      advice: 'Sie können mit den Lautstärketasten aufnehmen, auch bei ausgeschaltetem Display.',
+    },
+    noScreenOffHold: {
+      title: 'Halten geht nur bei Display an',
+      advice:
+        'Drücken geht auch bei ausgeschaltetem Display. Für eine Unterbrechung nutzen Sie die Benachrichtigung der Aufnahme.',
+    },
+    screenOnOnly: {
+      title: 'Die Tasten brauchen das Display',
+      advice:
+        'Während der Aufnahme bleibt das Display an. Schalten Sie es aus, läuft die Uhr weiter und Sie nutzen die Schaltflächen der Benachrichtigung.',
+    },
+    unreliable: {
+      title: 'Nutzen Sie die Schaltflächen',
+      advice:
+        'Nicht jede Taste kam an. Vielleicht belegt sie eine andere App oder eine Bedienungshilfe. Die Schaltflächen der Aufnahme leisten dasselbe.',
+    },
+  },
+  pressesLabel: 'Empfangen',
+  pressCount: { one: '1 Tastendruck', other: '%{count} Tastendrücke' },
+  noPresses: 'Jeder Tastendruck erscheint hier, sobald er ankommt.',
+  presses: { volumeUp: 'Lauter', volumeLongUp: 'Lauter gehalten', volumeDown: 'Leiser' },
+  screenOff: 'Display aus',
+  recordingActive: {
+    title: 'Eine Aufnahme läuft',
+    message: 'Die Aufnahme belegt die Tasten. Stoppen Sie sie zuerst.',
+  },
+  unavailable: {
+    title: 'Diese Version nutzt keine Lautstärketasten',
+    message:
+      'Nehmen Sie mit den Schaltflächen der Aufnahme und ihrer Benachrichtigung auf. Sie messen auf dieselbe Weise.',
+  },
+  failure: {
+    title: 'Der Test konnte nicht starten',
+    message: 'Das Telefon hat die Lautstärketasten nicht freigegeben.',
+    action: 'Erneut versuchen',
+  },
+};

@@ -5,6 +5,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { ACCURACY_TARGET_PERCENT_RANGE, IQR_FACTOR_RANGE } from '@/domain/settings';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AppearanceSection } from './AppearanceSection';
+import { KeyTestSection } from './KeyTestSection';
 import { NumberSettingRow } from './NumberSettingRow';
 import { StudyDefaultsSection } from './StudyDefaultsSection';
 
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('common.tabs.settings')} backButton="none">
       <AppearanceSection />
+      <KeyTestSection />
       <StudyDefaultsSection />
       <SectionLabel label={t('settings.allStudies')} />
       <RowGroup>
