@@ -1,7 +1,8 @@
 import { format } from 'node:util';
 
-/** A list widens its window from a 50 ms timer, which can fire between two steps of a test. */
-const LIST_TIMER_WARNING = /^An update to VirtualizedList inside a test was not wrapped in act/;
+/** These library components update themselves from short timers, between two steps of a test. */
+const LIBRARY_TIMER_WARNING =
+  /^An update to (VirtualizedList|BottomTabView) inside a test was not wrapped in act/;
 
 const messages = [];
 
@@ -14,7 +15,7 @@ beforeEach(() => {
 afterEach(() => {
   const output = messages
     .splice(0)
-    .filter((message) => !LIST_TIMER_WARNING.test(message))
+    .filter((message) => !LIBRARY_TIMER_WARNING.test(message))
     .join('\n');
   if (output) throw new Error(`Unexpected console output:\n${output}`);
 });

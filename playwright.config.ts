@@ -1,0 +1,38 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const port = Number(process.env.PORT ?? 8090);
+
+function findChromium() {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath = CHROMIUM_COMMANDS.flatMap((command) =>
+    directories.map((directory) => path.join(directory, command)),
+  ).find((candidatePath) => existsSync(candidatePath));
+  if (!executablePath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
+  return executablePath;
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '**/*.spec.ts',
+  outputDir: path.join(__dirname, 'output/playwright'),
+  reporter: 'list',
+  timeout: 90_000,
+  workers: 1,
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+  },
+  webServer: {
+    command: `npx sirv output/web --dev --quiet --host 127.0.0.1 --port ${port}`,
+    cwd: __dirname,
+    url: `http://127.0.0.1:${port}`,
+  },
+});
