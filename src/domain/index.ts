@@ -1,3 +1,4 @@
+export { balanceLine } from './balance/balanceLine';
 export { analyzeLine } from './line/analyzeLine';
 export { formatDuration } from './numbers/formatDuration';
 export { parseDuration } from './numbers/parseDuration';

@@ -1,0 +1,89 @@
+import minBy from 'lodash/minBy';
+import { createTaskScheduler, TaskCancelledError, type TaskOptions } from '../task';
+import {
+  calculateCost,
+  compactStations,
+  isValidAssignment,
+  type Assignment,
+} from './solver/assignment';
+import { improveAssignment } from './solver/improveAssignment';
+import { createInitialAssignment, hasConsistentLocks } from './solver/initialAssignment';
+import { createProblem, type BalanceInput, type Problem } from './solver/problem';
+import { repartitionSequence } from './solver/repartitionSequence';
+import { restoreTasks } from './solver/restoreTasks';
+
+export type BalanceOptions = TaskOptions & { timeoutMs: number };
+
+export type BalanceResult = { stationIndexByTask: number[]; isProvenOptimal: boolean };
+
+export class NoAssignmentError extends Error {
+  /** `isProven` is false if the search ended early, so that an assignment may still exist. */
+  constructor(readonly isProven: boolean) {
+    super(
+      isProven
+        ? 'No assignment meets the objective, precedencePairs and locks'
+        : 'No valid assignment was found before the search ended',
+    );
+  }
+}
+
+/** Runs `search` in time slices. Returns its result, or false after a timeout or an abort. */
+async function runSearch(
+  search: Generator<void, boolean>,
+  { timeoutMs, ...taskOptions }: BalanceOptions,
+): Promise<boolean> {
+  const startMs = performance.now();
+  const scheduler = createTaskScheduler(taskOptions);
+  for (let step = search.next(); ; step = search.next()) {
+    if (step.done) return step.value;
+    const elapsedMs = performance.now() - startMs;
+    if (elapsedMs >= timeoutMs) return false;
+    if (!scheduler.shouldYield()) continue;
+    try {
+      await scheduler.yieldToEventLoop(elapsedMs / timeoutMs);
+    } catch (error) {
+      if (error instanceof TaskCancelledError) return false;
+      throw error;
+    }
+  }
+}
+
+/** In a tie the caller's assignment wins, so that no task moves without a gain. */
+function selectInitialAssignment(problem: Problem, given?: Assignment): Assignment | null {
+  const candidates = [given, createInitialAssignment(problem)].filter(
+    (assignment): assignment is Assignment =>
+      !!assignment && isValidAssignment(problem, assignment),
+  );
+  return minBy(candidates, (assignment) => calculateCost(problem, assignment)) ?? null;
+}
+
+/** The search fills each station to capacity, which moves more tasks than the objective needs. */
+function reduceMoves(problem: Problem, optimized: Assignment, original: Assignment): Assignment {
+  return restoreTasks(problem, repartitionSequence(problem, optimized, original), original);
+}
+
+/**
+ * Assigns tasks to stations; docs/calculations/balancing.md explains the algorithm. A timeout or
+ * an abort returns the best assignment so far.
+ *
+ * Throws RangeError for invalid input, CircularPrecedenceError, or NoAssignmentError.
+ */
+export async function balanceLine(
+  input: BalanceInput,
+  options: BalanceOptions,
+): Promise<BalanceResult> {
+  const problem = createProblem(input);
+  const given = input.initialStationIndexByTask;
+  if (problem.taskTimesMs.length === 0) return { stationIndexByTask: [], isProvenOptimal: true };
+  if (!hasConsistentLocks(problem)) throw new NoAssignmentError(true);
+
+  const areStationsInterchangeable = !input.stations && !input.lockedStationIndexByTask;
+  let best = selectInitialAssignment(problem, given);
+  const search = improveAssignment(problem, best, (assignment) => {
+    best = areStationsInterchangeable ? compactStations(assignment) : assignment;
+  });
+  const isProvenOptimal = await runSearch(search, options);
+  if (!best) throw new NoAssignmentError(isProvenOptimal);
+  options.onProgress?.(1);
+  return { stationIndexByTask: given ? reduceMoves(problem, best, given) : best, isProvenOptimal };
+}

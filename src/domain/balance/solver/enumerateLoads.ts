@@ -1,0 +1,81 @@
+import type { TaskGraph } from './taskGraph';
+
+export type LoadSearch = {
+  graph: TaskGraph;
+  taskTimesMs: number[];
+  /** Per task, its unassigned predecessors; negative once assigned. Restored on return. */
+  pendingCounts: number[];
+  /** The tasks with a pending count of 0, most promising first. */
+  availableTasks: number[];
+  capacityMs: number;
+  maxIdleMs: number;
+  nodeLimit: number;
+  /** Returns false to stop the search. */
+  onLoad: (tasks: number[], idleMs: number) => boolean;
+};
+
+/**
+ * Reports, by depth-first search, each maximal and undominated set of tasks that fits in
+ * `capacityMs` with at most `maxIdleMs` left. Returns false if the search was cut short.
+ *
+ * This is the solver's hot loop. It uses indexed loops, which an interpreter runs several times
+ * faster than iterators.
+ */
+export function enumerateLoads(search: LoadSearch): boolean {
+  const { graph, taskTimesMs, pendingCounts, maxIdleMs, onLoad } = search;
+  const { successorsByTask, getDominatingTasks } = graph;
+  const candidates = [...search.availableTasks];
+  const load: number[] = [];
+  let remainingNodeCount = search.nodeLimit;
+  let isComplete = true;
+
+  function isDominated(loadSize: number, idleMs: number): boolean {
+    for (let loadIndex = 0; loadIndex < loadSize; loadIndex += 1) {
+      const maxTimeMs = taskTimesMs[load[loadIndex]] + idleMs;
+      const others = getDominatingTasks(load[loadIndex]);
+      for (let index = 0; index < others.length; index += 1) {
+        if (taskTimesMs[others[index]] > maxTimeMs) break;
+        if (pendingCounts[others[index]] === 0) return true;
+      }
+    }
+    return false;
+  }
+
+  /** Tries each of `candidates[startIndex..endIndex)` as the next task of the load. */
+  function extendLoad(
+    loadSize: number,
+    startIndex: number,
+    endIndex: number,
+    idleMs: number,
+    shortestOmittedMs: number,
+  ): void {
+    remainingNodeCount -= 1;
+    for (let index = startIndex; index < endIndex; index += 1) {
+      const task = candidates[index];
+      const timeMs = taskTimesMs[task];
+      if (timeMs > idleMs) continue;
+      if (remainingNodeCount <= 0) {
+        isComplete = false;
+        return;
+      }
+
+      const successors = successorsByTask[task];
+      const successorCount = successors.length;
+      let nextEndIndex = endIndex;
+      for (let edge = 0; edge < successorCount; edge += 1) {
+        if (--pendingCounts[successors[edge]] === 0) candidates[nextEndIndex++] = successors[edge];
+      }
+      load[loadSize] = task;
+      pendingCounts[task] = -1;
+      extendLoad(loadSize + 1, index + 1, nextEndIndex, idleMs - timeMs, shortestOmittedMs);
+      pendingCounts[task] = 0;
+      for (let edge = 0; edge < successorCount; edge += 1) pendingCounts[successors[edge]] += 1;
+      if (timeMs < shortestOmittedMs) shortestOmittedMs = timeMs;
+    }
+    if (idleMs > maxIdleMs || idleMs >= shortestOmittedMs || isDominated(loadSize, idleMs)) return;
+    if (!onLoad(load.slice(0, loadSize), idleMs)) remainingNodeCount = 0;
+  }
+
+  extendLoad(0, 0, candidates.length, search.capacityMs, search.capacityMs + 1);
+  return isComplete;
+}
