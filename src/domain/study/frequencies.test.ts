@@ -1,0 +1,24 @@
+import { buildStudy } from '@test/builders';
+import { applyFrequencies, proposeFrequencies } from './frequencies';
+
+const buildRevision = (cyclesMs) => buildStudy({ mode: 'steptimer', cyclesMs }).revisions[0];
+const UNEQUAL_CYCLES_MS = [[1_000, 9_000], [1_000], [1_000]];
+
+test('equal counts need no frequencies', () => {
+  expect(proposeFrequencies(buildRevision([[1_000, 2_000]]))).toBeNull();
+});
+
+test('a step timed once in three cycles gets the frequency 1 in 3', () => {
+  const revision = buildRevision(UNEQUAL_CYCLES_MS);
+  const { steps } = applyFrequencies(revision, proposeFrequencies(revision));
+  expect(steps.map(({ frequency }) => frequency)).toEqual([
+    { occurrenceCount: 1, cycleCount: 1 },
+    { occurrenceCount: 1, cycleCount: 3 },
+    { occurrenceCount: 1, cycleCount: 1 },
+  ]);
+});
+
+test('applied frequencies are not proposed again', () => {
+  const revision = buildRevision(UNEQUAL_CYCLES_MS);
+  expect(proposeFrequencies(applyFrequencies(revision, proposeFrequencies(revision)))).toBeNull();
+});

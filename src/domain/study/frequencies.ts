@@ -1,0 +1,37 @@
+import max from 'lodash/max';
+import { collectTimes } from './analysis/collectTimes';
+import type { Revision, Step } from './schema';
+
+export type FrequencyProposal = { step: Step; frequency: Step['frequency'] }[];
+
+function isSameRate(left: Step['frequency'], right: Step['frequency']): boolean {
+  return left.occurrenceCount * right.cycleCount === right.occurrenceCount * left.cycleCount;
+}
+
+/**
+ * For a step timer study whose steps have unequal counts: each timed step's count, in as many
+ * cycles as the most frequent step has times. Null if the counts are equal or already applied.
+ */
+export function proposeFrequencies(revision: Revision): FrequencyProposal | null {
+  const timedSteps = collectTimes(revision).steps.filter(({ entries }) => entries.length > 0);
+  const cycleCount = max(timedSteps.map(({ entries }) => entries.length)) ?? 0;
+  if (timedSteps.every(({ entries }) => entries.length === cycleCount)) return null;
+  const proposal = timedSteps.map(({ step, entries }) => ({
+    step,
+    frequency:
+      entries.length === cycleCount
+        ? { occurrenceCount: 1, cycleCount: 1 }
+        : { occurrenceCount: entries.length, cycleCount },
+  }));
+  const isApplied = proposal.every(({ step, frequency }) => isSameRate(step.frequency, frequency));
+  return isApplied ? null : proposal;
+}
+
+export function applyFrequencies(revision: Revision, proposal: FrequencyProposal): Revision {
+  const frequencyByStepId = new Map(proposal.map(({ step, frequency }) => [step.id, frequency]));
+  const steps = revision.steps.map((step) => ({
+    ...step,
+    frequency: frequencyByStepId.get(step.id) ?? step.frequency,
+  }));
+  return { ...revision, steps };
+}
