@@ -9,6 +9,7 @@ import { useMemo, type ReactNode } from 'react';
 import { SheetHost } from '@/components/SheetHost';
 import { KeyTestScreen } from '@/screens/KeyTest/KeyTestScreen';
 import { NewStudyScreen } from '@/screens/NewStudy/NewStudyScreen';
+import { StudyDetailScreen } from '@/screens/StudyDetail/StudyDetailScreen';
 import { useTheme } from '@/theme/useTheme';
 import { navigationRef } from './navigationRef';
 import type { StackRoutes } from './routes';
@@ -35,6 +36,7 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="KeyTest" component={KeyTestScreen} />
           <Stack.Screen name="NewStudy" component={NewStudyScreen} />
+          <Stack.Screen name="StudyDetail" component={StudyDetailScreen} />
         </Stack.Navigator>
       </SheetHost>
     </NavigationContainer>

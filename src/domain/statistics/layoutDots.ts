@@ -20,10 +20,10 @@ type Column = { valueCount: number; firstValuesMs: number[] };
 export function layoutDots(valuesMs: readonly number[], statistics: Statistics): Dot[] {
   const { minMs, maxMs } = statistics;
   const columnsPerMs = maxMs > minMs ? (COLUMN_COUNT - 1) / (maxMs - minMs) : 0;
-  const columns = Array.from(
-    { length: COLUMN_COUNT },
-    (): Column => ({ valueCount: 0, firstValuesMs: [] }),
-  );
+  const columns = Array.from({ length: COLUMN_COUNT }, (): Column => ({
+    valueCount: 0,
+    firstValuesMs: [],
+  }));
   valuesMs.forEach((valueMs) => {
     const column = columns[Math.round((valueMs - minMs) * columnsPerMs)];
     column.valueCount += 1;

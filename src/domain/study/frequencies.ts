@@ -1,8 +1,9 @@
 import max from 'lodash/max';
 import { collectTimes } from './analysis/collectTimes';
 import type { Revision, Step } from './schema';
+import { getActiveSteps, isRareStep } from './study';
 
-export type FrequencyProposal = { step: Step; frequency: Step['frequency'] }[];
+export type FrequencyProposal = { step: Step; timeCount: number; frequency: Step['frequency'] }[];
 
 function isSameRate(left: Step['frequency'], right: Step['frequency']): boolean {
   return left.occurrenceCount * right.cycleCount === right.occurrenceCount * left.cycleCount;
@@ -18,6 +19,7 @@ export function proposeFrequencies(revision: Revision): FrequencyProposal | null
   if (timedSteps.every(({ entries }) => entries.length === cycleCount)) return null;
   const proposal = timedSteps.map(({ step, entries }) => ({
     step,
+    timeCount: entries.length,
     frequency:
       entries.length === cycleCount
         ? { occurrenceCount: 1, cycleCount: 1 }
@@ -34,4 +36,11 @@ export function applyFrequencies(revision: Revision, proposal: FrequencyProposal
     frequency: frequencyByStepId.get(step.id) ?? step.frequency,
   }));
   return { ...revision, steps };
+}
+
+/** A cycle needs a step that occurs every time, so the last such step cannot become rare. */
+export function isFrequencyAllowed(revision: Revision, changedStep: Step): boolean {
+  return getActiveSteps(revision).some(
+    (step) => !isRareStep(step.id === changedStep.id ? changedStep : step),
+  );
 }

@@ -5,6 +5,9 @@ import type { PagedList } from '../pagedList';
 import { revisionVideoSchema } from '../video/schema';
 
 export const RATING_PERCENT_RANGE = { min: 50, max: 200 } as const;
+export const ALLOWANCE_PERCENT_RANGE = { min: 0, max: 1_000 } as const;
+/** For both counts of a frequency and for the parts per cycle. */
+export const COUNT_RANGE = { min: 1, max: 1_000_000 } as const;
 
 export const unitSchema = z.enum(['HM', 's', 'mmss', 'TMU']);
 export const methodSchema = z.enum(['mean', 'median', 'iqr']);
@@ -12,6 +15,11 @@ export const valueClassSchema = z.enum(['valueAdding', 'necessary', 'waste']);
 const millisecondsSchema = z.int().nonnegative();
 /** Cycle and time IDs are in no storage key, and a pattern check would double the launch time. */
 const rowIdSchema = z.string();
+const allowanceSchema = z
+  .number()
+  .min(ALLOWANCE_PERCENT_RANGE.min)
+  .max(ALLOWANCE_PERCENT_RANGE.max);
+const countSchema = z.int().min(COUNT_RANGE.min).max(COUNT_RANGE.max);
 const detailSchema = z.string().max(LIMITS.nameLength).optional();
 
 export const stepSchema = z.object({
@@ -24,7 +32,7 @@ export const stepSchema = z.object({
   ratingPercent: z.number().min(RATING_PERCENT_RANGE.min).max(RATING_PERCENT_RANGE.max),
   isMachine: z.boolean(),
   /** The step occurs `occurrenceCount` times in `cycleCount` cycles. */
-  frequency: z.object({ occurrenceCount: z.int().positive(), cycleCount: z.int().positive() }),
+  frequency: z.object({ occurrenceCount: countSchema, cycleCount: countSchema }),
   valueClass: valueClassSchema.optional(),
 });
 
@@ -76,9 +84,9 @@ export const revisionHeaderSchema = z.object({
   note: noteSchema.optional(),
   /** In work order. A stopwatch study has one implicit step. */
   steps: z.array(stepSchema),
-  allowancePercent: z.number().nonnegative(),
-  recoveryPercent: z.number().nonnegative(),
-  partsPerCycle: z.int().positive(),
+  allowancePercent: allowanceSchema,
+  recoveryPercent: allowanceSchema,
+  partsPerCycle: countSchema,
   video: revisionVideoSchema.optional(),
   unfinishedMeasurement: unfinishedMeasurementSchema.optional(),
 });

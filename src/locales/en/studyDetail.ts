@@ -1,1 +1,61 @@
-export const studyDetail = {};
+export const studyDetail = {
+  tabs: { label: 'Section', times: 'Times', statistics: 'Statistics', revisions: 'Revisions' },
+  result: {
+    title: 'Real cycle time',
+    revision: 'Rev. %{number}',
+    unit: 'Unit',
+    chooseUnit: 'Unit: %{unit}',
+    method: 'Method',
+    noTimes: 'No times yet',
+    removedCount: { one: '1 outlier removed', other: '%{count} outliers removed' },
+    noneRemoved: 'no outliers',
+    change: '%{duration} vs. rev. %{number}',
+    shorter: '%{duration} shorter than revision %{number}',
+    longer: '%{duration} longer than revision %{number}',
+    unchanged: 'Same as rev. %{number}',
+    stepsWithoutTimes: {
+      one: '%{name} has no times yet and adds nothing.',
+      other: '%{count} steps have no times yet and add nothing.',
+    },
+  },
+  actions: {
+    start: 'Start recording',
+    continue: 'Continue recording',
+    returnToRecording: 'Back to recording',
+    startMarking: 'Mark steps in video',
+    continueMarking: 'Continue marking',
+  },
+  menu: {
+    open: 'Study actions',
+    editSteps: 'Edit steps',
+    newRevision: 'New revision',
+    details: 'Study details',
+  },
+  newRevision: {
+    note: 'What has changed? (optional)',
+    hint: 'The steps are copied without their times. The earlier results stay for comparison.',
+    start: 'Start revision',
+  },
+  olderRevision: {
+    title: 'Revision %{number} is an older one',
+    message: 'New times go into revision %{number}.',
+    showCurrent: 'Show current revision',
+  },
+  recordingLock: 'You can change times, steps and revisions once this recording is stopped.',
+  frequencyOffer: {
+    title: 'The steps were timed unequally often',
+    message: '%{counts}. With frequencies, each step counts as often as it occurred.',
+    moreSteps: 'and %{count} more',
+    apply: 'Set frequencies from counts',
+    applied: 'Frequencies set',
+  },
+  details: {
+    hint: 'All fields are optional. They appear in the study’s reports.',
+    workplace: 'Workplace',
+    part: 'Part',
+    operation: 'Operation',
+    observer: 'Observer',
+    note: 'Note',
+  },
+  missing: { title: 'Study deleted', message: 'This study no longer exists.' },
+};

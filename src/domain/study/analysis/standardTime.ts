@@ -6,6 +6,8 @@ import type { StepSummary } from './summarizeStep';
 export type ValueClassKey = ValueClass | 'unclassified';
 
 export type StandardTime = {
+  /** The steps' ratings, weighted by their contributions. */
+  meanRatingPercent: number;
   basicTimeMs: number;
   allowanceMs: number;
   recoveryMs: number;
@@ -21,6 +23,7 @@ export function calculateStandardTime(
   steps: readonly StepSummary[],
   { allowancePercent, recoveryPercent, partsPerCycle }: Revision,
 ): StandardTime {
+  const realCycleMs = sumBy(steps, (step) => step.contributionMs);
   const basicTimeMs = sumBy(steps, (step) => step.basicTimeMs);
   const allowanceMs = (basicTimeMs * allowancePercent) / 100;
   const recoveryMs = (basicTimeMs * recoveryPercent) / 100;
@@ -31,6 +34,7 @@ export function calculateStandardTime(
     basicTimeMsByValueClass[summary.step.valueClass ?? 'unclassified'] += summary.basicTimeMs;
   }
   return {
+    meanRatingPercent: realCycleMs > 0 ? (basicTimeMs / realCycleMs) * 100 : 100,
     basicTimeMs,
     allowanceMs,
     recoveryMs,

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Button } from './Button';
+import { runAction } from './runAction';
+import { Sheet } from './Sheet';
+import { useTranslation } from '@/hooks/useTranslation';
+
+type FormSheetProps<Input extends FieldValues, Output> = {
+  title: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  /** Runs inside `runAction`. The sheet closes unless it throws. */
+  onSubmit: (values: Output) => unknown;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** A sheet with a Save button that asks before it discards changes. */
+export function FormSheet<Input extends FieldValues, Output>({
+  form,
+  onSubmit,
+  ...sheetProps
+}: FormSheetProps<Input, Output>): ReactNode {
+  const { t } = useTranslation();
+  const { isDirty } = useFormState({ control: form.control });
+  const submitForm = form.handleSubmit(async (values) => {
+    if (await runAction(() => onSubmit(values))) sheetProps.onClose();
+  });
+  return (
+    <Sheet
+      hasUnsavedChanges={isDirty}
+      footer={<Button label={t('common.save')} onPress={() => submitForm()} />}
+      {...sheetProps}
+    />
+  );
+}

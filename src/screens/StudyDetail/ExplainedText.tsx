@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { SIZE } from '@/theme/metrics';
+import { TEXT_STYLES } from '@/theme/textStyles';
+import type { Topic } from './ExplanationSheet';
+import { ExplanationTrigger } from './ExplanationTrigger';
+
+const SLOP = (SIZE.touchTarget - TEXT_STYLES.caption.lineHeight) / 2;
+
+type ExplainedTextProps = { text: string; topics: readonly Topic[] };
+
+export function ExplainedText({ text, topics }: ExplainedTextProps): ReactNode {
+  return (
+    <ExplanationTrigger topics={topics} label={text} hitSlop={{ top: SLOP, bottom: SLOP }}>
+      <AppText preset="caption" color="textMuted">
+        {`${text}\u00A0`}
+        <Icon name="info" size={12} color="textMuted" />
+      </AppText>
+    </ExplanationTrigger>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { calculateChangeFromPrevious } from '@/domain/study/previousRevision';
+import { useDurationFormatter } from '@/hooks/useDurationFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useDatabase } from '@/store/databaseStore';
+import type { RevisionProps } from './tabProps';
+
+const DIRECTIONS = {
+  shorter: { icon: 'arrow-down-right', color: 'success' },
+  longer: { icon: 'arrow-up-right', color: 'danger' },
+} as const;
+
+export function RevisionChange({ study, revision }: RevisionProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatWithUnit } = useDurationFormatter(study.unit);
+  const iqrFactor = useDatabase((database) => database.settings.iqrFactor);
+  const change = calculateChangeFromPrevious(study, revision, { method: study.method, iqrFactor });
+  if (!change) return null;
+
+  const duration = formatWithUnit(Math.abs(change.deltaMs));
+  const parameters = { duration, number: change.previousNumber };
+  if (duration === formatWithUnit(0)) {
+    return (
+      <AppText preset="caption" color="textMuted">
+        {t('studyDetail.result.unchanged', parameters)}
+      </AppText>
+    );
+  }
+  const direction = change.deltaMs < 0 ? 'shorter' : 'longer';
+  const { icon, color } = DIRECTIONS[direction];
+  return (
+    <AppText
+      preset="caption"
+      color={color}
+      aria-label={t(`studyDetail.result.${direction}`, parameters)}
+    >
+      <Icon name={icon} size={13} color={color} /> {t('studyDetail.result.change', parameters)}
+    </AppText>
+  );
+}

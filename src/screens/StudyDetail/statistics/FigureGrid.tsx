@@ -1,0 +1,88 @@
+import chunk from 'lodash/chunk';
+import sumBy from 'lodash/sumBy';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Figure, MISSING_VALUE } from '@/components/Figure';
+import type { Statistics } from '@/domain/statistics/calculateStatistics';
+import type { Unit } from '@/domain/study/schema';
+import { useDurationFormatter } from '@/hooks/useDurationFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
+import { SPACING } from '@/theme/metrics';
+import { TEXT_STYLES } from '@/theme/textStyles';
+import { ExplanationTrigger } from '../ExplanationTrigger';
+
+const FIGURES = [
+  { name: 'sum', field: 'sumMs', topic: undefined },
+  { name: 'mean', field: 'meanMs', topic: 'mean' },
+  { name: 'median', field: 'medianMs', topic: 'median' },
+  { name: 'min', field: 'minMs', topic: undefined },
+  { name: 'max', field: 'maxMs', topic: undefined },
+  { name: 'spread', field: 'standardDeviationMs', topic: 'spread' },
+] as const;
+
+/** A monospaced character is 0.6 em wide. */
+const CHARACTER_WIDTH = TEXT_STYLES.figureSmall.fontSize * 0.6;
+/** The width of a label, in characters of a figure. */
+const MIN_CELL_LENGTH = 5.5;
+/** The screen's margins, the card's padding and the gaps between six cells. */
+const RESERVED_WIDTH = 4 * SPACING.lg + 5 * SPACING.sm;
+
+type FigureGridProps = { statistics: Statistics; unit: Unit };
+
+/** The six figures in one row, or in two if they do not fit. */
+export function FigureGrid({ statistics, unit }: FigureGridProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatValue } = useDurationFormatter(unit);
+  const { width, fontScale } = useWindowDimensions();
+  const cells = FIGURES.map(({ name, field, topic }) => {
+    const valueMs = statistics[field];
+    const value = valueMs === null ? MISSING_VALUE : formatValue(valueMs);
+    return { label: t(`statistics.figures.${name}`), value, topic };
+  });
+  const rowLength = sumBy(cells, ({ value }) => Math.max(value.length, MIN_CELL_LENGTH));
+  const isWrapped = rowLength * CHARACTER_WIDTH * fontScale > width - RESERVED_WIDTH;
+
+  return (
+    <View style={styles.grid}>
+      {chunk(cells, isWrapped ? 3 : 6).map((row) => (
+        <View key={row[0].label} style={styles.row}>
+          {row.map(({ label, value, topic }) => {
+            const accessibilityLabel = `${label}: ${value}`;
+            const content = (
+              <>
+                <AppText preset="micro" color="textMuted" numberOfLines={1}>
+                  {label}
+                </AppText>
+                <Figure value={value} preset="figureSmall" adjustsFontSizeToFit />
+              </>
+            );
+            return (
+              <View key={label} style={isWrapped && styles.wrappedCell}>
+                {topic ? (
+                  <ExplanationTrigger
+                    topics={[topic]}
+                    label={accessibilityLabel}
+                    hitSlop={SPACING.sm}
+                  >
+                    {content}
+                  </ExplanationTrigger>
+                ) : (
+                  <View accessible aria-label={accessibilityLabel}>
+                    {content}
+                  </View>
+                )}
+              </View>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: SPACING.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.xs },
+  wrappedCell: { flex: 1 },
+});
