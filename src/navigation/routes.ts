@@ -15,7 +15,7 @@ export type StackRoutes = {
   StudyDetail: { studyId: string; revisionId?: string };
   EditSteps: { studyId: string; revisionId: string };
   Interruptions: { studyId: string; revisionId: string };
-  LineEditor: { lineId: string };
+  LineEditor: { lineId: string; initialSheet?: 'newElement' | { elementId: string } };
   LineView: { lineId: string };
   Simulation: { lineId: string };
   Rebalance: { lineId: string };

@@ -2,6 +2,7 @@ import omit from 'lodash/omit';
 import { createCopyName } from '@/domain/copyName';
 import { putRow } from '@/domain/database';
 import { assertWithinLimit } from '@/domain/limits';
+import { unlinkStudyFromLines } from '@/domain/line/studyLinks';
 import type { Study } from '@/domain/study/schema';
 import { createStudy, type NewStudy } from '@/domain/study/study';
 import { copyStudySteps } from '@/domain/study/studyList';
@@ -48,7 +49,7 @@ export function duplicateStudy(studyId: string): Study {
 
 export function deleteStudy(studyId: string): void {
   updateDatabase((database) => ({
-    ...releaseStudyFromRecorder(database, studyId),
+    ...unlinkStudyFromLines(releaseStudyFromRecorder(database, studyId), studyId),
     studies: omit(database.studies, studyId),
   }));
 }

@@ -10,10 +10,16 @@ const LIGHT_THEME: Theme = { scheme: 'light', colors: LIGHT_COLORS };
 
 const ThemeContext = createContext(DARK_THEME);
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+type ThemeProviderProps = {
+  /** Overrides the setting, for content that is printed. */
+  fixedScheme?: Theme['scheme'];
+  children: ReactNode;
+};
+
+export function ThemeProvider({ fixedScheme, children }: ThemeProviderProps): ReactNode {
   const setting = useDatabase((database) => database.settings.theme);
   const systemScheme = useColorScheme();
-  const scheme = setting === 'system' ? systemScheme : setting;
+  const scheme = fixedScheme ?? (setting === 'system' ? systemScheme : setting);
   return (
     <ThemeContext value={scheme === 'light' ? LIGHT_THEME : DARK_THEME}>{children}</ThemeContext>
   );

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import { lineNumberSchemas, type Line, type Station } from '../line/schema';
+import { createRangeSchema, LINE_RANGES } from '../line/ranges';
+import type { Line, Station } from '../line/schema';
 import { MS_PER_SECOND } from '../numbers/units';
 import type { LineTask } from './lineTasks';
 import { listStations, removeEmptyStations, type Plan } from './plan';
@@ -46,6 +47,6 @@ export function createSnapshotLine(
 /** A station whose cycle time is outside the range that a stored line allows. */
 export function findUnsavableStation(snapshot: Line): Station | undefined {
   return listStations(snapshot).find(
-    ({ knownCycleS }) => !lineNumberSchemas.cycleS.safeParse(knownCycleS).success,
+    ({ knownCycleS }) => !createRangeSchema(LINE_RANGES.cycleS).safeParse(knownCycleS).success,
   );
 }

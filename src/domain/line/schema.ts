@@ -4,46 +4,26 @@ import { workOrderSchema } from '../balance/schema';
 import { dateTimeSchema, idSchema, nameSchema } from '../commonSchemas';
 import { LIMITS } from '../limits';
 import { valueClassSchema } from '../study/schema';
+import { createRangeSchema, LINE_RANGES } from './ranges';
 import { hasWorkingTime } from './workingTime';
-
-const MAX_DURATION_S = 720 * 3600;
-
-/** The range of each number in a line. The stored records and the forms both use these. */
-export const lineNumberSchemas = {
-  shiftHours: z.number().positive().max(24),
-  breakMinutes: z.number().nonnegative(),
-  demandPerShift: z.int().min(1),
-  cycleS: z.number().min(0.1).max(86_400),
-  parallel: z.int().min(1).max(LIMITS.parallelMachines),
-  capacity: z.int().min(0).max(LIMITS.capacity),
-  places: z.int().min(1).max(LIMITS.capacity),
-  /** A handling or transport time. */
-  transferS: z.number().nonnegative().max(MAX_DURATION_S),
-  stopDurationS: z.number().positive().max(MAX_DURATION_S),
-  stopIntervalHours: z
-    .number()
-    .min(1 / 60)
-    .max(8_760),
-  stopIntervalParts: z.int().min(1),
-};
 
 const stopFields = {
   id: idSchema,
   /** The two kinds differ in label only. */
   kind: z.enum(['plannedStop', 'specialCycle']),
-  durationS: lineNumberSchemas.stopDurationS,
+  durationS: createRangeSchema(LINE_RANGES.stopDurationS),
 };
 
 const plannedStopSchema = z.discriminatedUnion('trigger', [
   z.object({
     ...stopFields,
     trigger: z.literal('everyHours'),
-    interval: lineNumberSchemas.stopIntervalHours,
+    interval: createRangeSchema(LINE_RANGES.stopIntervalHours),
   }),
   z.object({
     ...stopFields,
     trigger: z.literal('everyParts'),
-    interval: lineNumberSchemas.stopIntervalParts,
+    interval: createRangeSchema(LINE_RANGES.stopIntervalParts).int(),
   }),
 ]);
 
@@ -68,9 +48,9 @@ const stationSchema = z
     ...elementFields,
     type: z.literal('station'),
     studyId: idSchema.optional(),
-    knownCycleS: lineNumberSchemas.cycleS.optional(),
+    knownCycleS: createRangeSchema(LINE_RANGES.cycleS).optional(),
     plannedSteps: z.array(plannedStepSchema).optional(),
-    parallel: lineNumberSchemas.parallel,
+    parallel: createRangeSchema(LINE_RANGES.parallel).int(),
   })
   .refine(
     ({ knownCycleS = 0, plannedSteps }) =>
@@ -82,16 +62,16 @@ const stationSchema = z
 const bufferSchema = z.object({
   ...elementFields,
   type: z.literal('buffer'),
-  capacity: lineNumberSchemas.capacity,
-  handlingInS: lineNumberSchemas.transferS,
-  handlingOutS: lineNumberSchemas.transferS,
+  capacity: createRangeSchema(LINE_RANGES.capacity).int(),
+  handlingInS: createRangeSchema(LINE_RANGES.transferS),
+  handlingOutS: createRangeSchema(LINE_RANGES.transferS),
 });
 
 const conveyorSchema = z.object({
   ...elementFields,
   type: z.literal('conveyor'),
-  places: lineNumberSchemas.places,
-  transportS: lineNumberSchemas.transferS,
+  places: createRangeSchema(LINE_RANGES.places).int(),
+  transportS: createRangeSchema(LINE_RANGES.transferS),
 });
 
 const lineElementSchema = z.discriminatedUnion('type', [
@@ -105,9 +85,9 @@ export const lineSchema = z
     id: idSchema,
     name: nameSchema,
     createdAt: dateTimeSchema,
-    shiftHours: lineNumberSchemas.shiftHours,
-    breakMinutes: lineNumberSchemas.breakMinutes,
-    demandPerShift: lineNumberSchemas.demandPerShift.optional(),
+    shiftHours: createRangeSchema(LINE_RANGES.shiftHours),
+    breakMinutes: createRangeSchema(LINE_RANGES.breakMinutes),
+    demandPerShift: createRangeSchema(LINE_RANGES.demandPerShift).int().optional(),
     timeBasis: z.enum(['real', 'standard']),
     /** In flow order. */
     elements: z.array(lineElementSchema).max(LIMITS.elementsPerLine),

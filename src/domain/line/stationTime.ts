@@ -4,7 +4,8 @@ import { MS_PER_SECOND } from '../numbers/units';
 import type { Settings } from '../settings';
 import type { Revision, Study, ValueClass } from '../study/schema';
 import { summarizeRevision } from '../study/summarizeRevision';
-import { lineNumberSchemas, type Line, type Station } from './schema';
+import { LINE_RANGES } from './ranges';
+import type { Line, Station } from './schema';
 
 export type StationStep = {
   /** Unique in the line, even if two stations link one study. Survives new revisions. */
@@ -68,7 +69,8 @@ function resolveStudyTime(
   const isStandard = timeBasis === 'standard';
   const perPartMs = isStandard ? standardTime.timePerUnitMs : realCycleMs / revision.partsPerCycle;
   const cycleMs = roundHalfUp(perPartMs);
-  if (!lineNumberSchemas.cycleS.safeParse(cycleMs / MS_PER_SECOND).success) {
+  const { min: minCycleS, max: maxCycleS } = LINE_RANGES.cycleS;
+  if (cycleMs < convertSecondsToMs(minCycleS) || cycleMs > convertSecondsToMs(maxCycleS)) {
     return { problem: 'cycleOutOfRange' };
   }
 

@@ -1,0 +1,38 @@
+import type { BarSegment, StationBar } from '@/domain/line/stationBars';
+import type { ValueClassKey } from '@/domain/study/analysis/standardTime';
+import { applyAlpha, getSeriesColor, type Colors } from '@/theme/colors';
+
+export type ChartColorMode = 'step' | 'valueClass';
+
+/** A stop share has a dashed `stroke`, so that colour is not its only cue. */
+export type SegmentPaint = { fill: string; stroke?: string };
+
+const SERIES_INDEX_BY_VALUE_CLASS = { valueAdding: 1, necessary: 0, waste: 4, unclassified: 3 };
+const ALTERNATE_STEP_ALPHA = 0.75;
+
+export function getValueClassPaint(valueClass: ValueClassKey, colors: Colors): SegmentPaint {
+  return { fill: getSeriesColor(colors, SERIES_INDEX_BY_VALUE_CLASS[valueClass]) };
+}
+
+export function getWorkPaint(isBottleneck: boolean, colors: Colors): SegmentPaint {
+  return { fill: isBottleneck ? colors.chartAccent : getSeriesColor(colors, 0) };
+}
+
+export function getStopPaint(colors: Colors): SegmentPaint {
+  return { fill: applyAlpha(colors.warning, 0.25), stroke: colors.warning };
+}
+
+export function getSegmentPaint(
+  bar: Pick<StationBar, 'isBottleneck'>,
+  segment: Pick<BarSegment, 'kind' | 'valueClass'>,
+  segmentIndex: number,
+  colorMode: ChartColorMode,
+  colors: Colors,
+): SegmentPaint {
+  if (segment.kind === 'stops') return getStopPaint(colors);
+  if (colorMode === 'valueClass') {
+    return getValueClassPaint(segment.valueClass ?? 'unclassified', colors);
+  }
+  const { fill } = getWorkPaint(bar.isBottleneck, colors);
+  return { fill: segmentIndex % 2 === 0 ? fill : applyAlpha(fill, ALTERNATE_STEP_ALPHA) };
+}

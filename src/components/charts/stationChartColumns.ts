@@ -1,0 +1,42 @@
+const DIGIT_WIDTH = 6.7;
+const LABEL_MARGIN = 6;
+const MIN_NAMED_SLOT_WIDTH = 54;
+
+type ColumnInput = {
+  width: number;
+  barCount: number;
+  /** The lengths of the longest tick label and of the longest value label. */
+  tickLength: number;
+  valueLength: number;
+  labelScale: number;
+  fitsWidth: boolean;
+};
+
+export type ChartColumns = {
+  axisWidth: number;
+  slotWidth: number;
+  /** How the chart copes with more bars than fit with their names. */
+  overflow: 'none' | 'scroll' | 'number';
+  showsAllValues: boolean;
+  /** With 'number', every n-th bar shows its number. */
+  numberInterval: number;
+};
+
+export function calculateChartColumns(input: ColumnInput): ChartColumns {
+  const { width, barCount, tickLength, valueLength, labelScale, fitsWidth } = input;
+  const getLabelWidth = (length: number): number =>
+    length * DIGIT_WIDTH * labelScale + LABEL_MARGIN;
+  const axisWidth = getLabelWidth(tickLength);
+  const fittingWidth = (width - axisWidth) / barCount;
+  const namedWidth = Math.max(MIN_NAMED_SLOT_WIDTH * labelScale, getLabelWidth(valueLength));
+  const crowdedOverflow = fitsWidth ? 'number' : 'scroll';
+  const overflow = fittingWidth < namedWidth ? crowdedOverflow : 'none';
+  const slotWidth = overflow === 'scroll' ? namedWidth : fittingWidth;
+  return {
+    axisWidth,
+    slotWidth,
+    overflow,
+    showsAllValues: slotWidth >= getLabelWidth(valueLength),
+    numberInterval: slotWidth < 2 * DIGIT_WIDTH * labelScale + 1 ? 5 : 1,
+  };
+}
