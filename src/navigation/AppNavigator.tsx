@@ -9,6 +9,7 @@ import { useMemo, type ReactNode } from 'react';
 import { SheetHost } from '@/components/SheetHost';
 import { KeyTestScreen } from '@/screens/KeyTest/KeyTestScreen';
 import { NewStudyScreen } from '@/screens/NewStudy/NewStudyScreen';
+import { SimulationScreen } from '@/screens/Simulation/SimulationScreen';
 import { StudyDetailScreen } from '@/screens/StudyDetail/StudyDetailScreen';
 import { useTheme } from '@/theme/useTheme';
 import { navigationRef } from './navigationRef';
@@ -36,6 +37,7 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="KeyTest" component={KeyTestScreen} />
           <Stack.Screen name="NewStudy" component={NewStudyScreen} />
+          <Stack.Screen name="Simulation" component={SimulationScreen} />
           <Stack.Screen name="StudyDetail" component={StudyDetailScreen} />
         </Stack.Navigator>
       </SheetHost>

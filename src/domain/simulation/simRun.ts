@@ -1,9 +1,10 @@
 import isEqual from 'lodash/isEqual';
+import sumBy from 'lodash/sumBy';
 import type { LineResolution, ResolvedLine } from '../line/resolveLine';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../numbers/units';
 import type { SimulationInput } from './input';
 import { mergeIntervals, type Interval } from './intervals';
-import type { Failure, LineSnapshot, SimRun } from './schema';
+import type { Failure, LineSnapshot, SimRun, StationTimes } from './schema';
 
 /** What the user chooses for a run. */
 export type SimulationSetup = Pick<SimRun, 'periodH' | 'failures'>;
@@ -40,6 +41,15 @@ export function createDefaultFailure(elementId: string, periodH: number): Failur
   return { elementId, startH: periodH / 4, durationMin: DEFAULT_FAILURE_MINUTES };
 }
 
+/** Drops the failures of stations that have been removed from the line since. */
+export function restrictSetupToStations(
+  { periodH, failures }: SimulationSetup,
+  stations: readonly { id: string }[],
+): SimulationSetup {
+  const stationIds = new Set(stations.map(({ id }) => id));
+  return { periodH, failures: failures.filter(({ elementId }) => stationIds.has(elementId)) };
+}
+
 export function createLineSnapshot({ line, models }: ResolvedLine): LineSnapshot {
   const elements = line.elements.map(({ id, name }, index) => ({ id, name, model: models[index] }));
   return { name: line.name, elements };
@@ -68,4 +78,19 @@ export function createSimulationInput(
       ...getFailureInterval(failure),
     })),
   };
+}
+
+/** The five times of a station, in the order of display. */
+export const STATION_STATES = [
+  'workingMs',
+  'blockedMs',
+  'idleMs',
+  'plannedStopMs',
+  'failureMs',
+] as const;
+
+export type StationState = (typeof STATION_STATES)[number];
+
+export function getStateRatio(times: StationTimes, state: StationState): number {
+  return times[state] / sumBy(STATION_STATES, (otherState) => times[otherState]);
 }

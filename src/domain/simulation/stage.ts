@@ -32,15 +32,14 @@ export type Stage = {
   waitingMs: number;
 };
 
-function getTiming(element: ElementModel): Pick<Stage, 'slotCount' | 'processingMs'> {
-  switch (element.type) {
-    case 'station':
-      return { slotCount: element.parallelCount, processingMs: element.cycleMs };
-    case 'conveyor':
-      return { slotCount: element.slotCount, processingMs: element.transportMs };
-    case 'buffer':
-      return { slotCount: element.capacity, processingMs: element.handlingInMs };
-  }
+export function getSlotCount(element: ElementModel): number {
+  if (element.type === 'station') return element.parallelCount;
+  return element.type === 'conveyor' ? element.slotCount : element.capacity;
+}
+
+function getProcessingMs(element: ElementModel): number {
+  if (element.type === 'station') return element.cycleMs;
+  return element.type === 'conveyor' ? element.transportMs : element.handlingInMs;
 }
 
 function getHourlyStops(element: ElementModel): Downtime[] {
@@ -63,7 +62,8 @@ function findNextStopPartNumber(stops: readonly StopModel[], partNumber: number)
 }
 
 export function createStage(element: ElementModel, failures: readonly Interval[]): Stage {
-  const { slotCount, processingMs } = getTiming(element);
+  const slotCount = getSlotCount(element);
+  const processingMs = getProcessingMs(element);
   const handlingOutMs = element.type === 'buffer' ? element.handlingOutMs : 0;
   const partCountStops = element.stops.filter(({ trigger }) => trigger === 'everyParts');
   return {

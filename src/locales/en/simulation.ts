@@ -1,1 +1,102 @@
-export const simulation = {};
+export const simulation = {
+  title: 'Simulation',
+  run: 'Run simulation',
+  runAgain: 'Run again',
+  running: 'Simulating',
+  intro: {
+    title: 'What does a failure cost?',
+    message:
+      'Choose a period, add failures and run the simulation. It shows the output, what buffers save and where stations wait.',
+  },
+  notReady: {
+    title: 'This line cannot be simulated yet',
+    message: 'It needs at least one station, and a time for every station.',
+    editLine: 'Edit line',
+  },
+  period: {
+    label: 'Period',
+    shift: 'Shift %{period}',
+    custom: 'Custom',
+    customValue: 'Custom %{period}',
+    customTitle: 'Custom period',
+    hours: 'Hours',
+    hint: 'Up to %{max} hours.',
+    apply: 'Use this period',
+  },
+  failure: {
+    add: 'Add failure',
+    addToRun: 'Add to simulation',
+    edit: 'Edit failure',
+    remove: 'Remove the failure of %{name}',
+    title: '%{name} fails',
+    timing: 'after %{start}, for %{duration}',
+    clipped: 'Counted up to the end of the period',
+    station: 'Station',
+    stationChoice: 'Station: %{name}',
+    stationNumber: 'Station %{number}',
+    start: 'Starts after',
+    duration: 'Duration',
+    hint: 'The line starts empty, so buffers save nothing in a failure at 0 h.',
+    startsTooLate: 'The failure must start before the period ends at %{period}.',
+  },
+  failureCount: { one: '1 failure', other: '%{count} failures' },
+  noFailures: 'no failure',
+  result: {
+    lineChanged: 'The line has changed since this run. It shows the names and values it had then.',
+    setupChanged: 'This result is for %{setup}. Run again to apply your changes.',
+    goodParts: 'Good parts',
+    lost: 'lost',
+    saved: 'saved by buffers',
+    good: {
+      one: '1 part left the last station within %{period}.',
+      other: '%{count} parts left the last station within %{period}.',
+    },
+    lostNoFailure: 'No parts are lost, because no failure was simulated.',
+    lostZero: 'No parts are lost: the line makes the same number without failures.',
+    lostPositive: 'Without failures the line makes %{otherCount}, so they cost %{difference}.',
+    lostNegative:
+      'Without failures the line makes only %{otherCount}: here they shift parts and stops so that it makes %{difference} more.',
+    savedNoStorage: 'No parts are saved, because no buffer or conveyor lies between the stations.',
+    savedZero: 'No parts are saved: the line makes the same number without buffers and conveyors.',
+    savedPositive:
+      'Without buffers and conveyors it makes %{otherCount}, so they save %{difference}.',
+    savedNegative:
+      'Without buffers and conveyors it makes %{otherCount}: their handling, transport and stops cost %{difference} more than they save.',
+  },
+  outputChart: {
+    summary: 'Chart: output rises to %{goodCount} in %{period}.',
+    summaryWithFailures:
+      'Chart: output rises to %{goodCount} in %{period}, and to %{noFailureCount} without failures.',
+    output: 'Output',
+    noFailure: '%{partCount} without failures',
+  },
+  stations: {
+    heading: 'Utilisation',
+    note: '% of the period',
+    parallel: '×%{count} · times summed',
+  },
+  states: {
+    workingMs: 'Working',
+    blockedMs: 'Blocked',
+    idleMs: 'Idle',
+    plannedStopMs: 'Planned stop',
+    failureMs: 'Failure',
+  },
+  shortPlannedStop: 'Stop',
+  fill: {
+    heading: 'Fill levels',
+    note: 'lowest and highest',
+    neverUsed: 'Held no part for any length of time.',
+    neverEmpty: 'Held up to %{maxCount} and never ran empty.',
+    ranEmpty: 'Held up to %{maxCount}. Empty longest from %{start}, for %{duration}.',
+  },
+  runs: {
+    title: 'Saved runs',
+    count: { one: '1 saved run', other: '%{count} saved runs' },
+    goodParts: { one: '1 good part', other: '%{count} good parts' },
+    shown: 'Shown',
+    lineChanged: 'Line has changed',
+    delete: 'Delete the run of %{date}',
+    deleted: 'Run deleted',
+  },
+};

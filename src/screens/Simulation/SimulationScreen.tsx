@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import type { Line } from '@/domain/line/schema';
+import { calculateWorkingTimeMs } from '@/domain/line/workingTime';
+import { MS_PER_HOUR } from '@/domain/numbers/units';
+import type { SimRun } from '@/domain/simulation/schema';
+import { restrictSetupToStations, type SimulationSetup } from '@/domain/simulation/simRun';
+import { useLineResolution } from '@/hooks/useLineResolution';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useDatabase } from '@/store/databaseStore';
+import { listSimRuns } from '@/store/simulationActions';
+import { FailureList } from './FailureList';
+import { PeriodPicker } from './PeriodPicker';
+import { ResultList } from './ResultList';
+import { RunButton } from './RunButton';
+import { RunSummary } from './RunSummary';
+
+function LineSimulation({ line }: { line: Line }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const resolution = useLineResolution(line);
+  const simRuns = useDatabase((database) => database.simRuns);
+  const runs = useMemo(() => listSimRuns(simRuns, line.id), [simRuns, line.id]);
+  const [selectedRunId, setSelectedRunId] = useState<string>();
+  const [editedSetup, setEditedSetup] = useState<SimulationSetup>();
+
+  const run: SimRun | undefined = runs.find(({ id }) => id === selectedRunId) ?? runs[0];
+  const shiftH = calculateWorkingTimeMs(line) / MS_PER_HOUR;
+  const stations = line.elements.filter((element) => element.type === 'station');
+  // Until it is edited, the form follows the shown run.
+  const setup = restrictSetupToStations(
+    editedSetup ?? run ?? { periodH: shiftH, failures: [] },
+    stations,
+  );
+
+  function openSavedRun(savedRun: SimRun): void {
+    setEditedSetup(undefined);
+    setSelectedRunId(savedRun.id);
+  }
+
+  const isReady = resolution.status === 'ready';
+  return (
+    <Screen
+      title={t('simulation.title')}
+      layout="fixed"
+      footer={
+        isReady && (
+          <RunButton
+            resolvedLine={resolution}
+            setup={setup}
+            hasRun={run !== undefined}
+            onFinish={({ id }) => setSelectedRunId(id)}
+          />
+        )
+      }
+    >
+      <ResultList
+        run={run}
+        summary={
+          run && (
+            <RunSummary
+              run={run}
+              runs={runs}
+              resolution={resolution}
+              setup={setup}
+              onSelectRun={openSavedRun}
+            />
+          )
+        }
+        placeholder={
+          isReady ? (
+            <EmptyState
+              icon="activity"
+              title={t('simulation.intro.title')}
+              message={t('simulation.intro.message')}
+            />
+          ) : undefined
+        }
+      >
+        {isReady ? (
+          <>
+            <PeriodPicker
+              periodH={setup.periodH}
+              shiftH={shiftH}
+              onChange={(periodH) => setEditedSetup({ ...setup, periodH })}
+            />
+            <FailureList
+              setup={setup}
+              stations={stations}
+              onChange={(failures) => setEditedSetup({ ...setup, failures })}
+            />
+          </>
+        ) : (
+          <Notice
+            tone="warning"
+            title={t('simulation.notReady.title')}
+            message={t('simulation.notReady.message')}
+            actions={[
+              {
+                label: t('simulation.notReady.editLine'),
+                onPress: () => navigation.navigate('LineEditor', { lineId: line.id }),
+              },
+            ]}
+          />
+        )}
+      </ResultList>
+    </Screen>
+  );
+}
+
+export function SimulationScreen({ route }: StackScreenProps<'Simulation'>): ReactNode {
+  const line = useDatabase((database) => database.lines[route.params.lineId]);
+  return line ? <LineSimulation line={line} /> : null;
+}
