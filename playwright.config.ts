@@ -1,18 +1,8 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/findChromium';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const port = Number(process.env.PORT ?? 8090);
-
-function findChromium() {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const executablePath = CHROMIUM_COMMANDS.flatMap((command) =>
-    directories.map((directory) => path.join(directory, command)),
-  ).find((candidatePath) => existsSync(candidatePath));
-  if (!executablePath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
-  return executablePath;
-}
 
 export default defineConfig({
   testDir: 'e2e',
@@ -28,7 +18,7 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: { executablePath: findChromium() },
   },
   webServer: {
     command: `npx sirv output/web --dev --quiet --host 127.0.0.1 --port ${port}`,
