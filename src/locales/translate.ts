@@ -1,4 +1,4 @@
-import { I18n } from 'i18n-js';
+import { I18n, type TranslateOptions } from 'i18n-js';
 import type { Language } from '@/domain/settings';
 import { de } from './de';
 import { en } from './en';
@@ -19,8 +19,16 @@ export type Translate = (
   parameters?: Record<string, string | number>,
 ) => string;
 
+/** Replaces in one pass. The library's default also replaces placeholders inside a user's text. */
+function interpolate(i18n: I18n, message: string, parameters: TranslateOptions): string {
+  return message.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
+    String(parameters[name] ?? i18n.missingPlaceholder(i18n, placeholder, message, parameters)),
+  );
+}
+
 function createTranslator(language: Language): Translate {
   const i18n = new I18n({ en, de }, { locale: language });
+  i18n.interpolate = interpolate;
   return (key, parameters) => i18n.t(key, parameters);
 }
 
