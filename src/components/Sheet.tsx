@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { use, useId, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from '@/hooks/useTranslation';
 import { confirmDiscard } from './confirmation';
@@ -11,13 +11,15 @@ type SheetProps = SheetPanelProps & {
 };
 
 /**
- * A bottom sheet that is open while it is mounted. `SheetHost` draws it, so its children keep no
- * context but the navigation's, and stay mounted while it slides out: pass them data as props.
+ * A bottom sheet that is open while it is mounted and its screen is focused. `SheetHost` draws it,
+ * so its children keep no context but the navigation's, and stay mounted while it slides out: pass
+ * them data as props.
  */
 export function Sheet({ hasUnsavedChanges, onClose, ...panelProps }: SheetProps): null {
   const { t } = useTranslation();
   const id = useId();
   const navigation = use(NavigationContext);
+  const isFocused = useIsFocused();
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard(t))) onClose();
@@ -29,8 +31,10 @@ export function Sheet({ hasUnsavedChanges, onClose, ...panelProps }: SheetProps)
     </NavigationContext>
   );
 
-  useLayoutEffect(() => putSheet({ id, content, onDismiss: requestClose }));
-  useLayoutEffect(() => () => closeSheet(id), [id]);
+  useLayoutEffect(() => {
+    if (isFocused) putSheet({ id, content, onDismiss: requestClose });
+  });
+  useLayoutEffect(() => () => closeSheet(id), [id, isFocused]);
 
   return null;
 }

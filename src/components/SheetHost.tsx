@@ -1,6 +1,6 @@
 import findLast from 'lodash/findLast';
-import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -12,10 +12,11 @@ import { removeSheet, useSheetStack, type SheetEntry } from './sheetStack';
 const OPEN_DURATION_MS = 220;
 const CLOSE_DURATION_MS = 160;
 
-function SheetModal({ entry, isActive }: { entry: SheetEntry; isActive: boolean }): ReactNode {
+type SheetModalProps = { entry: SheetEntry; isActive: boolean; hostLayout?: LayoutRectangle };
+
+function SheetModal({ entry, isActive, hostLayout }: SheetModalProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   return (
     <View aria-hidden={!isActive} style={[styles.layer, !entry.isOpen && styles.closing]}>
@@ -23,9 +24,9 @@ function SheetModal({ entry, isActive }: { entry: SheetEntry; isActive: boolean 
         // A native modal would take the volume keys from the Android activity.
         coverScreen={false}
         isVisible={entry.isOpen}
-        deviceWidth={width}
-        // The window's height can exclude Android's system bars, which the backdrop must cover.
-        deviceHeight={height + insets.top + insets.bottom}
+        // The default, the window's size, can exclude Android's system bars.
+        deviceWidth={hostLayout?.width}
+        deviceHeight={hostLayout?.height}
         backdropColor={colors.backdrop}
         backdropOpacity={0.55}
         animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
@@ -42,7 +43,8 @@ function SheetModal({ entry, isActive }: { entry: SheetEntry; isActive: boolean 
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
-          style={styles.area}
+          pointerEvents="box-none"
+          style={styles.fill}
         >
           <View style={[styles.area, { marginTop: insets.top + SPACING.xl }]}>{entry.content}</View>
         </KeyboardAvoidingView>
@@ -54,17 +56,23 @@ function SheetModal({ entry, isActive }: { entry: SheetEntry; isActive: boolean 
 /** Draws all sheets over `children`, which screen readers skip while one is open. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const entries = useSheetStack((state) => state.entries);
+  const [hostLayout, setHostLayout] = useState<LayoutRectangle>();
   const activeEntry = findLast(entries, (entry) => entry.isOpen);
 
   useEffect(() => () => useSheetStack.setState({ entries: [] }), []);
 
   return (
-    <View style={styles.host}>
+    <View style={styles.host} onLayout={(event) => setHostLayout(event.nativeEvent.layout)}>
       <View aria-hidden={activeEntry !== undefined} collapsable={false} style={styles.host}>
         {children}
       </View>
       {entries.map((entry) => (
-        <SheetModal key={entry.id} entry={entry} isActive={entry === activeEntry} />
+        <SheetModal
+          key={entry.id}
+          entry={entry}
+          isActive={entry === activeEntry}
+          hostLayout={hostLayout}
+        />
       ))}
     </View>
   );
@@ -72,6 +80,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   host: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
   layer: StyleSheet.absoluteFill,
   closing: { pointerEvents: 'none' },
   modal: { margin: 0 },

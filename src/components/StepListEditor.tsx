@@ -124,7 +124,10 @@ export function StepListEditor({
         <View style={styles.header}>
           {header}
           {!isHidden && (
-            <View onLayout={(event) => (stepsOffsetRef.current = event.nativeEvent.layout.y)}>
+            <View
+              style={styles.heading}
+              onLayout={(event) => (stepsOffsetRef.current = event.nativeEvent.layout.y)}
+            >
               <SectionLabel label={t('common.stepEditor.steps')} trailing={modeControl} />
               <FieldMessage error={error} hint={hint} />
             </View>
@@ -145,6 +148,7 @@ export function StepListEditor({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  heading: { gap: SPACING.xs },
   footer: { gap: SPACING.md },
   modeControl: { width: 150 },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACING } from '@/theme/metrics';
+import { TEXT_STYLES } from '@/theme/textStyles';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
@@ -95,6 +96,7 @@ const useStyles = createStylesHook(({ colors, scheme }) => ({
   focused: { borderColor: colors.textPrimary },
   invalid: { borderColor: colors.danger },
   multiline: {
+    lineHeight: TEXT_STYLES.body.lineHeight,
     minHeight: 120,
     maxHeight: 220,
     paddingVertical: SPACING.md,

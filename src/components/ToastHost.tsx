@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useTranslation } from '@/hooks/useTranslation';
+import { applyAlpha } from '@/theme/colors';
 import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
-import { createStylesHook } from '@/theme/useTheme';
+import { createStylesHook, InvertedTheme } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -39,7 +41,11 @@ function ToastCard({ message, tone = 'success', onUndo }: ToastContent): ReactNo
 
 const TOAST_CONFIG: ToastConfig = {
   app: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
-    isVisible ? <ToastCard {...props} /> : null,
+    isVisible ? (
+      <InvertedTheme>
+        <ToastCard {...props} />
+      </InvertedTheme>
+    ) : null,
   // The library renders this type, hidden, until the first toast.
   success: () => null,
 };
@@ -49,10 +55,16 @@ export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxBottom = useWindowDimensions().height - insets.top - MIN_TOAST_AREA_HEIGHT;
-  const bottom = Math.min(useMaxToastClearance(), maxBottom);
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottom = Math.min(keyboardHeight + useMaxToastClearance(), maxBottom);
   return (
     <View style={[styles.area, { bottom }]}>
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={SPACING.sm} />
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={SPACING.sm}
+      />
     </View>
   );
 }
@@ -69,10 +81,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    backgroundColor: colors.surface,
-    boxShadow: `0 4px 16px ${colors.shadow}`,
+    backgroundColor: colors.background,
+    boxShadow: `0 4px 16px ${applyAlpha(colors.backdrop, 0.35)}`,
   },
   message: { flex: 1 },
 }));

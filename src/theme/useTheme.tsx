@@ -29,6 +29,12 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
+/** Gives its children the opposite theme, so that they stand out from everything around them. */
+export function InvertedTheme({ children }: { children: ReactNode }): ReactNode {
+  const invertedTheme = useTheme().scheme === 'dark' ? LIGHT_THEME : DARK_THEME;
+  return <ThemeContext value={invertedTheme}>{children}</ThemeContext>;
+}
+
 /** Call at module level. The returned hook gives the style sheet of the current theme. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (theme: Theme) => Styles,
