@@ -11,8 +11,8 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { StopwatchIllustration } from '@/components/StopwatchIllustration';
 import type { Study } from '@/domain/study/schema';
 import { findStudies } from '@/domain/study/studyList';
+import { useDatabaseWhileFocused } from '@/hooks/useDatabaseWhileFocused';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useDatabase } from '@/store/databaseStore';
 import { SPACING } from '@/theme/metrics';
 import { RenameStudySheet } from './RenameStudySheet';
 import { StartStopwatchButton } from './StartStopwatchButton';
@@ -23,7 +23,7 @@ import { StudyRow } from './StudyRow';
 export function StudiesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const studies = useDatabase((database) => database.studies);
+  const studies = useDatabaseWhileFocused((database) => database.studies);
   /** Undefined while the search is closed. */
   const [query, setQuery] = useState<string>();
   const [menuStudyId, setMenuStudyId] = useState<string>();
