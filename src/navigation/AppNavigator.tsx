@@ -5,20 +5,34 @@ import {
   type InitialState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { RecordingBanner } from '@/components/RecordingBanner';
+import { ScreenBannerContext } from '@/components/Screen';
 import { SheetHost } from '@/components/SheetHost';
 import { KeyTestScreen } from '@/screens/KeyTest/KeyTestScreen';
 import { NewStudyScreen } from '@/screens/NewStudy/NewStudyScreen';
 import { SimulationScreen } from '@/screens/Simulation/SimulationScreen';
 import { StudyDetailScreen } from '@/screens/StudyDetail/StudyDetailScreen';
+import { RecorderScreen } from '@/screens/Recorder/RecorderScreen';
 import { useTheme } from '@/theme/useTheme';
 import { navigationRef } from './navigationRef';
+import { PinnedWhileRecording } from './PinnedWhileRecording';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useStopNavigation } from './useStopNavigation';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <PinnedWhileRecording>
+      <ScreenBannerContext value={<RecordingBanner />}>{children}</ScreenBannerContext>
+    </PinnedWhileRecording>
+  );
+}
+
 export function AppNavigator({ initialState }: { initialState?: InitialState }): ReactNode {
+  useStopNavigation();
   const { scheme, colors } = useTheme();
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -33,12 +47,20 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
       documentTitle={{ enabled: false }}
     >
       <SheetHost>
-        <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, freezeOnBlur: true }}
+          screenLayout={renderScreenLayout}
+        >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="KeyTest" component={KeyTestScreen} />
           <Stack.Screen name="NewStudy" component={NewStudyScreen} />
           <Stack.Screen name="Simulation" component={SimulationScreen} />
           <Stack.Screen name="StudyDetail" component={StudyDetailScreen} />
+          <Stack.Screen
+            name="Recorder"
+            component={RecorderScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
         </Stack.Navigator>
       </SheetHost>
     </NavigationContainer>

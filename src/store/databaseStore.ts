@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { createEmptyDatabase, type Database } from '@/domain/database';
 import type { TaskOptions } from '@/domain/task';
@@ -31,9 +32,13 @@ export function getDatabase(): Database {
   return useDatabaseStore.getState().database;
 }
 
+/** Below a provider with a value, `useDatabase` reads that version instead of the latest. */
+export const PinnedDatabaseContext = createContext<Database | undefined>(undefined);
+
 /** `selector` must return a stored value or a primitive; derive anything else with `useMemo`. */
 export function useDatabase<Selection>(selector: (database: Database) => Selection): Selection {
-  return useDatabaseStore((state) => selector(state.database));
+  const pinnedDatabase = use(PinnedDatabaseContext);
+  return useDatabaseStore((state) => selector(pinnedDatabase ?? state.database));
 }
 
 function setWriteFailure(hasWriteFailure: boolean): void {

@@ -14,6 +14,7 @@ import { findStudies } from '@/domain/study/studyList';
 import { useDatabaseWhileFocused } from '@/hooks/useDatabaseWhileFocused';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
+import { RecordingCard } from './RecordingCard';
 import { RenameStudySheet } from './RenameStudySheet';
 import { StartStopwatchButton } from './StartStopwatchButton';
 import { StorageNotices } from './StorageNotices';
@@ -54,6 +55,7 @@ export function StudiesScreen(): ReactNode {
 
   const listHeader = (
     <View style={styles.listHeader}>
+      <RecordingCard />
       <StorageNotices />
       {listedStudies.length > 0 && (
         <SectionLabel
@@ -93,6 +95,7 @@ export function StudiesScreen(): ReactNode {
       title={t('common.appName')}
       backButton="none"
       layout="fixed"
+      hidesBanner
       actions={hasStudies && searchButton}
       floatingAction={showsFab && <Fab label={t('studies.newStudy')} onPress={openNewStudy} />}
     >

@@ -1,7 +1,13 @@
 import { LimitError, LIMITS } from '@/domain/limits';
 import { getTimeLimit } from '@/domain/recorder/applyJournal';
 import type { RecorderInput } from '@/domain/recorder/journal';
-import { createRecording, createRecordingId, isRecordingActive } from '@/domain/recorder/recording';
+import {
+  createRecording,
+  createRecordingId,
+  getResumeRemainingMs,
+  getTimelinePositionMs,
+  isRecordingActive,
+} from '@/domain/recorder/recording';
 import type { Recording } from '@/domain/recorder/schema';
 import {
   discardUnfinishedMeasurement,
@@ -11,6 +17,7 @@ import type { Study } from '@/domain/study/schema';
 import { getCurrentRevision } from '@/domain/study/study';
 import { getDatabase, updateDatabase } from '../databaseStore';
 import { getServices } from '../services';
+import { deleteStudy } from '../studyActions';
 import { RecordingActiveError, updateRevision } from '../studyUpdates';
 import { refreshInputStatus, startCapture, stopCapture } from './capture';
 import { syncJournal } from './journalSync';
@@ -71,6 +78,23 @@ export function closeRecorder(): Promise<void> {
     if (recording && isRecordingActive(recording)) await startCapture(recording);
     else if (recording?.progress.phase === 'ready') setRecording(undefined);
   });
+}
+
+/** Deletes a study that has no times and whose recording never started. */
+export async function discardUnstartedStudy(studyId: string): Promise<void> {
+  await closeRecorder();
+  const study = getDatabase().studies[studyId];
+  const isUnused = study?.revisions.every(({ timeEntries }) => timeEntries.itemCount === 0);
+  if (isUnused && getRecording()?.studyId !== studyId) deleteStudy(studyId);
+}
+
+export function getCurrentPositionMs(recording: Recording): number {
+  return getTimelinePositionMs(recording, getServices().recorderInput.getTimestamp());
+}
+
+/** How much longer `recording` can be resumed; 0 or less if it cannot. */
+export function getResumeTimeoutMs(recording: Recording): number {
+  return getResumeRemainingMs(recording, getCurrentPositionMs(recording));
 }
 
 /** Continues the stopped recording as if Stop had not been pressed. */

@@ -1,8 +1,4 @@
-import {
-  getResumeRemainingMs,
-  getTimelinePositionMs,
-  isRecordingActive,
-} from '@/domain/recorder/recording';
+import { isRecordingActive } from '@/domain/recorder/recording';
 import type { Recording } from '@/domain/recorder/schema';
 import { getDatabase } from '../databaseStore';
 import { getServices } from '../services';
@@ -14,7 +10,13 @@ import {
   stopCapture,
 } from './capture';
 import { syncJournal } from './journalSync';
-import { closeRecorder, resetTransitionQueue, sendInput } from './recorderActions';
+import {
+  closeRecorder,
+  getCurrentPositionMs,
+  getResumeTimeoutMs,
+  resetTransitionQueue,
+  sendInput,
+} from './recorderActions';
 
 /** A key that is still down at launch sends its next repeat or its release within this time. */
 const RELEASE_TIMEOUT_MS = 2_000;
@@ -37,15 +39,12 @@ function subscribeToInput(): void {
   ];
 }
 
-function getNowMs(recording: Recording): number {
-  return getTimelinePositionMs(recording, getServices().recorderInput.getTimestamp());
-}
-
 /** The release of a press that the process died in never arrives, so the clock would stand still. */
 function cancelAbandonedPress(recording: Recording): void {
   const { pendingPress } = recording.keyState;
   if (!pendingPress) return;
-  const remainingMs = pendingPress.lastEventAtMs + RELEASE_TIMEOUT_MS - getNowMs(recording);
+  const remainingMs =
+    pendingPress.lastEventAtMs + RELEASE_TIMEOUT_MS - getCurrentPositionMs(recording);
   releaseTimer = setTimeout(
     () => {
       if (getDatabase().recorder.recording?.keyState.pendingPress !== pendingPress) return;
@@ -73,7 +72,6 @@ export async function restoreRecorder(): Promise<InitialScreen | undefined> {
   }
   await stopCapture();
   if (!recording) return undefined;
-  const hasJustStopped =
-    wasActive || replayedCount > 0 || getResumeRemainingMs(recording, getNowMs(recording)) > 0;
+  const hasJustStopped = wasActive || replayedCount > 0 || getResumeTimeoutMs(recording) > 0;
   return hasJustStopped ? { name: 'StudyDetail', studyId: recording.studyId } : undefined;
 }

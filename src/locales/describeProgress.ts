@@ -1,0 +1,19 @@
+import type { Progress } from '@/domain/recorder/schema';
+import type { StudyMode } from '@/domain/study/schema';
+import type { Translate } from './translate';
+
+/** Returns 'Cycle 7' or, for a stopwatch, 'Lap 7'. */
+export function describeCycle({ cycleIndex }: Progress, mode: StudyMode, t: Translate): string {
+  return t(mode === 'simple' ? 'recorder.lapNumber' : 'recorder.cycleNumber', {
+    number: cycleIndex + 1,
+  });
+}
+
+/** Returns 'Step 3 of 5'. */
+export function describeStep(
+  { currentStepIndex }: Progress,
+  stepCount: number,
+  t: Translate,
+): string {
+  return t('recorder.stepPosition', { number: currentStepIndex + 1, stepCount });
+}

@@ -1,0 +1,30 @@
+import uniqueId from 'lodash/uniqueId';
+import { useEffect } from 'react';
+import { useDatabaseStore } from '@/store/databaseStore';
+import { navigationRef } from './navigationRef';
+
+/** Closes the Recorder and puts the study's detail screen on top, once. */
+function showStudyDetail(studyId: string): void {
+  const state = navigationRef.getRootState();
+  if (!state) return;
+  const routes = state.routes.filter(({ name, params = {} }) => {
+    const isSameStudy = 'studyId' in params && params.studyId === studyId;
+    return name !== 'Recorder' && !(name === 'StudyDetail' && isSameStudy);
+  });
+  routes.push({ key: uniqueId('StudyDetail-'), name: 'StudyDetail', params: { studyId } });
+  navigationRef.reset({ ...state, routes, index: routes.length - 1 });
+}
+
+/** Stop leads to Study Detail, whether it came from a key, the notification or the screen. */
+export function useStopNavigation(): void {
+  useEffect(
+    () =>
+      useDatabaseStore.subscribe((state, previousState) => {
+        const { recording } = state.database.recorder;
+        const previousPhase = previousState.database.recorder.recording?.progress.phase;
+        const hasStopped = recording?.progress.phase === 'stopped' && previousPhase !== 'stopped';
+        if (hasStopped && navigationRef.isReady()) showStudyDetail(recording.studyId);
+      }),
+    [],
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { ScalePressable } from '@/components/ScalePressable';
+import type { RecordingView } from '@/hooks/useRecordingView';
+import { useTranslation } from '@/hooks/useTranslation';
+import { sendInput } from '@/store/recorder/recorderActions';
+import { RADIUS, SPACING } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/useTheme';
+
+/** Step timer: a tap ends the running step and starts the tapped one. */
+export function StepGrid({ view: { recording, steps } }: { view: RecordingView }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { phase, currentStepIndex, timeCountByStep } = recording.progress;
+  return (
+    <View style={styles.grid}>
+      {steps.map(({ id, name }, stepIndex) => {
+        const isCurrent = phase !== 'ready' && stepIndex === currentStepIndex;
+        return (
+          <ScalePressable
+            key={id}
+            aria-label={t('recorder.startStep', { stepName: name })}
+            aria-selected={isCurrent}
+            onPress={() => sendInput({ type: 'selectStep', stepIndex })}
+            style={[styles.cell, isCurrent && styles.currentCell]}
+          >
+            <AppText
+              preset="bodyStrong"
+              color={isCurrent ? 'textInverse' : 'textPrimary'}
+              numberOfLines={2}
+              style={styles.name}
+            >
+              {name}
+            </AppText>
+            <AppText preset="figureSmall" color={isCurrent ? 'textInverse' : 'textMuted'}>
+              {`${timeCountByStep[stepIndex] ?? 0}×`}
+            </AppText>
+          </ScalePressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: 60,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  currentCell: { backgroundColor: colors.textPrimary },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '@/theme/metrics';
+import { CurrentStepCard } from './CurrentStepCard';
+import { LastTimes } from './LastTimes';
+import { useRecorderLayout, type RecorderBodyProps } from './layout';
+import { StepGrid } from './StepGrid';
+import { StepStrip } from './StepStrip';
+
+/** The body of a time study or a step timer. The current step never scrolls out of view. */
+export function StepRecorder({
+  view,
+  listedRevision,
+  analysis,
+  notice,
+}: RecorderBodyProps): ReactNode {
+  const { isCompact } = useRecorderLayout();
+  const { study, steps, recording } = view;
+  const { currentStepIndex } = recording.progress;
+  const stepAnalysis = analysis.steps.find(({ step }) => step.id === steps[currentStepIndex].id);
+  return (
+    <>
+      <View style={styles.section}>
+        {study.mode === 'time' && !isCompact && (
+          <StepStrip steps={steps} currentIndex={currentStepIndex} />
+        )}
+        <CurrentStepCard view={view} usualMs={stepAnalysis?.valueMs ?? null} />
+      </View>
+      <ScrollView contentContainerStyle={styles.section}>
+        {notice}
+        {study.mode === 'steptimer' && <StepGrid view={view} />}
+        <LastTimes revision={listedRevision} unit={study.unit} accuracy={analysis.cycleAccuracy} />
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});
