@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { getDatabase } from '@/store/databaseStore';
 import { getServices } from '@/store/services';
 import { buildDatabase, buildStudy } from './builders';
@@ -10,10 +9,7 @@ export function installFakeTimers() {
   beforeEach(() =>
     jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] }),
   );
-  afterEach(() => {
-    screen.unmount();
-    jest.useRealTimers();
-  });
+  afterEach(() => jest.useRealTimers());
 }
 
 export function renderRecorder(study = buildStudy(), services = undefined) {

@@ -27,8 +27,9 @@ export async function renderApp({ database, services = createFakeServices(), rou
   if (route) await navigateTo(...route);
   return {
     services,
-    async relaunch() {
+    async relaunch({ whileClosed = () => {} } = {}) {
       screen.unmount();
+      whileClosed();
       await renderApp({ services });
     },
   };

@@ -30,7 +30,7 @@ async function openRecorder({ app, page, t }, study, otherStudies = []) {
   await page.clock.install();
   await app.launch(buildDatabase({ studies: [study, ...otherStudies] }));
   await app.pressRow(study.name);
-  await page.getByRole('button', { name: t('studyDetail.continueRecording') }).click();
+  await page.getByRole('button', { name: t('studyDetail.actions.continue') }).click();
   await page.getByRole('timer').waitFor();
 }
 

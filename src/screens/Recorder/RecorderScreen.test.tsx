@@ -64,10 +64,11 @@ describe('display', () => {
 
   test('a clock tick re-renders only the clocks', async () => {
     await startRecording(buildStudy({ cyclesMs: [[1_000, 2_000, 3_000]] }));
+    await advanceClock(250);
     // A component that renders again passes a new props object to each of its host elements.
     const listHostElements = () => screen.root.findAll(({ type }) => type === 'Text');
     const previousProps = new Set(listHostElements().map(({ props }) => props));
-    await advanceClock(1_250);
+    await advanceClock(1_000);
     const renderedTexts = listHostElements()
       .filter(({ props }) => !previousProps.has(props))
       .map(({ children }) => children[0]);

@@ -27,7 +27,7 @@ export function RecordButton({ study, revision }: RevisionProps): ReactNode {
       icon={isBeingRecorded ? 'disc' : 'play'}
       variant={isBeingRecorded ? 'accent' : 'primary'}
       label={t(`studyDetail.actions.${isBeingRecorded ? 'returnToRecording' : idleAction}`)}
-      onPress={() => navigation.navigate('Recorder', params)}
+      onPress={() => navigation.navigate('Recorder', params, { pop: true })}
     />
   );
 }

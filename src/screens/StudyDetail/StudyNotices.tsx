@@ -6,6 +6,7 @@ import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackScreenProps } from '@/navigation/routes';
 import { FrequencyOffer } from './FrequencyOffer';
+import { StoppedRecordingNotice } from './StoppedRecordingNotice';
 import type { RevisionProps } from './tabProps';
 
 export function StudyNotices({ study, revision }: RevisionProps): ReactNode {
@@ -29,6 +30,7 @@ export function StudyNotices({ study, revision }: RevisionProps): ReactNode {
           ]}
         />
       )}
+      <StoppedRecordingNotice study={study} revision={revision} />
       {isBeingRecorded && <Notice icon="lock" message={t('studyDetail.recordingLock')} />}
       {study.mode === 'steptimer' && !isBeingRecorded && (
         <FrequencyOffer study={study} revision={revision} />
