@@ -21,7 +21,7 @@ test.beforeEach(async ({ app, page }) => {
   await app.launch();
   await app.pressControl('New study');
   await app.enterText('Name', 'Press bearing');
-  await app.pressControl('Text', 'tab');
+  await app.pressControl('Text', 'radio');
   await app.enterText('Steps, one per line', 'A\nB\nC');
   await app.pressControl('Save and record');
   await page.getByRole('timer').waitFor();

@@ -10,8 +10,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewStudy: undefined;
-  /** `isProvisional`: the study was created without a form, and is dropped if it is never started. */
-  Recorder: { studyId: string; isProvisional?: boolean };
+  Recorder: { studyId: string };
   VideoMarker: { studyId: string; revisionId?: string; positionMs?: number };
   StudyDetail: { studyId: string; revisionId?: string };
   EditSteps: { studyId: string; revisionId: string };

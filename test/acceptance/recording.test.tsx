@@ -13,7 +13,7 @@ async function createStudyWithThreeSteps() {
   const app = await renderApp();
   await pressControl('New study');
   await enterText('Name', 'Press bearing');
-  await pressControl('Text', 'tab');
+  await pressControl('Text', 'radio');
   await enterText('Steps, one per line', 'A\nB\nC');
   await pressControl('Save and record');
   return app;

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { describeError, runAction } from '@/components/runAction';
@@ -11,11 +11,7 @@ import { useRecordingView } from '@/hooks/useRecordingView';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useDatabase } from '@/store/databaseStore';
-import {
-  closeRecorder,
-  discardUnstartedStudy,
-  openRecorder,
-} from '@/store/recorder/recorderActions';
+import { closeRecorder, openRecorder } from '@/store/recorder/recorderActions';
 import { getServices } from '@/store/services';
 import { Recorder } from './Recorder';
 
@@ -107,13 +103,6 @@ function StudyRecorder({ study, navigation }: StudyRecorderProps): ReactNode {
 }
 
 export function RecorderScreen({ route, navigation }: StackScreenProps<'Recorder'>): ReactNode {
-  const { studyId, isProvisional } = route.params;
-  const study = useDatabase((database) => database.studies[studyId]);
-  useEffect(() => {
-    if (!isProvisional) return undefined;
-    return navigation.addListener('beforeRemove', () =>
-      runAction(() => discardUnstartedStudy(studyId)),
-    );
-  }, [navigation, studyId, isProvisional]);
+  const study = useDatabase((database) => database.studies[route.params.studyId]);
   return study && <StudyRecorder study={study} navigation={navigation} />;
 }

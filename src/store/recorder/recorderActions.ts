@@ -17,7 +17,6 @@ import type { Study } from '@/domain/study/schema';
 import { getCurrentRevision } from '@/domain/study/study';
 import { getDatabase, updateDatabase } from '../databaseStore';
 import { getServices } from '../services';
-import { deleteStudy } from '../studyActions';
 import { RecordingActiveError, updateRevision } from '../studyUpdates';
 import { refreshInputStatus, startCapture, stopCapture } from './capture';
 import { syncJournal } from './journalSync';
@@ -78,14 +77,6 @@ export function closeRecorder(): Promise<void> {
     if (recording && isRecordingActive(recording)) await startCapture(recording);
     else if (recording?.progress.phase === 'ready') setRecording(undefined);
   });
-}
-
-/** Deletes a study that has no times and whose recording never started. */
-export async function discardUnstartedStudy(studyId: string): Promise<void> {
-  await closeRecorder();
-  const study = getDatabase().studies[studyId];
-  const isUnused = study?.revisions.every(({ timeEntries }) => timeEntries.itemCount === 0);
-  if (isUnused && getRecording()?.studyId !== studyId) deleteStudy(studyId);
 }
 
 export function getCurrentPositionMs(recording: Recording): number {
