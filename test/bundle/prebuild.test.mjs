@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
@@ -8,7 +8,7 @@ import configPlugins from 'expo/config-plugins.js';
 
 const { AndroidConfig, XML } = configPlugins;
 
-const PROJECT_ENTRIES = ['app.json', 'package.json', 'assets', 'modules', 'plugins'];
+const SKIPPED_ENTRIES = ['.git', 'node_modules', 'output', 'android', 'ios'];
 const FORBIDDEN_PERMISSIONS = [
   'INTERNET',
   'ACCESS_NETWORK_STATE',
@@ -35,7 +35,8 @@ function getMergeRules(manifest, permissionName) {
 }
 
 before(() => {
-  for (const entry of PROJECT_ENTRIES) cpSync(entry, resolvePath(entry), { recursive: true });
+  const entries = readdirSync('.').filter((entry) => !SKIPPED_ENTRIES.includes(entry));
+  for (const entry of entries) cpSync(entry, resolvePath(entry), { recursive: true });
   symlinkSync(path.resolve('node_modules'), resolvePath('node_modules'), 'junction');
   execSync('npx expo prebuild --no-install', {
     cwd: projectDirectory,
