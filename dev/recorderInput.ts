@@ -76,7 +76,9 @@ const KEYS_BY_NAME: Record<string, 'volumeUp' | 'volumeDown' | undefined> = {
 
 /** In a browser, the arrow keys act as the volume keys. */
 export function createBrowserRecorderInput(): RecorderInputService {
-  const recorderInput = createRecorderInputStandIn('foregroundOnly');
+  // The screenshot scenes set this item to show the screens of other phones.
+  const keyCapture = localStorage.getItem('centitakt-dev/keyCapture') ?? 'foregroundOnly';
+  const recorderInput = createRecorderInputStandIn(keyCapture as RecorderInputStatus['keyCapture']);
 
   function handleKeyEvent(event: KeyboardEvent): void {
     const key = KEYS_BY_NAME[event.key];

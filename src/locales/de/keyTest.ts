@@ -12,37 +12,37 @@ export const keyTest = {
   checks: {
     press: {
       name: 'Lauter drücken',
-      purpose: 'Nächster Abschnitt',
       instruction: 'Lauter drücken',
-      detail: 'Einmal kurz. Die Lautstärke bleibt, wie sie ist.',
+      detail: 'Ein kurzer Druck wechselt zum nächsten Abschnitt.',
     },
     hold: {
       name: 'Lauter halten',
-      purpose: 'Unterbrechung',
       instruction: 'Lauter halten',
-      detail: 'Halten Sie die Taste eine volle Sekunde und lassen Sie dann los.',
+      detail: 'Nach einer Sekunde loslassen. So beginnt eine Unterbrechung.',
     },
     volumeDown: {
       name: 'Leiser drücken',
-      purpose: 'Start und Stopp',
       instruction: 'Leiser drücken',
-      detail: 'Einmal kurz.',
+      detail: 'Das startet und stoppt eine Aufnahme.',
     },
     screenOffPress: {
       name: 'Drücken bei Display aus',
-      purpose: 'Nächster Abschnitt',
       instruction: 'Display ausschalten',
       detail:
         'Drücken Sie dann Lauter, achten Sie auf die Vibration und kehren Sie hierher zurück.',
     },
     screenOffHold: {
       name: 'Halten bei Display aus',
-      purpose: 'Unterbrechung',
       instruction: 'Display erneut ausschalten',
       detail: 'Halten Sie dann Lauter eine volle Sekunde und kehren Sie hierher zurück.',
     },
   },
-  results: { pending: 'Offen', passed: 'Geht', failed: 'Geht nicht', unsupported: 'Entfällt' },
+  results: {
+    pending: 'Offen',
+    passed: 'Funktioniert',
+    failed: 'Keine Reaktion',
+    unsupported: 'Entfällt',
+  },
   resultLabel: 'Ergebnis',
   verdicts: {
     complete: {

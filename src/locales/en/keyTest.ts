@@ -12,32 +12,27 @@ export const keyTest = {
   checks: {
     press: {
       name: 'Press volume up',
-      purpose: 'Next step',
       instruction: 'Press volume up',
-      detail: 'One short press. The volume stays as it is.',
+      detail: 'In a recording, a short press moves on to the next step.',
     },
     hold: {
       name: 'Hold volume up',
-      purpose: 'Interruption',
       instruction: 'Hold volume up',
-      detail: 'Keep it down for a full second, then let go.',
+      detail: 'Let go after a second. This starts an interruption.',
     },
     volumeDown: {
       name: 'Press volume down',
-      purpose: 'Start and stop',
       instruction: 'Press volume down',
-      detail: 'One short press.',
+      detail: 'This starts and stops a recording.',
     },
     screenOffPress: {
       name: 'Press with the screen off',
-      purpose: 'Next step',
       instruction: 'Turn the screen off',
       detail: 'Then press volume up, feel for the vibration and come back here.',
     },
     screenOffHold: {
       name: 'Hold with the screen off',
-      purpose: 'Interruption',
-      instruction: 'Turn the screen off again',
+      instruction: 'Screen off again',
       detail: 'Then hold volume up for a full second and come back here.',
     },
   },
