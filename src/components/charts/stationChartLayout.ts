@@ -30,7 +30,7 @@ export type StationChartLayout = {
 type ChartData = { bars: readonly StationBar[]; taktMs: number; msPerUnit: number };
 
 /** The smallest of 1, 2 or 5 times a power of ten that needs few enough ticks. */
-function chooseTickInterval(maxValue: number): number {
+export function chooseTickInterval(maxValue: number): number {
   const minInterval = maxValue / MAX_TICK_INTERVAL_COUNT;
   const magnitude = 10 ** Math.floor(Math.log10(minInterval));
   return magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minInterval) ?? 10);

@@ -18,9 +18,9 @@ export const simulation: typeof english = {
   period: {
     label: 'Zeitraum',
     shift: 'Schicht %{period}',
-    custom: 'Eigener',
-    customValue: 'Eigener %{period}',
-    customTitle: 'Eigener Zeitraum',
+    custom: 'Frei',
+    customValue: 'Frei: %{period}',
+    customTitle: 'Freier Zeitraum',
     hours: 'Stunden',
     hint: 'Bis zu %{max} Stunden.',
     apply: 'Zeitraum übernehmen',
@@ -80,7 +80,7 @@ export const simulation: typeof english = {
   stations: {
     heading: 'Auslastung',
     note: '% des Zeitraums',
-    parallel: '×%{count} · Zeiten summiert',
+    parallel: '×%{count} · summiert',
   },
   states: {
     workingMs: 'Arbeit',

@@ -73,7 +73,7 @@ export const simulation = {
   stations: {
     heading: 'Utilisation',
     note: '% of the period',
-    parallel: '×%{count} · times summed',
+    parallel: '×%{count} · summed',
   },
   states: {
     workingMs: 'Working',

@@ -43,11 +43,11 @@ export const FillLevelRow = memo(function FillLevelRow({
               <Line x2={size.width} stroke={colors.divider} />
               <Path
                 d={createStepAreaPath(levels.maxPartCounts, capacity, size)}
-                fill={applyAlpha(areaColor, 0.35)}
+                fill={applyAlpha(areaColor, 0.25)}
               />
               <Path
                 d={createStepAreaPath(levels.minPartCounts, capacity, size)}
-                fill={applyAlpha(areaColor, 0.85)}
+                fill={applyAlpha(areaColor, 0.6)}
               />
             </>
           )}

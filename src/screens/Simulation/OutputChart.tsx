@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Path, type LineProps } from 'react-native-svg';
+import Svg, { G, Line, Path, Text as SvgText, type LineProps } from 'react-native-svg';
 import { AppText } from '@/components/AppText';
 import { formatHours } from '@/domain/simulation/formatTimes';
 import type { SimRun } from '@/domain/simulation/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { applyAlpha } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
+import { TEXT_STYLES } from '@/theme/textStyles';
 import { useTheme } from '@/theme/useTheme';
-import { createCurvePath } from './chartGeometry';
+import { createCurvePath, listCountTicks, type PlotSize } from './chartGeometry';
 import { FAILURE_BAND_ALPHA, PeriodChart } from './PeriodChart';
 
 const PLOT_HEIGHT = 120;
@@ -27,6 +28,20 @@ function LegendEntry({ label, stroke }: { label: string; stroke: Stroke }): Reac
       </AppText>
     </View>
   );
+}
+
+/** The labels hang under their lines on the left, where the curves are still low. */
+function CountGrid({ maxCount, size }: { maxCount: number; size: PlotSize }): ReactNode {
+  const { colors } = useTheme();
+  const { fontFamily, fontSize } = TEXT_STYLES.figureMicro;
+  return listCountTicks(maxCount, size.height).map(({ count, y }) => (
+    <G key={count}>
+      <Line x2={size.width} y1={y} y2={y} stroke={colors.divider} />
+      <SvgText y={y + fontSize} fontFamily={fontFamily} fontSize={fontSize} fill={colors.textMuted}>
+        {String(count)}
+      </SvgText>
+    </G>
+  ));
 }
 
 /** The cumulative output, against that of the run without failures. */
@@ -62,6 +77,7 @@ export function OutputChart({ run }: { run: SimRun }): ReactNode {
           const outputPath = createCurvePath(outputPartCounts, maxCount, size);
           return (
             <>
+              <CountGrid maxCount={maxCount} size={size} />
               <Path
                 d={`${outputPath}V${size.height}Z`}
                 fill={applyAlpha(colors.chartAccent, 0.08)}

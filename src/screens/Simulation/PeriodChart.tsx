@@ -15,7 +15,7 @@ import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { listTickHours, type PlotSize } from './chartGeometry';
 
-export const FAILURE_BAND_ALPHA = 0.22;
+export const FAILURE_BAND_ALPHA = 0.25;
 const INITIAL_WIDTH = 320;
 /** Keeps a short failure visible in a long period. */
 const MIN_BAND_WIDTH = 2;
@@ -58,6 +58,7 @@ export function PeriodChart({ setup, height, summary, renderPlot }: PeriodChartP
               stroke={colors.controlBorder}
             />
           ))}
+          {renderPlot({ width, height })}
           {mergeFailureIntervals(setup).map(({ startMs, durationMs }) => (
             <Rect
               key={startMs}
@@ -67,7 +68,6 @@ export function PeriodChart({ setup, height, summary, renderPlot }: PeriodChartP
               fill={applyAlpha(colors.danger, FAILURE_BAND_ALPHA)}
             />
           ))}
-          {renderPlot({ width, height })}
         </G>
       </Svg>
       <View style={styles.axis}>

@@ -30,7 +30,7 @@ function PartCount({
   return (
     <View accessible aria-label={`${count} ${label}`} style={styles.partCount}>
       <Figure value={String(count)} preset="figureMedium" color={color} />
-      <AppText preset="caption" color="textSecondary" align="right">
+      <AppText preset="caption" color="textSecondary">
         {label}
       </AppText>
     </View>
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.lg,
   },
   partCounts: { flexDirection: 'row', flexShrink: 1, gap: SPACING.lg },
-  partCount: { flexShrink: 1, alignItems: 'flex-end' },
+  partCount: { flexShrink: 1 },
   explanations: { gap: SPACING.sm },
   explanation: { flexDirection: 'row', gap: SPACING.sm },
   explanationIcon: { paddingTop: SPACING.xs / 2 },

@@ -1,4 +1,9 @@
-import { createCurvePath, createStepAreaPath, listTickHours } from './chartGeometry';
+import {
+  createCurvePath,
+  createStepAreaPath,
+  listCountTicks,
+  listTickHours,
+} from './chartGeometry';
 
 const SIZE = { width: 100, height: 50 };
 
@@ -10,6 +15,14 @@ test.each([
   [0.001, [0]],
 ])('a period of %d h has round ticks', (periodH, expectedHours) => {
   expect(listTickHours(periodH)).toEqual(expectedHours);
+});
+
+test.each([
+  [718, [200, 400, 600]],
+  [2, [1, 2]],
+  [0, []],
+])('an output of %d has round ticks', (maxCount, expectedCounts) => {
+  expect(listCountTicks(maxCount, 100).map(({ count }) => count)).toEqual(expectedCounts);
 });
 
 test('a curve runs from the origin through the end of each bucket', () => {

@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+import { chooseTickInterval } from '@/components/charts/stationChartLayout';
 
 export type PlotSize = { width: number; height: number };
 
@@ -20,6 +21,15 @@ function roundCoordinate(coordinate: number): number {
 
 function getY(value: number, maxValue: number, height: number): number {
   return roundCoordinate(height * (1 - value / Math.max(1, maxValue)));
+}
+
+/** Round whole numbers above 0 and up to `maxCount`. */
+export function listCountTicks(maxCount: number, height: number): { count: number; y: number }[] {
+  const interval = Math.max(1, chooseTickInterval(Math.max(1, maxCount)));
+  return range(interval, maxCount + 1, interval).map((count) => ({
+    count,
+    y: getY(count, maxCount, height),
+  }));
 }
 
 /** An SVG path from the origin through the value at the end of each bucket. */
