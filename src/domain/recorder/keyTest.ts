@@ -18,7 +18,7 @@ export type KeyCheck = {
   result: 'pending' | 'passed' | 'failed' | 'unsupported';
 };
 
-export type KeyTest = {
+type KeyTest = {
   clockAnchor?: Recording['clockAnchor'];
   keyState: KeyState;
   presses: KeyPress[];
