@@ -10,7 +10,7 @@ import { ScalePressable } from './ScalePressable';
 export const BUTTON_CONTENT_COLORS = {
   primary: 'textInverse',
   accent: 'onAccent',
-  warning: 'textInverse',
+  warning: 'onAccent',
   danger: 'textInverse',
   outline: 'textPrimary',
   tonal: 'textPrimary',
@@ -87,7 +87,7 @@ export function Button({
 export const useButtonVariantStyles = createStylesHook(({ colors }) => ({
   primary: { backgroundColor: colors.textPrimary },
   accent: { backgroundColor: colors.accent },
-  warning: { backgroundColor: colors.warning },
+  warning: { backgroundColor: colors.warningFill },
   danger: { backgroundColor: colors.danger },
   outline: { borderWidth: 1, borderColor: colors.controlBorder },
   tonal: { backgroundColor: colors.fill },

@@ -51,7 +51,7 @@ describe.each([
     ['onAccent', 'accent'],
     ['textInverse', 'textPrimary'],
     ['textInverse', 'danger'],
-    ['textInverse', 'warning'],
+    ['onAccent', 'warningFill'],
     ['textInverse', 'success'],
   ])('%s reaches 4.5:1 on a fill of %s', (text, fill) => {
     expect(calculateContrast(colors[text], colors[fill])).toBeGreaterThanOrEqual(4.5);

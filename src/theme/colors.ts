@@ -19,13 +19,15 @@ export const DARK_COLORS = {
   textPrimary: '#EEECE6',
   textSecondary: '#BCC2C4',
   textMuted: '#9AA1A6',
-  /** Text on a fill of `textPrimary`, `success`, `warning` or `danger`. */
+  /** Text on a fill of `textPrimary`, `success` or `danger`. */
   textInverse: '#14171B',
   accent: '#FF7A1F',
   onAccent: '#1C0E03',
   accentText: '#FF9348',
   success: '#5CCB8C',
   warning: '#F2C94C',
+  /** An interruption's card and button, with `onAccent` text. */
+  warningFill: '#F2C94C',
   danger: '#FF8A80',
   chartSeries: ['#5B9BD5', '#3FB5A3', '#A393F0', '#8E9BA8', '#D983AE', '#9DBB5A'],
   chartAccent: '#FF7A1F',
@@ -54,6 +56,7 @@ export const LIGHT_COLORS: Colors = {
   accentText: '#A84300',
   success: '#17703F',
   warning: '#7A5C00',
+  warningFill: '#F2C94C',
   danger: '#B3261E',
   chartSeries: ['#2F6FAB', '#1B8273', '#6C58C9', '#64717E', '#AE4A7D', '#5F7D1C'],
   chartAccent: '#CC5500',

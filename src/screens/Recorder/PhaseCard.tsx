@@ -8,7 +8,7 @@ import { createStylesHook } from '@/theme/useTheme';
 
 /** The text colour on an interruption's filled card; undefined in the other phases. */
 export function getFilledColor({ phase }: Progress): ColorName | undefined {
-  return phase === 'interrupted' ? 'textInverse' : undefined;
+  return phase === 'interrupted' ? 'onAccent' : undefined;
 }
 
 /** Tells the phases apart at arm's length: plain when ready, lit when running, filled when interrupted. */
@@ -29,7 +29,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: SPACING.lg,
     borderRadius: RADIUS.card,
     borderWidth: 1,
-    borderColor: colors.warning,
-    backgroundColor: colors.warning,
+    borderColor: colors.warningFill,
+    backgroundColor: colors.warningFill,
   },
 }));

@@ -51,7 +51,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    minHeight: 60,
+    minHeight: 56,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
     borderWidth: 1,

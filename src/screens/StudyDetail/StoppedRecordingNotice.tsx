@@ -57,7 +57,11 @@ export function StoppedRecordingNotice({
   if (!measurement) {
     return (
       canResume && (
-        <Notice icon="square" message={t('recorder.stopped.resumeHint')} actions={resumeActions} />
+        <Notice
+          icon="stop-circle"
+          message={t('recorder.stopped.resumeHint')}
+          actions={resumeActions}
+        />
       )
     );
   }
@@ -69,7 +73,7 @@ export function StoppedRecordingNotice({
   const duration = formatDurationWithUnit(measurement.durationMs, study.unit, language);
   return (
     <Notice
-      icon="square"
+      icon="stop-circle"
       message={t('recorder.stopped.unfinished', { stepName, duration })}
       actions={[
         {
