@@ -1,0 +1,116 @@
+import times from 'lodash/times';
+import { buildDatabase, buildStudy } from '@test/builders';
+import { buildRevisedStudy } from '@test/revisedStudy';
+import { test } from './scene';
+
+const STEP_NAMES = ['Pick bearing', 'Press in', 'Check depth'];
+const LONG_NAME = 'Getriebegehäusevormontage mit Dichtheitsprüfung und Kennzeichnung, Linie 4';
+
+/** Deterministic, bell-shaped noise around `meanMs`. */
+function createDurationMs(meanMs, seed) {
+  const noise = Math.sin(seed * 12.9) + Math.sin(seed * 4.7 + 1) + Math.sin(seed * 7.3 + 2);
+  return Math.round(meanMs * (1 + noise * 0.02));
+}
+
+function createCyclesMs(cycleCount, meansMs) {
+  return times(cycleCount, (cycleIndex) =>
+    meansMs.map((meanMs, stepIndex) => createDurationMs(meanMs, cycleIndex * 3 + stepIndex)),
+  );
+}
+
+function buildPressStudy() {
+  const cyclesMs = createCyclesMs(12, [5_150, 14_200, 10_650]);
+  cyclesMs[3][1] = 23_800;
+  const oldCyclesMs = createCyclesMs(8, [6_400, 15_900, 10_900]);
+  return buildRevisedStudy([oldCyclesMs, cyclesMs], { stepNames: STEP_NAMES, method: 'iqr' });
+}
+
+async function openStatistics({ app, t }, study) {
+  await app.launch(buildDatabase({ studies: [study] }));
+  await app.pressRow(study.name);
+  await app.pressControl(t('studyDetail.tabs.statistics'), 'tab');
+}
+
+function scrollToTop(locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
+
+function scrollToViews({ page, t }) {
+  return scrollToTop(page.getByRole('group', { name: t('statistics.views.label') }));
+}
+
+test('per step and per cycle', async ({ app, page, t, capture }) => {
+  await openStatistics({ app, t }, buildPressStudy());
+  await capture('result');
+  await scrollToViews({ page, t });
+  await capture('steps');
+  await app.pressControl(t('statistics.explanations.title'));
+  await capture('explanations');
+  await app.pressControl(t('common.close'));
+  await app.pressControl(t('statistics.views.cycles'));
+  await scrollToViews({ page, t });
+  await capture('cycles');
+  await page.getByRole('button', { expanded: false }).nth(3).click();
+  await scrollToTop(page.getByText(t('statistics.cycles.listTitle')));
+  await capture('cycle-rows');
+});
+
+test('standard time', async ({ app, page, t, capture }) => {
+  await openStatistics({ app, t }, buildPressStudy());
+  await app.pressControl(t('statistics.views.standardTime'));
+  await scrollToViews({ page, t });
+  await capture('standard-time-defaults');
+  for (const [stepIndex, valueClass] of ['waste', 'valueAdding', 'necessary'].entries()) {
+    await app.pressRow(STEP_NAMES[stepIndex]);
+    await app.pressControl(t(`statistics.valueClasses.${valueClass}`));
+    if (stepIndex === 0) {
+      await app.enterText(t('statistics.standardTime.rating'), '250');
+      await app.enterText(t('statistics.stepSettings.occurrenceCount'), '0');
+      await app.pressControl(t('common.save'));
+      await capture('step-settings-errors');
+      await app.enterText(t('statistics.stepSettings.occurrenceCount'), '2');
+    }
+    await app.enterText(t('statistics.standardTime.rating'), '105');
+    await app.pressControl(t('common.save'));
+  }
+  await capture('value-classes');
+  await app.pressControl(t('statistics.standardTime.editAllowances'));
+  await app.enterText(t('statistics.standardTime.allowance'), '12');
+  await capture('allowances');
+  await app.pressControl(t('common.save'));
+  await scrollToViews({ page, t });
+  await capture('standard-time');
+});
+
+test('empty study and its sheets', async ({ app, t, capture }) => {
+  await openStatistics({ app, t }, buildStudy());
+  await capture('empty');
+  await app.pressControl(t('studyDetail.result.chooseUnit', { unit: 's' }));
+  await capture('units');
+  await app.pressControl(t('common.close'));
+  await app.pressControl(t('studyDetail.menu.open'));
+  await capture('menu');
+  await app.pressControl(t('studyDetail.menu.details'));
+  await capture('details');
+});
+
+test('step timer with long names and clock times', async ({ app, page, t, capture }) => {
+  const cyclesMs = [[72_480, 3_900_000], [71_900], [75_200], [70_050]];
+  const stepNames = [LONG_NAME, 'Change pallet', 'Clean'];
+  const fields = { name: LONG_NAME, mode: 'steptimer', unit: 'mmss', stepNames, cyclesMs };
+  await openStatistics({ app, t }, buildStudy(fields));
+  await capture('frequency-offer');
+  await app.pressControl(t('studyDetail.frequencyOffer.apply'));
+  await scrollToViews({ page, t });
+  await capture('long-names');
+  await app.pressControl(t('statistics.views.cycles'));
+  await capture('no-complete-cycle');
+});
+
+test('stopwatch with 10,000 laps', async ({ app, page, t, capture }) => {
+  const cyclesMs = createCyclesMs(10_000, [12_000]);
+  cyclesMs[6_500] = [15_500];
+  await openStatistics({ app, t }, buildStudy({ mode: 'simple', stepNames: ['Lap'], cyclesMs }));
+  await scrollToTop(page.getByRole('tablist'));
+  await capture('many-laps');
+});
