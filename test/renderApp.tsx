@@ -46,7 +46,8 @@ export function getCurrentRoute() {
 /** Presses the control with this accessibility label or text. */
 export async function pressControl(name, role = 'button') {
   const control = screen.getByRole(role, { name });
-  await runAndSettle(() => fireEvent.press(control));
+  // The handler's promise is not awaited: it may wait for the answer to a confirmation.
+  await runAndSettle(() => void fireEvent.press(control));
 }
 
 /** Replaces the text of the input with this label. */

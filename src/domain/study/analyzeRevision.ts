@@ -24,6 +24,8 @@ export type RevisionAnalysis = Omit<RevisionSummary, 'steps'> & {
   steps: StepAnalysis[];
   /** The undeleted cycles with at least one time, in ascending order. */
   cycles: CycleTimes[];
+  /** The largest sum among `cycles`, complete or not. 0 without cycles. */
+  maxCycleSumMs: number;
   /** Over the sums of the complete cycles. Null without one. */
   cycleStatistics: Statistics | null;
   /** Over the sums of the complete cycles with no removed value. Null below 2 of them. */
@@ -59,6 +61,7 @@ const getAnalysis = memoizeByRevision(
       ...summary,
       steps,
       cycles,
+      maxCycleSumMs: cycles.reduce((maxMs, { sumMs }) => Math.max(maxMs, sumMs), 0),
       cycleStatistics: calculateStatistics(completeCycles.map(getSumMs), iqrFactor),
       cycleAccuracy: calculateAccuracy(keptCycles.map(getSumMs), targetRatio),
       outlierEntryIds: new Set(steps.flatMap((step) => step.outlierEntries.map(({ id }) => id))),

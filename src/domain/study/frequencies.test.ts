@@ -1,5 +1,5 @@
 import { buildStudy } from '@test/builders';
-import { applyFrequencies, proposeFrequencies } from './frequencies';
+import { applyFrequencies, isFrequencyAllowed, proposeFrequencies } from './frequencies';
 
 const buildRevision = (cyclesMs) => buildStudy({ mode: 'steptimer', cyclesMs }).revisions[0];
 const UNEQUAL_CYCLES_MS = [[1_000, 9_000], [1_000], [1_000]];
@@ -21,4 +21,17 @@ test('a step timed once in three cycles gets the frequency 1 in 3', () => {
 test('applied frequencies are not proposed again', () => {
   const revision = buildRevision(UNEQUAL_CYCLES_MS);
   expect(proposeFrequencies(applyFrequencies(revision, proposeFrequencies(revision)))).toBeNull();
+});
+
+describe('making the first step rare', () => {
+  const frequency = { occurrenceCount: 1, cycleCount: 2 };
+
+  test.each([
+    [['A', 'B'], true],
+    [['A'], false],
+  ])('among the steps %j is allowed: %s', (stepNames, expectedIsAllowed) => {
+    const [revision] = buildStudy({ stepNames }).revisions;
+    const changedStep = { ...revision.steps[0], frequency };
+    expect(isFrequencyAllowed(revision, changedStep)).toBe(expectedIsAllowed);
+  });
 });

@@ -3,8 +3,8 @@ import type { statistics as english } from '../en/statistics';
 export const statistics: typeof english = {
   views: {
     label: 'Statistikansicht',
-    steps: 'Je Abschnitt',
-    cycles: 'Je Zyklus',
+    steps: 'Abschnitte',
+    cycles: 'Zyklen',
     standardTime: 'Vorgabezeit',
   },
   empty: {
@@ -73,7 +73,7 @@ export const statistics: typeof english = {
     allowancesTitle: 'Zuschläge der Revision %{number}',
     allowanceHint: 'Sachliche und persönliche Verteilzeit, als Zuschlag auf die Grundzeit.',
     recoveryHint: 'Für die Erholung nach belastender Arbeit, als Zuschlag auf die Grundzeit.',
-    stepsTitle: 'Grundzeit je Abschnitt',
+    stepsTitle: 'Grundzeiten',
     stepsHint: 'Zum Bewerten tippen',
     noTimes: 'Keine Zeiten',
   },

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { MenuSheet } from '@/components/MenuSheet';
 import { runAction } from '@/components/runAction';
 import { showToast } from '@/components/toast';
-import { isRecordingActive } from '@/domain/recorder/recording';
 import type { Study } from '@/domain/study/schema';
+import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useDatabase } from '@/store/databaseStore';
 import { duplicateStudy } from '@/store/studyActions';
 import { confirmAndDeleteStudy } from './confirmAndDeleteStudy';
 
@@ -13,10 +12,7 @@ type StudyMenuProps = { study: Study; onRename: () => void; onClose: () => void 
 
 export function StudyMenu({ study, onRename, onClose }: StudyMenuProps): ReactNode {
   const { t } = useTranslation();
-  const isBeingRecorded = useDatabase(
-    ({ recorder: { recording } }) =>
-      recording?.studyId === study.id && isRecordingActive(recording),
-  );
+  const isBeingRecorded = useIsBeingRecorded(study.id);
   return (
     <MenuSheet
       title={study.name}

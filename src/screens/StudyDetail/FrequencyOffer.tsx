@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/Notice';
 import { runAction } from '@/components/runAction';
@@ -8,6 +9,7 @@ import { saveFrequencies } from '@/store/evaluationActions';
 import type { RevisionProps } from './tabProps';
 
 const MAX_LISTED_STEP_COUNT = 6;
+const MAX_NAME_LENGTH = 30;
 
 export function FrequencyOffer({ study, revision }: RevisionProps): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +28,10 @@ export function FrequencyOffer({ study, revision }: RevisionProps): ReactNode {
 
   const counts = proposal
     .slice(0, MAX_LISTED_STEP_COUNT)
-    .map(({ step, timeCount }) => `${step.name}\u00A0${timeCount}×`);
+    .map(
+      ({ step, timeCount }) =>
+        `${timeCount}×\u00A0${truncate(step.name, { length: MAX_NAME_LENGTH, omission: '…' })}`,
+    );
   const unlistedCount = proposal.length - counts.length;
   if (unlistedCount > 0) {
     counts.push(t('studyDetail.frequencyOffer.moreSteps', { count: unlistedCount }));

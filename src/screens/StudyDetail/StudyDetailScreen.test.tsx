@@ -153,7 +153,7 @@ describe('a step timer study with unequal counts', () => {
 
   test('shows the counts', async () => {
     await openStudyDetail(study);
-    expect(screen.getByText(/Pack 3×, Refill 1×/)).toBeVisible();
+    expect(screen.getByText(/3× Pack, 1× Refill/)).toBeVisible();
   });
 
   test('takes its frequencies from the counts', async () => {

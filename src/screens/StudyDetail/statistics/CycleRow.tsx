@@ -40,7 +40,6 @@ export function CycleRow({ cycleTimes, analysis, unit, ...position }: CycleRowPr
   }));
   const valuesMs = segments.map(({ value }) => value);
   const statistics = isExpanded ? calculateStatistics(valuesMs, iqrFactor) : null;
-  const maxSumMs = Math.max(sumMs, analysis.cycleStatistics?.maxMs ?? 0);
 
   return (
     <CardRow {...position}>
@@ -66,7 +65,7 @@ export function CycleRow({ cycleTimes, analysis, unit, ...position }: CycleRowPr
           />
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="textMuted" />
         </View>
-        <SegmentBar segments={segments} maxValue={maxSumMs} height={8} />
+        <SegmentBar segments={segments} maxValue={analysis.maxCycleSumMs} height={8} />
       </Pressable>
       {statistics && (
         <View style={styles.figures}>

@@ -40,7 +40,7 @@ export function StepCard({ study: { unit, mode }, summary, stepIndex }: StepCard
         <AppText role="heading" preset="bodyStrong" numberOfLines={2} style={styles.title}>
           {mode === 'simple' ? t('statistics.step.laps') : step.name}
         </AppText>
-        <Duration durationMs={valueMs} unit={unit} preset="figureMedium" />
+        <Duration durationMs={valueMs} unit={unit} preset="figureMedium" style={styles.value} />
       </View>
       {statistics && valueMs !== null ? (
         <>
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   marker: { width: 4, height: 18, borderRadius: 2 },
   title: { flex: 1 },
+  value: { flexShrink: 0 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

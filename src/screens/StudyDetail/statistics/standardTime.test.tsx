@@ -83,7 +83,7 @@ test('the chart shows the share of each value class', async () => {
 test.each([
   [/^Press in/, 'Performance rating', '49', 'Enter a value from 50 to 200.'],
   [/^Press in/, 'Performance rating', '201', 'Enter a value from 50 to 200.'],
-  [/^Press in/, 'Occurrences', '0', 'Enter a value from 1 to 1000000.'],
+  [/^Press in/, 'Occurrences', '0', 'Enter a value above 0.'],
   [/^Press in/, 'In cycles', '2', 'At least one step must occur in every cycle.'],
   ['Edit allowances', 'Allowance', '-3', 'The value cannot be negative.'],
   ['Edit allowances', 'Parts per cycle', '1.5', 'Enter a whole number.'],

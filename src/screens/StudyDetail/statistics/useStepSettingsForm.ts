@@ -23,7 +23,7 @@ export function useStepSettingsForm(
 ): UseFormReturn<StepSettingsInput, unknown, StepSettings> {
   const { t, language } = useTranslation();
   const fieldSchemas = useFieldSchemas();
-  const countSchema = fieldSchemas.integer(COUNT_RANGE);
+  const countSchema = fieldSchemas.integer({ isPositive: true, max: COUNT_RANGE.max });
   const schema = z
     .object({
       workType: z.enum(['manual', 'machine']),
