@@ -10,6 +10,8 @@ type SwipeToDeleteProps = {
   /** Names the delete button for screen readers, such as "Delete cycle 2". */
   label: string;
   isEnabled?: boolean;
+  /** Limits the start of the swipe to this many points at the right edge. */
+  startAreaWidth?: number;
   onDelete: () => void;
   children: ReactNode;
 };
@@ -18,6 +20,7 @@ type SwipeToDeleteProps = {
 export function SwipeToDelete({
   label,
   isEnabled = true,
+  startAreaWidth,
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactNode {
@@ -26,6 +29,7 @@ export function SwipeToDelete({
   return (
     <Swipeable
       enabled={isEnabled}
+      hitSlop={startAreaWidth === undefined ? undefined : { right: 0, width: startAreaWidth }}
       overshootRight={false}
       renderRightActions={(_progress, _translation, swipeable) => (
         <Pressable

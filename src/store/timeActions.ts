@@ -1,5 +1,6 @@
 import type { TimeEntry } from '@/domain/study/schema';
 import {
+  addSkipMark,
   addTypedCycle,
   addTypedTime,
   putTimeEntry,
@@ -32,6 +33,15 @@ export function saveTypedTime(
   const { mode } = getDatabase().studies[studyId];
   updateRevision(studyId, revisionId, (revision) =>
     addTypedTime(revision, mode, time, createRecordContext().createId),
+  );
+}
+
+export function saveSkipMark(
+  { studyId, revisionId }: RevisionAddress,
+  address: Required<CellAddress>,
+): void {
+  updateRevision(studyId, revisionId, (revision) =>
+    addSkipMark(revision, address, createRecordContext().createId),
   );
 }
 

@@ -8,8 +8,8 @@ import {
   addTypedCycle,
   addTypedTime,
   applyTimeChanges,
+  convertToCellTime,
   convertToRareStepTime,
-  getTimeEntry,
   putTimeEntry,
   setCycleDeleted,
 } from './timeEdits';
@@ -79,7 +79,24 @@ describe('putTimeEntry', () => {
     const [entry] = getEntries(revision);
     const edited = applyStepDrafts(revision, createStepDrafts(revision).slice(1), createTestId);
 
-    expect(getTimeEntry(putTimeEntry(edited, entry), entry.id).deleted).toBe(true);
+    expect(getEntries(putTimeEntry(edited, entry))[0].deleted).toBe(true);
+  });
+});
+
+describe('convertToCellTime', () => {
+  const original = buildRevision();
+  const [entry] = getEntries(original);
+  const specialEntry = { ...entry, kind: 'special', reason: 'waiting' };
+  const revision = putTimeEntry(original, specialEntry);
+
+  it('returns a special time to its free cell', () => {
+    expect(convertToCellTime(revision, 'time', specialEntry)).toEqual(entry);
+  });
+
+  it('refuses a cell that holds a value', () => {
+    expect(
+      convertToCellTime(typeIntoCell(revision, entry, 1500), 'time', specialEntry),
+    ).toBeUndefined();
   });
 });
 

@@ -1,6 +1,7 @@
-import { appendItem, findLastItem, updateItems } from '../pagedList';
+import { appendItem, getAllItems, updateItems } from '../pagedList';
 import { appendTime, getNextCycleIndex, getTimeKind } from '../study/appendTime';
 import type { Revision, StudyMode, TimeEntry } from '../study/schema';
+import { getActiveSteps } from '../study/study';
 
 export type TimeChanges = Pick<TimeEntry, 'durationMs' | 'note' | 'reason'>;
 
@@ -9,18 +10,12 @@ export type CellAddress = { stepId: string; cycleId?: string };
 
 export type TypedTime = { stepId: string; durationMs: number };
 
-export function getTimeEntry(revision: Revision, entryId: string): TimeEntry {
-  const entry = findLastItem(revision.timeEntries, ({ id }) => id === entryId);
-  if (!entry) throw new Error(`Revision ${revision.id} has no time entry ${entryId}`);
-  return entry;
-}
-
 function occupiesCell(entry: TimeEntry): boolean {
   return !entry.deleted && entry.kind !== 'special' && entry.cycleId !== undefined;
 }
 
 /** True if both entries are undeleted values of the same step and cycle. */
-export function isCellConflict(first: TimeEntry, second: TimeEntry): boolean {
+function isCellConflict(first: TimeEntry, second: TimeEntry): boolean {
   return (
     first.cycleId === second.cycleId &&
     first.stepId === second.stepId &&
@@ -56,6 +51,20 @@ export function applyTimeChanges(entry: TimeEntry, changes: TimeChanges): TimeEn
   };
 }
 
+/** The inverse of turning a time into a special time. Undefined if its cell is taken or gone. */
+export function convertToCellTime(
+  revision: Revision,
+  mode: StudyMode,
+  entry: TimeEntry,
+): TimeEntry | undefined {
+  const cellEntry = { ...entry, kind: getTimeKind(mode), reason: undefined };
+  const isCellFree =
+    occupiesCell(cellEntry) &&
+    getActiveSteps(revision).some(({ id }) => id === entry.stepId) &&
+    !getAllItems(revision.timeEntries).some((other) => isCellConflict(other, cellEntry));
+  return isCellFree ? cellEntry : undefined;
+}
+
 /** The result belongs to no cycle, because a rare step can occur more than once in one. */
 export function convertToRareStepTime(entry: TimeEntry, stepId: string): TimeEntry {
   return { ...entry, kind: 'step', stepId, cycleId: undefined, reason: undefined };
@@ -72,6 +81,10 @@ function createTypedFields(mode: StudyMode, { stepId, durationMs }: TypedTime) {
   return { stepId, kind: getTimeKind(mode), durationMs, startMs: 0, isTyped: true };
 }
 
+function addTimeEntry(revision: Revision, entry: TimeEntry): Revision {
+  return putTimeEntry({ ...revision, timeEntries: appendItem(revision.timeEntries, entry) }, entry);
+}
+
 /** Adds a typed time at `address`. It replaces what the cell held, such as a skip mark. */
 export function addTypedTime(
   revision: Revision,
@@ -80,7 +93,17 @@ export function addTypedTime(
   createId: () => string,
 ): Revision {
   const entry = { id: createId(), cycleId, ...createTypedFields(mode, time), note, deleted: false };
-  return putTimeEntry({ ...revision, timeEntries: appendItem(revision.timeEntries, entry) }, entry);
+  return addTimeEntry(revision, entry);
+}
+
+/** Marks the step as not performed in the cycle. */
+export function addSkipMark(
+  revision: Revision,
+  address: Required<CellAddress>,
+  createId: () => string,
+): Revision {
+  const fields = { kind: 'skipped', durationMs: 0, startMs: 0, deleted: false } as const;
+  return addTimeEntry(revision, { id: createId(), ...address, ...fields });
 }
 
 /** Adds a cycle after the last one. A step that `times` omits has a missing time in it. */

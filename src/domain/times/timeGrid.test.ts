@@ -1,8 +1,9 @@
 import { buildStudy, createTestId } from '@test/builders';
 import { getAllItems } from '../pagedList';
 import { applyStepDrafts, createStepDrafts } from '../steps/stepEdits';
+import { createStep } from '../study/study';
 import { addTypedTime, putTimeEntry, setCycleDeleted } from './timeEdits';
-import { getGridCell, getTimeGrid, listTimesOutsideGrid } from './timeGrid';
+import { getGridCell, getTimeGrid, listSpecialTimes, listTimesOutsideCycles } from './timeGrid';
 
 const [revision] = buildStudy({
   stepNames: ['A', 'B'],
@@ -11,7 +12,7 @@ const [revision] = buildStudy({
     [1100, null],
   ],
 }).revisions;
-const [firstEntry, secondEntry, lastEntry] = getAllItems(revision.timeEntries);
+const [firstEntry, , lastEntry] = getAllItems(revision.timeEntries);
 
 function listCycleIndexes(grid) {
   return grid.rows.map(({ cycle }) => cycle.index);
@@ -67,17 +68,34 @@ it('shows the replacement in a cell and keeps the replaced time reachable', () =
   });
 });
 
-it('lists the times of a rare step outside the grid', () => {
-  const [firstStep, secondStep] = revision.steps;
-  const rareStep = { ...secondStep, frequency: { occurrenceCount: 1, cycleCount: 10 } };
+it('gives a rare step a column only if it has times within cycles', () => {
+  const frequency = { occurrenceCount: 1, cycleCount: 10 };
+  const steps = [...revision.steps, createStep('C', createTestId)].map((step) => ({
+    ...step,
+    frequency,
+  }));
 
-  expect(listTimesOutsideGrid({ ...revision, steps: [firstStep, rareStep] })).toEqual([
-    secondEntry,
+  expect(getTimeGrid({ ...revision, steps }, false).steps.map(({ name }) => name)).toEqual([
+    'A',
+    'B',
   ]);
 });
 
 it('lists a time without a cycle outside the grid', () => {
   const entry = { ...firstEntry, cycleId: undefined };
 
-  expect(listTimesOutsideGrid(putTimeEntry(revision, entry))).toEqual([entry]);
+  expect(listTimesOutsideCycles(putTimeEntry(revision, entry))).toEqual([
+    { step: revision.steps[0], entries: [entry] },
+  ]);
+});
+
+it('omits the special times of a deleted cycle', () => {
+  const edited = [firstEntry, lastEntry].reduce(
+    (result, entry) => putTimeEntry(result, { ...entry, kind: 'special' }),
+    setCycleDeleted(revision, firstEntry.cycleId, true),
+  );
+
+  expect(listSpecialTimes(edited)).toMatchObject([
+    { entry: { id: lastEntry.id }, cycle: { index: 1 } },
+  ]);
 });

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import { getAllItems } from '../pagedList';
 import { collectTimes } from '../study/analysis/collectTimes';
 import { memoizeByRevision } from '../study/analysis/memoizeByRevision';
@@ -14,10 +15,15 @@ export type GridRow = {
 };
 
 export type TimeGrid = {
+  /** A rare step has a column only if it was timed within cycles, as the step timer does. */
   steps: Step[];
   rows: GridRow[];
   /** The deleted cycles, and the deleted entries outside them. */
   deletedCount: number;
+  /** The largest figures that the grid can show, which determine the width of its columns. */
+  maxDurationMs: number;
+  maxEndMs: number;
+  maxSumMs: number;
 };
 
 export type GridCell = {
@@ -28,36 +34,36 @@ export type GridCell = {
   otherDeletedEntries: TimeEntry[];
 };
 
-/** A rare step has no column, and a time outside cycles has no row. */
-function createGridEntryFilter({ steps }: Revision): (entry: TimeEntry) => boolean {
-  const columnStepIds = new Set<string | undefined>(
-    steps.filter((step) => step.deleted || !isRareStep(step)).map(({ id }) => id),
-  );
-  return ({ kind, cycleId, stepId }) =>
-    kind !== 'special' && cycleId !== undefined && columnStepIds.has(stepId);
-}
-
 const getGridWithDeleted = memoizeByRevision((revision): TimeGrid => {
-  const isGridEntry = createGridEntryFilter(revision);
   const rowByCycleId = new Map<string | undefined, GridRow>();
   for (const cycle of getAllItems(revision.cycles)) {
     rowByCycleId.set(cycle.id, { cycle, entries: [], isComplete: false });
   }
+  const stepIdsInCycles = new Set<string | undefined>();
+  const maxima = { maxDurationMs: 0, maxEndMs: 0, maxSumMs: 0 };
   let deletedEntryCount = 0;
   for (const entry of getAllItems(revision.timeEntries)) {
-    const row = isGridEntry(entry) ? rowByCycleId.get(entry.cycleId) : undefined;
-    row?.entries.push(entry);
-    if (row && entry.deleted && !row.cycle.deleted) deletedEntryCount += 1;
+    const row = rowByCycleId.get(entry.cycleId);
+    if (!row || entry.kind === 'special') continue;
+    row.entries.push(entry);
+    stepIdsInCycles.add(entry.stepId);
+    maxima.maxDurationMs = Math.max(maxima.maxDurationMs, entry.durationMs);
+    maxima.maxEndMs = Math.max(maxima.maxEndMs, entry.endMs ?? 0);
+    if (entry.deleted && !row.cycle.deleted) deletedEntryCount += 1;
   }
   for (const { cycle, sumMs, isComplete } of collectTimes(revision).cycles) {
     const row = rowByCycleId.get(cycle.id);
     if (row) Object.assign(row, { sumMs, isComplete });
+    maxima.maxSumMs = Math.max(maxima.maxSumMs, sumMs);
   }
   const rows = [...rowByCycleId.values()].filter(({ entries }) => entries.length > 0);
   return {
-    steps: revision.steps.filter((step) => step.deleted || !isRareStep(step)),
+    steps: revision.steps.filter(
+      (step) => stepIdsInCycles.has(step.id) || !(step.deleted || isRareStep(step)),
+    ),
     rows,
     deletedCount: deletedEntryCount + rows.filter(({ cycle }) => cycle.deleted).length,
+    ...maxima,
   };
 });
 
@@ -81,10 +87,26 @@ export function getGridCell(row: GridRow, step: Step, includesDeleted: boolean):
   return { step, entry, otherDeletedEntries: entries.filter((other) => other !== entry) };
 }
 
-/** The values that the grid has no cell for, deleted ones included, in the order of creation. */
-export const listTimesOutsideGrid = memoizeByRevision((revision): TimeEntry[] => {
-  const isGridEntry = createGridEntryFilter(revision);
-  return getAllItems(revision.timeEntries).filter(
-    (entry) => entry.kind !== 'special' && entry.kind !== 'skipped' && !isGridEntry(entry),
+/** Each rare step, and each other step with times outside cycles. Deleted times are included. */
+export const listTimesOutsideCycles = memoizeByRevision(
+  (revision): { step: Step; entries: TimeEntry[] }[] => {
+    const entries = getAllItems(revision.timeEntries).filter(
+      ({ kind, cycleId }) => kind !== 'special' && cycleId === undefined,
+    );
+    const entriesByStepId = groupBy(entries, 'stepId');
+    return revision.steps
+      .filter((step) => step.id in entriesByStepId || (isRareStep(step) && !step.deleted))
+      .map((step) => ({ step, entries: entriesByStepId[step.id] ?? [] }));
+  },
+);
+
+/** The special times outside deleted cycles, deleted ones included, in the order of creation. */
+export function listSpecialTimes(revision: Revision): { entry: TimeEntry; cycle?: Cycle }[] {
+  const cycleById = new Map<string | undefined, Cycle>(
+    getAllItems(revision.cycles).map((cycle) => [cycle.id, cycle]),
   );
-});
+  return getAllItems(revision.timeEntries)
+    .filter(({ kind }) => kind === 'special')
+    .map((entry) => ({ entry, cycle: cycleById.get(entry.cycleId) }))
+    .filter(({ cycle }) => !cycle?.deleted);
+}

@@ -14,8 +14,10 @@ import { StatisticsTab } from './statistics/StatisticsTab';
 import { StudyDetailMenu } from './StudyDetailMenu';
 import { StudyNotices } from './StudyNotices';
 import type { StudyTabProps } from './tabProps';
+import { TimesTab } from './times/TimesTab';
 
 const TABS = {
+  times: TimesTab,
   statistics: StatisticsTab,
 } satisfies Record<string, ComponentType<StudyTabProps>>;
 

@@ -1,0 +1,58 @@
+import clamp from 'lodash/clamp';
+import { SIZE, SPACING } from '@/theme/metrics';
+import { TEXT_STYLES } from '@/theme/textStyles';
+
+/** Beyond this text scale, a narrow phone would have no room left for a step's column. */
+export const MAX_GRID_FONT_SCALE = 1.4;
+export const OUTLIER_ICON_SIZE = 12;
+
+/** IBM Plex Mono advances by 0.6 em per character. */
+const CHARACTER_WIDTH = TEXT_STYLES.figure.fontSize * 0.6;
+const CELL_PADDING = OUTLIER_ICON_SIZE + SPACING.lg;
+const MIN_CYCLE_COLUMN_WIDTH = 54;
+const MIN_SUM_CHARACTER_COUNT = 5;
+
+type GridContent = {
+  width: number;
+  fontScale: number;
+  columnCount: number;
+  /** The lengths, in characters, of the longest figure of each kind of column. */
+  cycleLength: number;
+  timeLength: number;
+  sumLength: number;
+};
+
+export type GridLayout = {
+  rowHeight: number;
+  labelsHeight: number;
+  cycleWidth: number;
+  columnWidth: number;
+  sumWidth: number;
+  visibleColumnCount: number;
+  /** The largest index of the first visible column: 0 if all columns fit. */
+  maxFirstIndex: number;
+};
+
+/** Only whole columns are visible at rest, because a clipped figure reads as a different one. */
+export function calculateGridLayout(content: GridContent): GridLayout {
+  const { width, columnCount, cycleLength, timeLength, sumLength } = content;
+  const scale = clamp(content.fontScale, 1, MAX_GRID_FONT_SCALE);
+  const characterWidth = CHARACTER_WIDTH * scale;
+  const cycleWidth = Math.max(
+    MIN_CYCLE_COLUMN_WIDTH * scale,
+    cycleLength * characterWidth + SPACING.lg + 1,
+  );
+  const sumWidth = Math.max(sumLength, MIN_SUM_CHARACTER_COUNT) * characterWidth + SPACING.xl;
+  const viewportWidth = width - cycleWidth - sumWidth;
+  const fittingCount = Math.floor(viewportWidth / (timeLength * characterWidth + CELL_PADDING));
+  const visibleColumnCount = Math.max(1, Math.min(fittingCount, columnCount));
+  return {
+    rowHeight: Math.round(SIZE.touchTarget + TEXT_STYLES.figure.lineHeight * (scale - 1)),
+    labelsHeight: Math.round(2 * TEXT_STYLES.micro.lineHeight * scale + SPACING.lg),
+    cycleWidth,
+    columnWidth: viewportWidth / visibleColumnCount,
+    sumWidth,
+    visibleColumnCount,
+    maxFirstIndex: Math.max(0, columnCount - visibleColumnCount),
+  };
+}
