@@ -3,12 +3,12 @@ import omit from 'lodash/omit';
 import range from 'lodash/range';
 import { buildDatabase, buildStudy, createTestId } from '@test/builders';
 import { createMemoryStorage, rejectWrite } from '@test/fakes/memoryStorage';
-import { seedStorage, waitForPendingWork } from '@test/seedStorage';
+import { waitForPendingWork } from '@test/launchStores';
 import { putRow } from '@/domain/database';
 import { updateItems } from '@/domain/pagedList';
 import { replaceRevision } from '@/domain/study/study';
 import { NewerSchemaError } from './generations';
-import { openStorage } from './openStorage';
+import { openStorage, replaceGeneration } from './openStorage';
 
 const SEED_PREFIX = 'centitakt/generations/seed/';
 
@@ -22,7 +22,12 @@ function open(storage) {
 
 async function createSeededStorage(studies) {
   const storage = createMemoryStorage();
-  await seedStorage(storage, buildDatabase({ studies }));
+  const generation = {
+    generationId: 'seed',
+    database: buildDatabase({ studies }),
+    damagedRecords: [],
+  };
+  await replaceGeneration(storage, generation, createTestId);
   return storage;
 }
 

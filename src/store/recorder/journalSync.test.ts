@@ -2,7 +2,7 @@ import range from 'lodash/range';
 import { buildDatabase, buildStudy, createTestId } from '@test/builders';
 import { rejectWrite } from '@test/fakes/memoryStorage';
 import { listTimes } from '@test/recordingDriver';
-import { launchStores, waitForPendingWork } from '@test/seedStorage';
+import { launchStores, waitForPendingWork } from '@test/launchStores';
 import { applyJournalEntries } from '@/domain/recorder/applyJournal';
 import { getDatabase, useDatabaseStore } from '../databaseStore';
 import { launchApp } from '../launch';

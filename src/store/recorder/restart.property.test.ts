@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { buildDatabase, buildStudy } from '@test/builders';
 import { rejectWrite } from '@test/fakes/memoryStorage';
 import { listTimes } from '@test/recordingDriver';
-import { launchStores, waitForPendingWork } from '@test/seedStorage';
+import { launchStores, waitForPendingWork } from '@test/launchStores';
 import { getAllItems, PAGE_SIZE } from '@/domain/pagedList';
 import { getDatabase, useDatabaseStore } from '../databaseStore';
 import { launchApp } from '../launch';
