@@ -9,6 +9,8 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { RecordingBanner } from '@/components/RecordingBanner';
 import { ScreenBannerContext } from '@/components/Screen';
 import { SheetHost } from '@/components/SheetHost';
+import { EditStepsScreen } from '@/screens/EditSteps/EditStepsScreen';
+import { InterruptionsScreen } from '@/screens/Interruptions/InterruptionsScreen';
 import { KeyTestScreen } from '@/screens/KeyTest/KeyTestScreen';
 import { NewStudyScreen } from '@/screens/NewStudy/NewStudyScreen';
 import { SimulationScreen } from '@/screens/Simulation/SimulationScreen';
@@ -56,6 +58,8 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
           <Stack.Screen name="NewStudy" component={NewStudyScreen} />
           <Stack.Screen name="Simulation" component={SimulationScreen} />
           <Stack.Screen name="StudyDetail" component={StudyDetailScreen} />
+          <Stack.Screen name="EditSteps" component={EditStepsScreen} />
+          <Stack.Screen name="Interruptions" component={InterruptionsScreen} />
           <Stack.Screen
             name="Recorder"
             component={RecorderScreen}

@@ -100,13 +100,19 @@ export const listTimesOutsideCycles = memoizeByRevision(
   },
 );
 
+export type SpecialTime = { entry: TimeEntry; cycle?: Cycle; step?: Step };
+
 /** The special times outside deleted cycles, deleted ones included, in the order of creation. */
-export function listSpecialTimes(revision: Revision): { entry: TimeEntry; cycle?: Cycle }[] {
+export function listSpecialTimes(revision: Revision): SpecialTime[] {
   const cycleById = new Map<string | undefined, Cycle>(
     getAllItems(revision.cycles).map((cycle) => [cycle.id, cycle]),
   );
   return getAllItems(revision.timeEntries)
     .filter(({ kind }) => kind === 'special')
-    .map((entry) => ({ entry, cycle: cycleById.get(entry.cycleId) }))
+    .map((entry) => ({
+      entry,
+      cycle: cycleById.get(entry.cycleId),
+      step: revision.steps.find(({ id }) => id === entry.stepId),
+    }))
     .filter(({ cycle }) => !cycle?.deleted);
 }

@@ -18,7 +18,10 @@ export function getStepNames({ editorMode, rows, text }: StepsDraft): string[] {
   return rows.map(({ name }) => normalizeStepName(name)).filter((name) => name !== '');
 }
 
-function findStepsError({ mode, steps }: NewStudyInput, t: Translate): string | undefined {
+export function findStepsError(
+  { mode, steps }: Omit<NewStudyInput, 'name'>,
+  t: Translate,
+): string | undefined {
   if (mode === 'simple') return undefined;
   const stepNames = getStepNames(steps);
   if (stepNames.length === 0 && mode !== 'video') return t('studies.form.stepRequired');

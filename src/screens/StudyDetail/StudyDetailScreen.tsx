@@ -1,6 +1,5 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { getCurrentRevision } from '@/domain/study/study';
@@ -10,6 +9,8 @@ import { useDatabase } from '@/store/databaseStore';
 import { SPACING } from '@/theme/metrics';
 import { RecordButton } from './RecordButton';
 import { ResultCard } from './ResultCard';
+import { MissingStudyScreen } from './RevisionLoader';
+import { RevisionsTab } from './revisions/RevisionsTab';
 import { StatisticsTab } from './statistics/StatisticsTab';
 import { StudyDetailMenu } from './StudyDetailMenu';
 import { StudyNotices } from './StudyNotices';
@@ -19,6 +20,7 @@ import { TimesTab } from './times/TimesTab';
 const TABS = {
   times: TimesTab,
   statistics: StatisticsTab,
+  revisions: RevisionsTab,
 } satisfies Record<string, ComponentType<StudyTabProps>>;
 
 type TabName = keyof typeof TABS;
@@ -31,17 +33,7 @@ export function StudyDetailScreen({ route }: StackScreenProps<'StudyDetail'>): R
   const study = useDatabase((database) => database.studies[studyId]);
   const [tabName, setTabName] = useState(TAB_NAMES[0]);
 
-  if (!study) {
-    return (
-      <Screen title="">
-        <EmptyState
-          icon="trash-2"
-          title={t('studyDetail.missing.title')}
-          message={t('studyDetail.missing.message')}
-        />
-      </Screen>
-    );
-  }
+  if (!study) return <MissingStudyScreen />;
 
   const revision = study.revisions.find(({ id }) => id === revisionId) ?? getCurrentRevision(study);
   const isCurrentRevision = revision.id === study.currentRevisionId;

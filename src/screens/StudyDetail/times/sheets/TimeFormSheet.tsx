@@ -30,6 +30,7 @@ type TimeFormSheetProps = {
   entry?: TimeEntry;
   /** Shown above the fields. */
   children?: ReactNode;
+  noteLabel?: string;
   focusesTime?: boolean;
   hasOtherChanges?: boolean;
   actions: readonly TimeAction[];
@@ -42,6 +43,7 @@ export function TimeFormSheet({
   unit,
   entry,
   children,
+  noteLabel,
   focusesTime,
   hasOtherChanges = false,
   actions,
@@ -95,7 +97,7 @@ export function TimeFormSheet({
       <FormTextField
         control={control}
         name="note"
-        label={t('times.sheet.note')}
+        label={noteLabel ?? t('times.sheet.note')}
         placeholder={t('times.sheet.notePlaceholder')}
       />
       <View style={styles.actions}>

@@ -1,0 +1,118 @@
+import sumBy from 'lodash/sumBy';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Divider } from '@/components/Divider';
+import { ListRow } from '@/components/ListRow';
+import { OptionSheet } from '@/components/OptionSheet';
+import { Sheet } from '@/components/Sheet';
+import {
+  assignStepToDraft,
+  isDraftAssignable,
+  listStepConsequences,
+  type StepConsequence,
+  type StepDraft,
+} from '@/domain/steps/stepEdits';
+import type { Revision } from '@/domain/study/schema';
+import { useTranslation } from '@/hooks/useTranslation';
+import { SPACING } from '@/theme/metrics';
+
+const DELETE_OPTION = 'delete';
+
+type StepReviewSheetProps = {
+  revision: Revision;
+  drafts: StepDraft[];
+  onDraftsChange: (drafts: StepDraft[]) => void;
+  onConfirm: () => void;
+  onClose: () => void;
+};
+
+/** Shows where the times of each removed or uncertain step will go, and lets the user change it. */
+export function StepReviewSheet({
+  revision,
+  drafts,
+  onDraftsChange,
+  onConfirm,
+  onClose,
+}: StepReviewSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [selection, setSelection] = useState<StepConsequence>();
+  const consequences = listStepConsequences(revision, drafts);
+  const deletedCount = sumBy(consequences, ({ draftIndex, timeCount }) =>
+    draftIndex === undefined ? timeCount : 0,
+  );
+  const describeDraft = (draftIndex: number): string =>
+    t('steps.review.step', { number: draftIndex + 1, name: drafts[draftIndex].name });
+  const targets = drafts.flatMap((draft, draftIndex) =>
+    isDraftAssignable(draft) ? [{ value: draftIndex, label: describeDraft(draftIndex) }] : [],
+  );
+  const hasTargets = targets.length > 0;
+
+  return (
+    <>
+      <Sheet
+        title={t(hasTargets ? 'steps.review.title' : 'steps.review.removeTitle')}
+        layout="fixed"
+        onClose={onClose}
+        footer={
+          <Button
+            label={
+              deletedCount > 0
+                ? t('steps.review.deleteAndSave', { count: deletedCount })
+                : t('steps.review.save')
+            }
+            variant={deletedCount > 0 ? 'danger' : 'primary'}
+            onPress={onConfirm}
+          />
+        }
+      >
+        <FlatList
+          data={consequences}
+          keyExtractor={({ step }) => step.id}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponent={
+            <AppText color="textSecondary" style={styles.message}>
+              {t(hasTargets ? 'steps.review.message' : 'steps.review.removeMessage')}
+            </AppText>
+          }
+          renderItem={({ item }) => {
+            const { step, timeCount: count, draftIndex } = item;
+            const isDeleted = draftIndex === undefined;
+            const number = revision.steps.indexOf(step) + 1;
+            return (
+              <ListRow
+                title={t('steps.review.step', { number, name: step.name })}
+                icon={isDeleted ? 'trash-2' : 'corner-down-right'}
+                hasChevron={hasTargets}
+                onPress={hasTargets ? () => setSelection(item) : undefined}
+              >
+                <AppText preset="caption" color={isDeleted ? 'danger' : 'textSecondary'}>
+                  {isDeleted
+                    ? t('steps.review.deleted', { count })
+                    : t('steps.review.kept', { count, target: describeDraft(draftIndex) })}
+                </AppText>
+              </ListRow>
+            );
+          }}
+        />
+      </Sheet>
+      {selection && (
+        <OptionSheet<number | typeof DELETE_OPTION>
+          title={t('steps.review.chooseTarget', { name: selection.step.name })}
+          options={[...targets, { value: DELETE_OPTION, label: t('steps.review.deleteOption') }]}
+          value={selection.draftIndex ?? DELETE_OPTION}
+          onChange={(value) => {
+            const draftIndex = value === DELETE_OPTION ? undefined : value;
+            onDraftsChange(assignStepToDraft(drafts, selection.step.id, draftIndex));
+          }}
+          onClose={() => setSelection(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});

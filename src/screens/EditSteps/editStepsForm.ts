@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import type { StepEditorMode } from '@/components/StepListEditor';
+import { createStepRow } from '@/components/useStepRowActions';
+import { matchStepNames } from '@/domain/steps/matchStepNames';
+import type { StepDraft } from '@/domain/steps/stepEdits';
+import type { Revision, StudyMode } from '@/domain/study/schema';
+import { normalizeStepName, splitStepText } from '@/domain/study/stepText';
+import { isRareStep } from '@/domain/study/study';
+import type { Translate } from '@/locales/translate';
+import { findStepsError, type StepsDraft } from '../NewStudy/newStudyForm';
+
+/** In text mode, `rows` holds the steps as they were when the text was created from them. */
+export type EditorState = Omit<StepsDraft, 'rows'> & { rows: (StepDraft & { id: string })[] };
+
+export function createEditorState(
+  editorMode: StepEditorMode,
+  drafts: readonly StepDraft[],
+): EditorState {
+  return {
+    editorMode,
+    rows: drafts.map((draft) => ({ ...draft, id: draft.stepId ?? createStepRow(draft.name).id })),
+    text: drafts.map(({ name }) => name).join('\n'),
+  };
+}
+
+export function getStepDrafts({ editorMode, rows, text }: EditorState): StepDraft[] {
+  const drafts = rows
+    .map(({ name, stepId, isInferred }) => ({ name: normalizeStepName(name), stepId, isInferred }))
+    .filter(({ name }) => name !== '');
+  return editorMode === 'text' ? matchStepNames(drafts, splitStepText(text)) : drafts;
+}
+
+export function createEditStepsSchema(
+  mode: StudyMode,
+  revision: Revision,
+  t: Translate,
+): z.ZodType<{ steps: StepDraft[] }, { steps: EditorState }> {
+  const rareStepIds = new Set<string | undefined>(
+    revision.steps.filter(isRareStep).map(({ id }) => id),
+  );
+  // The recorder's key sequence leaves out rare steps, and must not be empty.
+  const hasSequence = (drafts: StepDraft[]): boolean =>
+    mode === 'steptimer' ||
+    drafts.length === 0 ||
+    drafts.some(({ stepId }) => !rareStepIds.has(stepId));
+  return z.object({
+    steps: z
+      .custom<EditorState>()
+      .superRefine((steps, context) => {
+        const message = findStepsError({ mode, steps }, t);
+        if (message) context.addIssue(message);
+      })
+      .transform(getStepDrafts)
+      .refine(hasSequence, t('steps.regularStepRequired')),
+  });
+}
