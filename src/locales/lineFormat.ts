@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import type { Line, LineElement, PlannedStop } from '@/domain/line/schema';
 import { convertSecondsToMs } from '@/domain/line/stationTime';
 import { getStopDuration, getStopInterval } from '@/domain/line/stopUnits';
@@ -7,7 +8,10 @@ import type { Language } from '@/domain/settings';
 import type { Unit } from '@/domain/study/schema';
 import { TRANSLATORS, type Translate } from './translate';
 
-export type LineFormat = { t: Translate; language: Language; unit: Unit } & {
+export type LineFormat = {
+  t: Translate;
+  language: Language;
+  unit: Unit;
   /** With the unit's symbol. */
   formatTime: (durationMs: number) => string;
   /** An entered number, without trailing zeros. */
@@ -16,6 +20,7 @@ export type LineFormat = { t: Translate; language: Language; unit: Unit } & {
 };
 
 const MAX_VALUE_DECIMAL_COUNT = 4;
+const MAX_INLINE_NAME_LENGTH = 40;
 
 export function createLineFormat(unit: Unit, language: Language): LineFormat {
   return {
@@ -29,7 +34,12 @@ export function createLineFormat(unit: Unit, language: Language): LineFormat {
   };
 }
 
-/** Joins the non-empty facts with dots. A line breaks between facts, not inside a short one. */
+/** For a name inside a sentence or a subtitle, which has no line limit. */
+export function shortenName(name: string): string {
+  return truncate(name, { length: MAX_INLINE_NAME_LENGTH, omission: '…' });
+}
+
+/** Joins the non-empty facts with dots. */
 export function joinFacts(facts: readonly (string | false | undefined)[]): string {
   return facts.filter(Boolean).join('\u00A0· ');
 }

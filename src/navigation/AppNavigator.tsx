@@ -12,6 +12,8 @@ import { SheetHost } from '@/components/SheetHost';
 import { EditStepsScreen } from '@/screens/EditSteps/EditStepsScreen';
 import { InterruptionsScreen } from '@/screens/Interruptions/InterruptionsScreen';
 import { KeyTestScreen } from '@/screens/KeyTest/KeyTestScreen';
+import { LineEditorScreen } from '@/screens/LineEditor/LineEditorScreen';
+import { LineViewScreen } from '@/screens/LineView/LineViewScreen';
 import { NewStudyScreen } from '@/screens/NewStudy/NewStudyScreen';
 import { SimulationScreen } from '@/screens/Simulation/SimulationScreen';
 import { StudyDetailScreen } from '@/screens/StudyDetail/StudyDetailScreen';
@@ -55,6 +57,8 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="KeyTest" component={KeyTestScreen} />
+          <Stack.Screen name="LineEditor" component={LineEditorScreen} />
+          <Stack.Screen name="LineView" component={LineViewScreen} />
           <Stack.Screen name="NewStudy" component={NewStudyScreen} />
           <Stack.Screen name="Simulation" component={SimulationScreen} />
           <Stack.Screen name="StudyDetail" component={StudyDetailScreen} />

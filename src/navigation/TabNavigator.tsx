@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { LinesScreen } from '@/screens/Lines/LinesScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { StudiesScreen } from '@/screens/Studies/StudiesScreen';
 import type { TabRoutes } from './routes';
@@ -14,6 +15,7 @@ export function TabNavigator(): ReactNode {
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       <Tab.Screen name="Studies" component={StudiesScreen} />
+      <Tab.Screen name="Lines" component={LinesScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

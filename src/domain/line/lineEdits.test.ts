@@ -38,6 +38,7 @@ describe('putElement', () => {
 describe('moveElement', () => {
   it.each([
     [0, 2, ['Leak test', 'Gearbox', 'Press']],
+    [0, -1, ['Press', 'Leak test', 'Gearbox']],
     [2, 1, ['Press', 'Gearbox', 'Leak test']],
   ])('moves index %d to index %d', (fromIndex, toIndex, expectedNames) => {
     const { elements } = moveElement(buildThreeStationLine(), fromIndex, toIndex);

@@ -9,7 +9,8 @@ export type LineSettings = Pick<
   'name' | 'shiftHours' | 'breakMinutes' | 'demandPerShift' | 'timeBasis'
 >;
 
-export const DEFAULT_LINE_SETTINGS: Omit<LineSettings, 'name'> = {
+export const DEFAULT_LINE_SETTINGS: LineSettings = {
+  name: '',
   shiftHours: 8,
   breakMinutes: 0,
   timeBasis: 'real',
@@ -22,6 +23,11 @@ export function createLine(settings: LineSettings, { createId, createdAt }: Reco
 /** Element IDs are unique only within their line. Keeping them keeps `workOrder` valid. */
 export function copyLine(line: Line, name: string, { createId, createdAt }: RecordContext): Line {
   return { ...line, id: createId(), createdAt, name, isSample: undefined };
+}
+
+/** The one-based number that a station at `elementIndex` has among the line's stations. */
+export function getStationNumber(line: Line, elementIndex: number): number {
+  return line.elements.slice(0, elementIndex).filter(({ type }) => type === 'station').length + 1;
 }
 
 /** Scales the steps so that they add up to `cycleMs` and keep their proportions. */
@@ -70,7 +76,9 @@ export function removeElement(line: Line, elementId: string): Line {
   return { ...line, elements: line.elements.filter(({ id }) => id !== elementId) };
 }
 
+/** A move past either end changes nothing. */
 export function moveElement(line: Line, fromIndex: number, toIndex: number): Line {
+  if (toIndex < 0 || toIndex >= line.elements.length) return line;
   const element = line.elements[fromIndex];
   return insertElement(removeElement(line, element.id), element, toIndex);
 }

@@ -1,4 +1,5 @@
 import type { ValueClass } from '../study/schema';
+import type { LineAnalysis } from './analyzeLine';
 import type { ResolvedLine, ResolvedStation } from './resolveLine';
 
 export type BarSegment = {
@@ -35,16 +36,21 @@ function buildWorkSegments({ station, steps, cycleMs }: ResolvedStation): BarSeg
   }));
 }
 
-/** Splits each station's effective time into its steps per parallel machine and its stop share. */
+/** Splits the station's effective time into its steps per parallel machine and its stop share. */
+export function buildStationBar(
+  resolvedStation: ResolvedStation,
+  analysis: LineAnalysis,
+): StationBar {
+  const { id, name, parallel } = resolvedStation.station;
+  const { effectiveTimeMs, stopShareMs } = analysis.elements[resolvedStation.elementIndex];
+  const segments = buildWorkSegments(resolvedStation);
+  if (stopShareMs > 0) {
+    segments.push({ key: `${id}/stops`, kind: 'stops', name, durationMs: stopShareMs });
+  }
+  const isBottleneck = resolvedStation.elementIndex === analysis.bottleneckIndex;
+  return { key: id, name, parallelCount: parallel, isBottleneck, effectiveTimeMs, segments };
+}
+
 export function buildStationBars({ stations, analysis }: ResolvedLine): StationBar[] {
-  return stations.map((resolvedStation) => {
-    const { id, name, parallel } = resolvedStation.station;
-    const { effectiveTimeMs, stopShareMs } = analysis.elements[resolvedStation.elementIndex];
-    const segments = buildWorkSegments(resolvedStation);
-    if (stopShareMs > 0) {
-      segments.push({ key: `${id}/stops`, kind: 'stops', name, durationMs: stopShareMs });
-    }
-    const isBottleneck = resolvedStation.elementIndex === analysis.bottleneckIndex;
-    return { key: id, name, parallelCount: parallel, isBottleneck, effectiveTimeMs, segments };
-  });
+  return stations.map((station) => buildStationBar(station, analysis));
 }

@@ -51,7 +51,8 @@ function resolveKnownTime({ id, knownCycleS, plannedSteps = [] }: TimeSource): S
   return { time: { cycleMs: convertSecondsToMs(knownCycleS), steps } };
 }
 
-function resolveStudyTime(
+/** Reads the newest revision that has a complete cycle. `stationId` prefixes the step keys. */
+export function resolveStudyTime(
   stationId: string,
   study: Study,
   timeBasis: Line['timeBasis'],
@@ -88,7 +89,6 @@ function resolveStudyTime(
   return { time: { cycleMs, steps, source: { study, revision, isCurrentRevision } } };
 }
 
-/** A linked station reads the newest revision of its study that has a complete cycle. */
 export function resolveStationTime(
   station: TimeSource,
   timeBasis: Line['timeBasis'],

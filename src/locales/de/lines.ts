@@ -16,7 +16,6 @@ export const lines: typeof english = {
   row: {
     bottleneck: 'Engpass: %{name}',
     stationCount: { one: '1 Station', other: '%{count} Stationen' },
-    taktMet: 'Kundentakt erreicht',
     taktMissed: 'Kundentakt verfehlt',
   },
   menu: {
@@ -44,7 +43,6 @@ export const lines: typeof english = {
       'Fügen Sie eine Station aus einer Studie oder mit bekannter Zykluszeit hinzu.',
     missingTimesTitle: { one: '1 Station ohne Zeit', other: '%{count} Stationen ohne Zeit' },
     missingTimesMessage: 'Die Kennzahlen erscheinen, sobald jede Station eine Zykluszeit hat.',
-    noTime: 'Keine Zeit',
     noSource: 'Verknüpfen Sie eine Studie oder geben Sie eine bekannte Zykluszeit ein.',
     missingStudy:
       'Die Studie gibt es nicht mehr. Verknüpfen Sie eine andere oder geben Sie eine Zykluszeit ein.',
@@ -118,7 +116,6 @@ export const lines: typeof english = {
     transport: 'Transportzeit',
   },
   picker: {
-    search: 'Studien suchen',
     noStudies:
       'Noch keine Studien. Nehmen Sie unter „Studien“ eine auf oder geben Sie eine bekannte Zeit ein.',
     noMatch: 'Keine Studie passt zu Ihrer Suche.',
@@ -148,13 +145,13 @@ export const lines: typeof english = {
   view: {
     bottleneck: 'Engpass',
     taktMet: 'Kundentakt erreicht, %{time} Reserve',
-    taktMetExactly: 'Kundentakt genau erreicht',
+    taktJustMet: 'Kundentakt knapp erreicht',
+    taktJustMissed: 'Kundentakt knapp verfehlt',
     taktMissed: 'Kundentakt um %{time} verfehlt',
     pace: 'Gibt das Tempo vor: ein Teil alle %{time}',
     olderRevision:
       '„%{name}“ nutzt Revision %{number}, weil die aktuelle Revision noch keinen vollständigen Zyklus hat.',
     enterDemand: 'Bedarf eingeben',
-    enterDemandHint: 'Zeigt den Kundentakt und die nötigen Stationen',
     flow: 'Materialfluss',
     rebalance: 'Austakten',
     rebalanceHint: 'Abschnitte zwischen Stationen verschieben',
@@ -192,12 +189,10 @@ export const lines: typeof english = {
     segment: '%{name} an %{station}, %{time}',
   },
   detail: {
-    cycle: 'Zykluszeit',
     knownCycle: 'Bekannte Zykluszeit',
-    perMachine: 'Verteilt auf %{count} Maschinen',
-    perPlace: 'Zeit je Teil',
-    handling: 'Ein- und Auslagern',
-    queue: 'Liegezeit',
+    timePerPart: 'Zeit je Teil',
+    bufferNote:
+      'Das Längste aus %{inTime} Einlagern, %{outTime} Auslagern und ihrer Summe geteilt durch die Kapazität',
     effectiveTime: 'Effektive Zeit',
     outsideFlow:
       'Liegt vor der ersten oder nach der letzten Station und zählt nur zur Durchlaufzeit.',
@@ -214,14 +209,12 @@ export const lines: typeof english = {
       title: 'Ausbringung je Stunde',
       description: 'Eine Stunde geteilt durch die Linienzykluszeit.',
       hour: 'Eine Stunde',
-      perShift: 'Ausbringung je Schicht, ohne Pausen',
     },
     balance: {
       title: 'Bandwirkungsgrad',
       description:
         'Die Summe der effektiven Stationszeiten, geteilt durch Stationszahl mal Linienzykluszeit. Bei 100 % wartet keine Station.',
       sum: 'Summe der effektiven Zeiten',
-      stations: 'Stationen',
     },
     leadTime: {
       title: 'Durchlaufzeit',
@@ -230,6 +223,7 @@ export const lines: typeof english = {
       stations: 'Zykluszeiten der Stationen',
       handling: 'Handling in Puffern',
       transport: 'Transport auf Förderstrecken',
+      queue: 'Liegezeit: %{name}',
     },
     takt: {
       description:
@@ -238,9 +232,8 @@ export const lines: typeof english = {
     },
     minimumStations: {
       description:
-        'Der Arbeitsinhalt eines Teils geteilt durch den Kundentakt, aufgerundet. Jede parallele Maschine zählt als Station, Stillstände zählen nicht.',
+        'Der Arbeitsinhalt eines Teils geteilt durch den Kundentakt, aufgerundet. Stillstände zählen nicht. Jede parallele Maschine zählt als Station, diese Linie hat also %{machineCount}.',
       work: 'Arbeitsinhalt je Teil',
-      current: 'Maschinen in dieser Linie',
     },
   },
 };

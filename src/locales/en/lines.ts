@@ -14,7 +14,6 @@ export const lines = {
   row: {
     bottleneck: 'Bottleneck: %{name}',
     stationCount: { one: '1 station', other: '%{count} stations' },
-    taktMet: 'Meets the takt',
     taktMissed: 'Misses the takt',
   },
   menu: {
@@ -36,7 +35,6 @@ export const lines = {
     noStationMessage: 'Add a station from a study or with a known cycle time.',
     missingTimesTitle: { one: '1 station has no time', other: '%{count} stations have no time' },
     missingTimesMessage: 'The figures appear once every station has a cycle time.',
-    noTime: 'No time',
     noSource: 'Link a study or enter a known cycle time.',
     missingStudy: 'Its study no longer exists. Link another or enter a known cycle time.',
     noCompleteCycle: 'Its study has no complete cycle yet. Record one.',
@@ -98,7 +96,6 @@ export const lines = {
     transport: 'Transport time',
   },
   picker: {
-    search: 'Search studies',
     noStudies: 'No studies yet. Record one in the Studies tab, or enter a known time.',
     noMatch: 'No study matches your search.',
     noCompleteCycle: 'No complete cycle yet',
@@ -126,13 +123,13 @@ export const lines = {
   view: {
     bottleneck: 'Bottleneck',
     taktMet: 'Meets the takt with %{time} to spare',
-    taktMetExactly: 'Meets the takt exactly',
+    taktJustMet: 'Just meets the takt',
+    taktJustMissed: 'Just misses the takt',
     taktMissed: 'Misses the takt by %{time}',
     pace: 'Sets the pace: one part every %{time}',
     olderRevision:
       '“%{name}” uses revision %{number}, because its current revision has no complete cycle yet.',
     enterDemand: 'Enter the demand',
-    enterDemandHint: 'See the takt and how many stations it needs',
     flow: 'Flow',
     rebalance: 'Rebalance',
     rebalanceHint: 'Move steps between stations',
@@ -170,12 +167,10 @@ export const lines = {
     segment: '%{name} at %{station}, %{time}',
   },
   detail: {
-    cycle: 'Cycle time',
     knownCycle: 'Known cycle time',
-    perMachine: 'Shared by %{count} machines',
-    perPlace: 'Time per part',
-    handling: 'Handling in and out',
-    queue: 'Queue time',
+    timePerPart: 'Time per part',
+    bufferNote:
+      'The longest of %{inTime} in, %{outTime} out, and their sum divided by the capacity',
     effectiveTime: 'Effective time',
     outsideFlow: 'It lies before the first or after the last station, so it adds only lead time.',
     openStudy: 'Open study',
@@ -191,14 +186,12 @@ export const lines = {
       title: 'Output per hour',
       description: 'One hour divided by the line cycle time.',
       hour: 'One hour',
-      perShift: 'Output per shift, less breaks',
     },
     balance: {
       title: 'Line balance',
       description:
         'The sum of the stations’ effective times, divided by the number of stations times the line cycle time. At 100 % no station waits.',
       sum: 'Sum of effective times',
-      stations: 'Stations',
     },
     leadTime: {
       title: 'Lead time',
@@ -207,6 +200,7 @@ export const lines = {
       stations: 'Station cycles',
       handling: 'Buffer handling',
       transport: 'Conveyor transport',
+      queue: 'Queue: %{name}',
     },
     takt: {
       description:
@@ -215,9 +209,8 @@ export const lines = {
     },
     minimumStations: {
       description:
-        'The work on one part divided by the takt, rounded up. Each parallel machine counts as a station, and stops are left out.',
+        'The work on one part divided by the takt, rounded up. Stops are left out. Each parallel machine counts as a station, so this line has %{machineCount}.',
       work: 'Work on one part',
-      current: 'Machines in this line',
     },
   },
 };

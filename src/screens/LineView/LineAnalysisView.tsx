@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import type { ChartColorMode } from '@/components/charts/stationChartColors';
+import { LineSettingsSheet } from '@/components/LineSettingsSheet';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { RowGroup } from '@/components/RowGroup';
+import type { ResolvedLine } from '@/domain/line/resolveLine';
+import { useLineFormat } from '@/hooks/useLineFormat';
+import { describeShift, shortenName } from '@/locales/lineFormat';
+import { updateLineSettings } from '@/store/lineActions';
+import { ElementDetailSheet } from './ElementDetailSheet';
+import { FlowDiagram } from './FlowDiagram';
+import { LineFigures } from './LineFigures';
+import { StationChartCard } from './StationChartCard';
+
+/** The content of Line View for a line whose stations all have a time. */
+export function LineAnalysisView({ resolvedLine }: { resolvedLine: ResolvedLine }): ReactNode {
+  const format = useLineFormat();
+  const { t } = format;
+  const navigation = useNavigation();
+  const { line, stations, takt } = resolvedLine;
+  const [colorMode, setColorMode] = useState<ChartColorMode>('step');
+  const [selectedElementId, setSelectedElementId] = useState<string>();
+  const [isEditingSettings, setIsEditingSettings] = useState(false);
+  const selectedIndex = line.elements.findIndex(({ id }) => id === selectedElementId);
+
+  const olderRevisionNotes = stations.flatMap(({ station, source }) =>
+    source?.isCurrentRevision === false
+      ? t('lines.view.olderRevision', {
+          name: shortenName(station.name),
+          number: source.revision.number,
+        })
+      : [],
+  );
+
+  return (
+    <>
+      <LineFigures resolvedLine={resolvedLine} />
+      {olderRevisionNotes.length > 0 && <Notice message={olderRevisionNotes.join('\n')} />}
+      <StationChartCard
+        resolvedLine={resolvedLine}
+        colorMode={colorMode}
+        onChangeColorMode={setColorMode}
+        onSelectElement={setSelectedElementId}
+      />
+      <RowGroup>
+        <ListRow
+          title={t('lines.view.rebalance')}
+          subtitle={t('lines.view.rebalanceHint')}
+          accessibilityLabel={t('lines.view.rebalance')}
+          icon="shuffle"
+          hasChevron
+          onPress={() => navigation.navigate('Rebalance', { lineId: line.id })}
+        />
+        <ListRow
+          title={t(takt ? 'lines.settings.title' : 'lines.view.enterDemand')}
+          subtitle={describeShift(line, format)}
+          icon="sliders"
+          hasChevron
+          onPress={() => setIsEditingSettings(true)}
+        />
+      </RowGroup>
+      <FlowDiagram resolvedLine={resolvedLine} onSelectElement={setSelectedElementId} />
+      {selectedIndex >= 0 && (
+        <ElementDetailSheet
+          resolvedLine={resolvedLine}
+          elementIndex={selectedIndex}
+          colorMode={colorMode}
+          onClose={() => setSelectedElementId(undefined)}
+        />
+      )}
+      {isEditingSettings && (
+        <LineSettingsSheet
+          title={t('lines.settings.title')}
+          submitLabel={t('common.save')}
+          settings={line}
+          focusedField={takt ? undefined : 'demandPerShift'}
+          onSubmit={(settings) => updateLineSettings(line.id, settings)}
+          onClose={() => setIsEditingSettings(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react';
+import { AppText } from '@/components/AppText';
+import { FigureStrip } from '@/components/FigureStrip';
+import { Sheet } from '@/components/Sheet';
+import type { ResolvedLine } from '@/domain/line/resolveLine';
+import { formatNumber } from '@/domain/numbers/formatNumber';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/numbers/units';
+import { useDurationFormatter } from '@/hooks/useDurationFormatter';
+import { useLineFormat } from '@/hooks/useLineFormat';
+import { BottleneckCard } from './BottleneckCard';
+import { CalculationTable } from './CalculationTable';
+import {
+  explainBalance,
+  explainLeadTime,
+  explainLineCycle,
+  explainMinimumStations,
+  explainOutput,
+  explainTakt,
+  type Explanation,
+} from './explainFigure';
+
+/** A long lead time uses the largest of these units whose `minMs` it reaches. */
+const LEAD_TIME_UNITS = [
+  { symbol: 'h', unitMs: MS_PER_HOUR, minMs: 100 * MS_PER_MINUTE },
+  { symbol: 'min', unitMs: MS_PER_MINUTE, minMs: 100_000 },
+];
+
+/** The bottleneck and the key figures. Each opens its calculation. */
+export function LineFigures({ resolvedLine }: { resolvedLine: ResolvedLine }): ReactNode {
+  const format = useLineFormat();
+  const { t, language, formatOutput } = format;
+  const { formatValue, unitSymbol } = useDurationFormatter(format.unit);
+  const [explanation, setExplanation] = useState<Explanation>();
+  const { analysis, takt } = resolvedLine;
+  const { leadTimeMs } = analysis;
+  const leadTimeUnit = LEAD_TIME_UNITS.find(({ minMs }) => leadTimeMs >= minMs);
+  const showLineCycle = (): void => setExplanation(explainLineCycle(resolvedLine, format));
+
+  return (
+    <>
+      <BottleneckCard resolvedLine={resolvedLine} onPress={showLineCycle} />
+      <FigureStrip
+        figures={[
+          {
+            label: t('lines.figures.lineCycle'),
+            value: formatValue(analysis.lineCycleMs),
+            unit: unitSymbol,
+            onPress: showLineCycle,
+          },
+          {
+            label: t('lines.figures.output'),
+            value: formatOutput(analysis.outputPerHour),
+            unit: t('lines.perHour'),
+            onPress: () => setExplanation(explainOutput(resolvedLine, format)),
+          },
+          {
+            label: t('lines.figures.balance'),
+            value: formatNumber(analysis.balanceRatio * 100, 1, language),
+            unit: '%',
+            onPress: () => setExplanation(explainBalance(resolvedLine, format)),
+          },
+          {
+            label: t('lines.figures.leadTime'),
+            value: leadTimeUnit
+              ? formatNumber(leadTimeMs / leadTimeUnit.unitMs, 1, language)
+              : formatValue(leadTimeMs),
+            unit: leadTimeUnit?.symbol ?? unitSymbol,
+            onPress: () => setExplanation(explainLeadTime(resolvedLine, format)),
+          },
+        ]}
+      />
+      {takt && (
+        <FigureStrip
+          figures={[
+            {
+              label: t('lines.figures.takt'),
+              value: formatValue(takt.taktMs),
+              unit: unitSymbol,
+              onPress: () => setExplanation(explainTakt(resolvedLine, takt, format)),
+            },
+            {
+              label: t('lines.figures.minimumStations'),
+              value: String(takt.minimumStationCount),
+              onPress: () => setExplanation(explainMinimumStations(resolvedLine, takt, format)),
+            },
+          ]}
+        />
+      )}
+      {explanation && (
+        <Sheet title={explanation.title} onClose={() => setExplanation(undefined)}>
+          <AppText color="textSecondary">{explanation.description}</AppText>
+          <CalculationTable
+            rows={[
+              ...explanation.terms,
+              { operator: '=', label: explanation.title, value: explanation.result },
+            ]}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { LineGate } from '@/components/LineGate';
+import { LineProblemState } from '@/components/LineProblemState';
+import { Screen } from '@/components/Screen';
+import type { Line } from '@/domain/line/schema';
+import { useLineResolution } from '@/hooks/useLineResolution';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { StackScreenProps } from '@/navigation/routes';
+import { LineAnalysisView } from './LineAnalysisView';
+
+function LineView({ line }: { line: Line }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lineId = line.id;
+  const resolution = useLineResolution(line);
+  const isReady = resolution.status === 'ready';
+
+  return (
+    <Screen
+      title={line.name}
+      isTitleUserText
+      actions={
+        <IconButton
+          label={t('lines.editLine')}
+          icon="edit-2"
+          iconSize={20}
+          onPress={() => navigation.navigate('LineEditor', { lineId })}
+        />
+      }
+      footer={
+        isReady && (
+          <Button
+            label={t('lines.view.simulate')}
+            icon="activity"
+            onPress={() => navigation.navigate('Simulation', { lineId })}
+          />
+        )
+      }
+    >
+      {line.isSample && <Badge label={t('common.sample')} />}
+      {isReady ? (
+        <LineAnalysisView resolvedLine={resolution} />
+      ) : (
+        <LineProblemState lineId={lineId} problem={resolution} />
+      )}
+    </Screen>
+  );
+}
+
+export function LineViewScreen({ route }: StackScreenProps<'LineView'>): ReactNode {
+  return <LineGate lineId={route.params.lineId}>{(line) => <LineView line={line} />}</LineGate>;
+}

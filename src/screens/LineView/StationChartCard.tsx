@@ -1,0 +1,64 @@
+import { memo, useMemo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { StationChart } from '@/components/charts/StationChart';
+import type { ChartColorMode } from '@/components/charts/stationChartColors';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import type { ResolvedLine } from '@/domain/line/resolveLine';
+import { buildStationBars } from '@/domain/line/stationBars';
+import { useContainerWidth } from '@/hooks/useContainerWidth';
+import { useTranslation } from '@/hooks/useTranslation';
+import { SIZE, SPACING } from '@/theme/metrics';
+
+const COLOR_MODES = ['step', 'valueClass'] as const;
+/** The screen's margins, and the card's border and padding. */
+const HORIZONTAL_INSET = 4 * SPACING.lg + 2;
+
+type StationChartCardProps = {
+  resolvedLine: ResolvedLine;
+  colorMode: ChartColorMode;
+  onChangeColorMode: (colorMode: ChartColorMode) => void;
+  onSelectElement: (elementId: string) => void;
+};
+
+export const StationChartCard = memo(function StationChartCard({
+  resolvedLine,
+  colorMode,
+  onChangeColorMode,
+  onSelectElement,
+}: StationChartCardProps): ReactNode {
+  const { t } = useTranslation();
+  const screenWidth = Math.min(useWindowDimensions().width, SIZE.maxContentWidth);
+  const { width, onLayout } = useContainerWidth(screenWidth - HORIZONTAL_INSET);
+  const bars = useMemo(() => buildStationBars(resolvedLine), [resolvedLine]);
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" preset="bodyStrong">
+        {t('lines.chart.title')}
+      </AppText>
+      <View onLayout={onLayout}>
+        <StationChart
+          bars={bars}
+          taktMs={resolvedLine.takt?.taktMs}
+          lineCycleMs={resolvedLine.analysis.lineCycleMs}
+          width={width}
+          colorMode={colorMode}
+          onPressBar={(bar) => onSelectElement(bar.key)}
+        />
+      </View>
+      <SegmentedControl
+        label={t('lines.chart.colorBy')}
+        options={COLOR_MODES.map((value) => ({
+          value,
+          label: t(`lines.chart.colorModes.${value}`),
+        }))}
+        value={colorMode}
+        onChange={onChangeColorMode}
+        style={styles.colorModes}
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ card: { gap: 2 }, colorModes: { marginTop: SPACING.md } });
