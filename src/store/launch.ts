@@ -4,6 +4,7 @@ import { loadDatabase } from './databaseStore';
 import { pruneExports } from './exportFiles';
 import { restoreRecorder, type InitialScreen } from './recorder/restoreRecorder';
 import { setServices } from './services';
+import { startVideoCleanup } from './videoFiles';
 
 export { NewerSchemaError } from '@/storage/generations';
 
@@ -16,5 +17,6 @@ export async function launchApp(services: Services): Promise<LaunchResult> {
   await loadDatabase();
   // A failure must not stop the launch; the next export prunes again and reports it.
   pruneExports().catch(noop);
+  startVideoCleanup();
   return { initialScreen: await restoreRecorder() };
 }
