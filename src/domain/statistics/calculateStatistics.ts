@@ -16,7 +16,7 @@ export type Statistics = Moments &
   };
 
 /** Keeps a value on a fence when `iqrFactor * IQR` is inexact in binary. */
-const FENCE_TOLERANCE_MS = 1e-6;
+export const FENCE_TOLERANCE_MS = 1e-6;
 
 export function isOutlier(valueMs: number, { lowerFenceMs, upperFenceMs }: Fences): boolean {
   return valueMs < lowerFenceMs - FENCE_TOLERANCE_MS || valueMs > upperFenceMs + FENCE_TOLERANCE_MS;

@@ -3,20 +3,20 @@ import type { reports as english } from '../en/reports';
 export const reports: typeof english = {
   sheet: {
     exportStudy: 'Studie exportieren',
-    exportLine: 'Linienbericht exportieren',
-    pdf: 'PDF-Bericht',
-    workbook: 'Excel-Arbeitsmappe',
-    csv: 'CSV-Tabelle',
-    studyPdfHint: 'Ergebnis, Statistik und alle Zeiten, druckfertig',
-    studyWorkbookHint: 'Alle Zeiten mit rechnenden Formeln',
-    csvHint: 'Eine Zeile je Zeit, für andere Programme',
-    linePdfHint: 'Linienanalyse, letzte Simulation und alle Studien',
-    lineWorkbookHint: 'Übersicht, verknüpft mit einem Blatt je Studie',
+    exportLine: 'Linie exportieren',
+    formats: { pdf: 'PDF-Bericht', xlsx: 'Excel-Arbeitsmappe', csv: 'CSV-Tabelle' },
+    studyDescriptions: {
+      pdf: 'Ergebnis, Statistik und alle Zeiten, druckfertig',
+      xlsx: 'Alle Zeiten mit rechnenden Formeln',
+      csv: 'Eine Zeile je Zeit, für andere Programme',
+    },
+    lineDescriptions: {
+      pdf: 'Linienanalyse, letzte Simulation und alle Studien',
+      xlsx: 'Rechnende Formeln, mit einem Blatt je Studie',
+    },
     preparing: 'Datei wird erstellt …',
-    failed:
-      'Die Datei konnte nicht erstellt werden. Ihre Daten sind unverändert. Bitte versuchen Sie es erneut.',
-    noSpace:
-      'Der Speicher reicht für die Datei nicht aus. Schaffen Sie Platz und versuchen Sie es erneut.',
+    failed: 'Die Datei konnte nicht erstellt werden',
+    noSpace: 'Der Speicher reicht nicht aus. Schaffen Sie Platz und versuchen Sie es erneut.',
     sharingUnavailable:
       'Teilen ist auf diesem Gerät nicht verfügbar. Die Datei bleibt im Speicher der App.',
   },
@@ -30,15 +30,7 @@ export const reports: typeof english = {
     backToOverview: '← Übersicht',
     timesIn: 'Zeiten in %{unit}',
     inputHint: 'Blaue Zahlen sind Eingaben; alles andere wird daraus berechnet.',
-    continued: 'Fortsetzung',
   },
-  mode: {
-    time: 'Zeitaufnahme',
-    video: 'Videostudie',
-    simple: 'Stoppuhr',
-    steptimer: 'Abschnittstimer',
-  },
-  method: { mean: 'Mittelwert', median: 'Median', iqr: 'IQR-bereinigt' },
   study: {
     study: 'Studie',
     revision: 'Revision %{number}',
@@ -115,7 +107,6 @@ export const reports: typeof english = {
     timePerUnit: 'Zeit je Einheit',
     partsPerHour: 'Teile je Stunde',
   },
-  valueClass: { valueAdding: 'Wertschöpfend', necessary: 'Notwendig', waste: 'Verschwendung' },
   times: {
     title: 'Zeiten',
     stepRange: 'Abschnitte %{first} bis %{last}',
@@ -206,12 +197,10 @@ export const reports: typeof english = {
     elementsExplanation:
       'Die effektive Zeit ist der Abstand zweier Teile einschließlich des Anteils der Stillstände. Die längste zwischen der ersten und der letzten Station bestimmt die Linienzykluszeit.',
     stops: 'Sonderzyklen und geplante Stillstände',
+    schedule: 'Dauer und Intervall',
     trigger: 'Auslöser',
     interval: 'Intervall',
   },
-  timeBasis: { real: 'Reale Zykluszeit', standard: 'Vorgabezeit' },
-  elementType: { station: 'Station', buffer: 'Puffer', conveyor: 'Förderstrecke' },
-  stopKind: { plannedStop: 'Geplanter Stillstand', specialCycle: 'Sonderzyklus' },
   trigger: { everyHours: 'Stunden', everyParts: 'Teile' },
   simulation: {
     title: 'Simulation',
@@ -226,9 +215,5 @@ export const reports: typeof english = {
     failure: 'Störung',
     startHours: 'Beginn (h)',
     durationMinutes: 'Dauer (min)',
-    working: 'Auslastung',
-    blocked: 'Blockiert',
-    idle: 'Leerlauf',
-    plannedStop: 'Geplanter Stillstand',
   },
 };

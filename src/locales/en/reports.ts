@@ -1,18 +1,20 @@
 export const reports = {
   sheet: {
     exportStudy: 'Export study',
-    exportLine: 'Export line report',
-    pdf: 'PDF report',
-    workbook: 'Excel workbook',
-    csv: 'CSV table',
-    studyPdfHint: 'Result, statistics and all times, ready to print',
-    studyWorkbookHint: 'All times with live formulas',
-    csvHint: 'One row per time, for other programs',
-    linePdfHint: 'Line analysis, latest simulation and every study',
-    lineWorkbookHint: 'Overview linked to one sheet per study',
+    exportLine: 'Export line',
+    formats: { pdf: 'PDF report', xlsx: 'Excel workbook', csv: 'CSV table' },
+    studyDescriptions: {
+      pdf: 'Result, statistics and all times, ready to print',
+      xlsx: 'All times with live formulas',
+      csv: 'One row per time, for other programs',
+    },
+    lineDescriptions: {
+      pdf: 'Line analysis, latest simulation and every study',
+      xlsx: 'Live formulas, with one sheet per study',
+    },
     preparing: 'Preparing the file…',
-    failed: 'The file could not be created. Your data is unchanged. Please try again.',
-    noSpace: 'There is not enough storage for the file. Free up some space and try again.',
+    failed: 'The file could not be created',
+    noSpace: 'There is not enough storage. Free up some space and try again.',
     sharingUnavailable:
       'Sharing is not available on this device. The file stays in the app’s storage.',
   },
@@ -26,10 +28,7 @@ export const reports = {
     backToOverview: '← Overview',
     timesIn: 'Times in %{unit}',
     inputHint: 'Blue figures are inputs; everything else is calculated from them.',
-    continued: 'continued',
   },
-  mode: { time: 'Time study', video: 'Video study', simple: 'Stopwatch', steptimer: 'Step timer' },
-  method: { mean: 'Mean', median: 'Median', iqr: 'IQR-cleaned' },
   study: {
     study: 'Study',
     revision: 'Revision %{number}',
@@ -102,7 +101,6 @@ export const reports = {
     timePerUnit: 'Time per unit',
     partsPerHour: 'Parts per hour',
   },
-  valueClass: { valueAdding: 'Value-adding', necessary: 'Necessary', waste: 'Waste' },
   times: {
     title: 'Times',
     stepRange: 'Steps %{first} to %{last}',
@@ -191,12 +189,10 @@ export const reports = {
     elementsExplanation:
       'The effective time is the time between two parts, including the share of stops. The longest one between the first and the last station sets the line cycle time.',
     stops: 'Special cycles and planned stops',
+    schedule: 'Duration and interval',
     trigger: 'Trigger',
     interval: 'Interval',
   },
-  timeBasis: { real: 'Real cycle time', standard: 'Standard time' },
-  elementType: { station: 'Station', buffer: 'Buffer', conveyor: 'Conveyor' },
-  stopKind: { plannedStop: 'Planned stop', specialCycle: 'Special cycle' },
   trigger: { everyHours: 'Hours', everyParts: 'Parts' },
   simulation: {
     title: 'Simulation',
@@ -211,9 +207,5 @@ export const reports = {
     failure: 'Failure',
     startHours: 'Start (h)',
     durationMinutes: 'Duration (min)',
-    working: 'Working',
-    blocked: 'Blocked',
-    idle: 'Idle',
-    plannedStop: 'Planned stop',
   },
 };

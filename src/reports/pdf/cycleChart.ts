@@ -1,0 +1,64 @@
+import { downsampleSeries } from '@/domain/statistics/downsampleSeries';
+import type { CycleTimes } from '@/domain/study/analysis/collectTimes';
+import type { StudyReport } from '../model/studyReport';
+import { PRINT_COLORS } from '../printColors';
+import { createHeading } from './blocks';
+import { CONTENT } from './pageGeometry';
+import type { Block } from './paginate';
+import type { SectionContext } from './sectionContext';
+
+const HEIGHT_PX = 130;
+const PLOT = { leftPx: 70, rightPx: CONTENT.widthPx - 8, topPx: 10, bottomPx: HEIGHT_PX - 24 };
+const MIN_CYCLE_COUNT = 3;
+const MAX_POINT_COUNT = 300;
+const MAX_DOT_COUNT = 80;
+
+/** The sums of the complete cycles in their order, between lines at their minimum and maximum. */
+export function createCycleChart({ analysis }: StudyReport, context: SectionContext): Block[] {
+  const { cycles, cycleStatistics, outlierEntryIds } = analysis;
+  if (!cycleStatistics || cycleStatistics.sampleCount < MIN_CYCLE_COUNT) return [];
+  const { minMs, maxMs } = cycleStatistics;
+  if (minMs === maxMs) return [];
+  const completeCycles = cycles.filter(({ isComplete }) => isComplete);
+  const firstIndex = completeCycles[0].cycle.index;
+  const lastIndex = completeCycles[completeCycles.length - 1].cycle.index;
+  const getX = (cycleIndex: number): string =>
+    (
+      PLOT.leftPx +
+      ((cycleIndex - firstIndex) / (lastIndex - firstIndex)) * (PLOT.rightPx - PLOT.leftPx)
+    ).toFixed(1);
+  const getY = (timeMs: number): string =>
+    (PLOT.bottomPx - ((timeMs - minMs) / (maxMs - minMs)) * (PLOT.bottomPx - PLOT.topPx)).toFixed(
+      1,
+    );
+
+  function formatDot({ cycle, sumMs, entries }: CycleTimes): string {
+    const hasOutlier = entries.some(({ id }) => outlierEntryIds.has(id));
+    const paint = hasOutlier
+      ? `r="4" fill="${PRINT_COLORS.warningFill}" stroke="${PRINT_COLORS.warning}" stroke-width="1.5"`
+      : `r="2.5" fill="${PRINT_COLORS.series}"`;
+    return `<circle cx="${getX(cycle.index)}" cy="${getY(sumMs)}" ${paint}/>`;
+  }
+
+  const points = downsampleSeries(completeCycles, ({ sumMs }) => sumMs, MAX_POINT_COUNT);
+  const gridLines = [minMs, (minMs + maxMs) / 2, maxMs].map((timeMs) => {
+    const y = getY(timeMs);
+    return `<path d="M${PLOT.leftPx} ${y}H${PLOT.rightPx}" stroke="${PRINT_COLORS.rule}"/><text x="${PLOT.leftPx - 10}" y="${y}" dy="3" text-anchor="end">${context.formatTime(timeMs)}</text>`;
+  });
+  const formatCycleLabel = (cycleIndex: number, anchor: string): string =>
+    `<text x="${getX(cycleIndex)}" y="${HEIGHT_PX - 4}" text-anchor="${anchor}">${context.t('reports.times.cycle')} ${cycleIndex + 1}</text>`;
+  const path = points.map(({ cycle, sumMs }) => `${getX(cycle.index)},${getY(sumMs)}`).join(' ');
+  const html = [
+    `<svg width="${CONTENT.widthPx}" height="${HEIGHT_PX}">`,
+    ...gridLines,
+    `<polyline points="${path}" fill="none" stroke="${PRINT_COLORS.series}" stroke-width="1.5" stroke-linejoin="round"/>`,
+    ...(points.length <= MAX_DOT_COUNT ? points.map(formatDot) : []),
+    formatCycleLabel(firstIndex, 'start'),
+    formatCycleLabel(lastIndex, 'end'),
+    '</svg>',
+  ].join('');
+  return [
+    createHeading(context.t('reports.statistics.cycleChart'), context.unitNote),
+    { head: { html, heightPx: HEIGHT_PX }, spaceBeforePx: 8 },
+  ];
+}

@@ -1,0 +1,107 @@
+import range from 'lodash/range';
+import { addRevision } from '@/domain/revisions/revisionEdits';
+import { buildStudy, TEST_CONTEXT } from '@test/builders';
+import {
+  buildLineOfStudies,
+  editRevision,
+  renderLineFile,
+  renderStudyFile,
+} from '@test/reportBuilders';
+import { buildExampleLine } from '@test/reportExample';
+
+const CYCLES_MS = [[10_000], [10_000], [11_000], [10_000], [30_000]];
+
+function getText(bytes) {
+  return bytes
+    .toString()
+    .replace(/<style>.*<\/style>/s, '')
+    .replace(/(<[^>]*>|\s)+/g, ' ');
+}
+
+async function renderText(study, settings) {
+  return getText(await renderStudyFile(study, 'pdf', { settings }));
+}
+
+function buildOneStepStudy(fields) {
+  return buildStudy({ stepNames: ['A'], cyclesMs: CYCLES_MS, ...fields });
+}
+
+test('the result names the real cycle time, the method and the removed outliers', async () => {
+  const text = await renderText(buildOneStepStudy({ method: 'iqr' }));
+  expect(text).toMatch(
+    /Real cycle time 10\.25 s .*Method: IQR-cleaned\..* 1 outlier was removed\./,
+  );
+});
+
+test("figures follow the app's language and the study's unit", async () => {
+  const text = await renderText(buildOneStepStudy({ unit: 'TMU', cyclesMs: [[6_000]] }), {
+    language: 'de',
+  });
+  expect(text).toContain('Reale Zykluszeit 166,7 TMU');
+});
+
+test('outliers and corrections are marked in the times', async () => {
+  const study = editRevision(buildOneStepStudy(), {
+    entries: { 2: { measuredDurationMs: 12_340 } },
+  });
+  expect(await renderText(study)).toContain('10.00 10.00 *11.00 10.00 !30.00');
+});
+
+test('a correction is listed with the time that was measured', async () => {
+  const entries = { 2: { measuredDurationMs: 12_340, note: 'Late press' } };
+  expect(await renderText(editRevision(buildOneStepStudy(), { entries }))).toContain(
+    '3 A Late press 12.34 11.00',
+  );
+});
+
+test('the standard time is left out until it is set', async () => {
+  expect(await renderText(buildOneStepStudy())).not.toContain('Standard time');
+});
+
+test('34.2 s at 105 % with an allowance of 12 % gives a time per unit of 40.22 s', async () => {
+  const edits = { allowancePercent: 12, steps: { 0: { ratingPercent: 105 } } };
+  const text = await renderText(editRevision(buildOneStepStudy({ cyclesMs: [[34_200]] }), edits));
+  expect(text).toContain('Time per unit 40.22 s');
+});
+
+test('a wide table continues in blocks that hold every time once', async () => {
+  const timesMs = range(20).map((index) => 101_000 + index * 1_000);
+  const text = await renderText(
+    buildStudy({ stepNames: timesMs.map(() => 'Task'), cyclesMs: [timesMs] }),
+  );
+  const printedTimes = text.slice(text.indexOf('Steps 1 to 7')).match(/\b1\d\d\.00/g);
+  expect(printedTimes).toEqual(timesMs.map((timeMs) => `${timeMs / 1_000}.00`));
+});
+
+test('a later revision is compared with the previous one', async () => {
+  const [, study] = buildExampleLine().studies;
+  expect(await renderText(study)).toMatch(
+    /Comparison with revision 1 .* Refill screws \(new\) – 0\.82 \+0\.82/,
+  );
+});
+
+test('an empty study says that it has no times', async () => {
+  expect(await renderText(buildStudy())).toContain('This revision has no times yet.');
+});
+
+test('a line report shows the revision that the line reads', async () => {
+  const studies = [addRevision(buildOneStepStudy(), undefined, TEST_CONTEXT)];
+  const text = getText(await renderLineFile({ line: buildLineOfStudies(studies), studies }, 'pdf'));
+  expect(text).toMatch(/Revision 1 · .* no newer one has a complete cycle/);
+});
+
+test("none of the user's text becomes markup", async () => {
+  const name = '<mark>A&B';
+  const study = editRevision(
+    buildOneStepStudy({ name, stepNames: [name], part: name, note: name }),
+    {
+      note: name,
+      entries: { 0: { note: name } },
+      addedEntries: [{ kind: 'special', stepIndex: 0, durationMs: 1_000, note: name }],
+    },
+  );
+  const line = buildLineOfStudies([study], { name });
+  const html = (await renderLineFile({ line, studies: [study] }, 'pdf')).toString();
+  expect(html).toContain('&lt;mark&gt;A&amp;B');
+  expect(html).not.toContain('<mark>');
+});

@@ -1,0 +1,94 @@
+import escape from 'lodash/escape';
+import { formatDate } from '@/locales/formatDate';
+import { joinFacts } from '@/locales/lineFormat';
+import type { PrintFonts } from '@/services/printing';
+import type { LineReport } from '../model/lineReport';
+import type { ReportContext } from '../model/reportContext';
+import type { StudyReport } from '../model/studyReport';
+import type { ReportTask } from '../reportTask';
+import { createContentsPages, formatCover } from './frontMatter';
+import { createLineChapter, type ChartImage } from './lineChapter';
+import { PAGE } from './pageGeometry';
+import { paginate, type Page } from './paginate';
+import { createSectionContext } from './sectionContext';
+import { createStudyChapter } from './studyChapter';
+import { buildStyles } from './styles';
+
+type PrintDocument = {
+  title: string;
+  /** Stands at the left of every page's header, opposite the chapter's title. */
+  runningTitle: string;
+  /** Counts as page 1, and shows no number. */
+  coverHtml?: string;
+  pages: readonly Page[];
+};
+
+async function formatDocument(
+  { title, runningTitle, coverHtml, pages }: PrintDocument,
+  fonts: PrintFonts,
+  { t, language, createdAt }: ReportContext,
+  task: ReportTask,
+): Promise<string> {
+  const coverPageCount = coverHtml ? 1 : 0;
+  const pageCount = coverPageCount + pages.length;
+  const imprint = `<b>${t('common.appName')}</b>&emsp;${formatDate(createdAt, language)}`;
+  const formatPage = ({ chapterTitle, html }: Page, index: number): string => {
+    const pageLabel = t('reports.document.pageOf', {
+      pageNumber: coverPageCount + index + 1,
+      pageCount,
+    });
+    const header = `<header><span>${escape(runningTitle)}</span><span>${escape(chapterTitle)}</span></header>`;
+    const footer = `<footer><span>${imprint}</span><span>${pageLabel}</span></footer>`;
+    return `<section class="page">${header}<main>${html}</main>${footer}</section>`;
+  };
+  const pagesHtml = await task.mapItems(pages, formatPage, 0);
+  return `<!DOCTYPE html>
+<html lang="${language}">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=${PAGE.widthPx}">
+<title>${escape(title)}</title>
+<style>${buildStyles(fonts)}</style>
+</head>
+<body>${coverHtml ?? ''}${pagesHtml.join('')}</body>
+</html>`;
+}
+
+export async function buildStudyHtml(
+  report: StudyReport,
+  fonts: PrintFonts,
+  context: ReportContext,
+  task: ReportTask,
+): Promise<string> {
+  const { pages } = paginate(await createStudyChapter(report, context, task));
+  const runningTitle = context.t('reports.document.studyReport');
+  return formatDocument({ title: report.study.name, runningTitle, pages }, fonts, context, task);
+}
+
+export async function buildLineHtml(
+  report: LineReport,
+  { fonts, chartImage }: { fonts: PrintFonts; chartImage: ChartImage },
+  context: ReportContext,
+  task: ReportTask,
+): Promise<string> {
+  const lineContext = createSectionContext(context, report.unit, task);
+  const chapters = [await createLineChapter(report, chartImage, lineContext)];
+  for (const studyReport of report.studyReports) {
+    const number = String(chapters.length + 1);
+    const entry = {
+      anchorId: `chapter-${number}`,
+      number,
+      title: studyReport.study.name,
+      isChapter: true,
+    };
+    chapters.push(await createStudyChapter(studyReport, context, task, entry));
+  }
+  const { pages, entries } = paginate(chapters.flat());
+  const printDocument = {
+    title: report.line.name,
+    runningTitle: joinFacts([context.t('reports.document.lineReport'), report.line.name]),
+    coverHtml: formatCover(report, lineContext),
+    pages: [...createContentsPages(entries, lineContext), ...pages],
+  };
+  return formatDocument(printDocument, fonts, context, task);
+}

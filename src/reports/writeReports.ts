@@ -1,0 +1,84 @@
+import sumBy from 'lodash/sumBy';
+import type { ResolvedLine } from '@/domain/line/resolveLine';
+import type { SimRun } from '@/domain/simulation/schema';
+import type { Revision, Study } from '@/domain/study/schema';
+import type { TaskOptions } from '@/domain/task';
+import type { Files } from '@/services/files';
+import type { Services } from '@/services/services';
+import { buildStudyCsv } from './csv/studyCsv';
+import { buildLineReport, listLinkedRevisions } from './model/lineReport';
+import type { ReportContext } from './model/reportContext';
+import { buildStudyReport } from './model/studyReport';
+import { buildLineHtml, buildStudyHtml } from './pdf/documents';
+import type { ChartImage } from './pdf/lineChapter';
+import { createReportTask } from './reportTask';
+import { buildLineWorkbook, buildStudyWorkbook } from './workbook/workbooks';
+
+export type StudyFormat = 'pdf' | 'xlsx' | 'csv';
+
+export type LineFormat = { extension: 'xlsx' } | { extension: 'pdf'; chartImage: ChartImage };
+
+export type ReportJob = TaskOptions & {
+  path: string;
+  context: ReportContext;
+  services: Pick<Services, 'files' | 'printing'>;
+};
+
+async function writeChunks(
+  chunks: readonly Uint8Array[],
+  path: string,
+  files: Files,
+): Promise<void> {
+  const writer = await files.openWriter(path);
+  try {
+    for (const chunk of chunks) await writer.appendBytes(chunk);
+  } finally {
+    await writer.close();
+  }
+}
+
+export async function writeStudyReport(
+  study: Study,
+  revision: Revision,
+  format: StudyFormat,
+  job: ReportJob,
+): Promise<void> {
+  const { path, context } = job;
+  const { files, printing } = job.services;
+  const task = createReportTask(revision.timeEntries.itemCount, job);
+  await task.yieldToEventLoop();
+  const report = buildStudyReport(study, revision, context);
+  if (format === 'pdf') {
+    const html = await buildStudyHtml(report, await printing.loadFonts(), context, task);
+    await task.yieldToEventLoop();
+    await printing.printToPdf(html, path);
+  } else {
+    const buildFile = format === 'csv' ? buildStudyCsv : buildStudyWorkbook;
+    await writeChunks(await buildFile(report, context, task), path, files);
+  }
+}
+
+export async function writeLineReport(
+  resolvedLine: ResolvedLine,
+  latestRun: SimRun | undefined,
+  format: LineFormat,
+  job: ReportJob,
+): Promise<void> {
+  const { path, context } = job;
+  const { files, printing } = job.services;
+  const timeCount = sumBy(
+    listLinkedRevisions(resolvedLine),
+    ({ revision }) => revision.timeEntries.itemCount,
+  );
+  const task = createReportTask(timeCount, job);
+  await task.yieldToEventLoop();
+  const report = await buildLineReport(resolvedLine, latestRun, context, task);
+  if (format.extension === 'pdf') {
+    const assets = { fonts: await printing.loadFonts(), chartImage: format.chartImage };
+    const html = await buildLineHtml(report, assets, context, task);
+    await task.yieldToEventLoop();
+    await printing.printToPdf(html, path);
+  } else {
+    await writeChunks(await buildLineWorkbook(report, context, task), path, files);
+  }
+}
