@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { LineExportButton } from '@/components/export/LineExportButton';
 import { IconButton } from '@/components/IconButton';
 import { LineGate } from '@/components/LineGate';
 import { LineProblemState } from '@/components/LineProblemState';
@@ -24,12 +25,15 @@ function LineView({ line }: { line: Line }): ReactNode {
       title={line.name}
       isTitleUserText
       actions={
-        <IconButton
-          label={t('lines.editLine')}
-          icon="edit-2"
-          iconSize={20}
-          onPress={() => navigation.navigate('LineEditor', { lineId })}
-        />
+        <>
+          <LineExportButton resolution={resolution} />
+          <IconButton
+            label={t('lines.editLine')}
+            icon="edit-2"
+            iconSize={20}
+            onPress={() => navigation.navigate('LineEditor', { lineId })}
+          />
+        </>
       }
       footer={
         isReady && (

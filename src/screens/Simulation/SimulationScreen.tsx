@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { LineExportButton } from '@/components/export/LineExportButton';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import type { Line } from '@/domain/line/schema';
@@ -47,6 +48,7 @@ function LineSimulation({ line }: { line: Line }): ReactNode {
     <Screen
       title={t('simulation.title')}
       layout="fixed"
+      actions={<LineExportButton resolution={resolution} />}
       footer={
         isReady && (
           <RunButton

@@ -1,5 +1,6 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { StudyExportButton } from '@/components/export/StudyExportButton';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { getCurrentRevision } from '@/domain/study/study';
@@ -56,7 +57,12 @@ export function StudyDetailScreen({ route }: StackScreenProps<'StudyDetail'>): R
       title={study.name}
       isTitleUserText
       layout="fixed"
-      actions={<StudyDetailMenu study={study} revision={revision} />}
+      actions={
+        <>
+          <StudyExportButton study={study} revision={revision} />
+          <StudyDetailMenu study={study} revision={revision} />
+        </>
+      }
       footer={isCurrentRevision && <RecordButton study={study} revision={revision} />}
     >
       <Tab key={revision.id} study={study} revision={revision} header={header} />
