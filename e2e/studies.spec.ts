@@ -35,13 +35,11 @@ test('typing with the return key fills one row after another', async ({ app, pag
 
 test('a sheet covers the tab bar, and its backdrop closes it', async ({ app, page }) => {
   await app.launch();
-  const tabBounds = await page.getByRole('tab', { name: 'Studies' }).boundingBox();
   await app.pressControl('Settings', 'tab');
   await app.pressRow('Default unit');
   const sheet = page.getByRole('dialog', { name: 'Default unit' });
-  await sheet.hover();
-  const sheetBounds = await sheet.boundingBox();
-  expect(sheetBounds.y + sheetBounds.height).toBeGreaterThanOrEqual(tabBounds.y + tabBounds.height);
+  const getSheetBottom = () => sheet.evaluate((element) => element.getBoundingClientRect().bottom);
+  await expect.poll(getSheetBottom).toBe(page.viewportSize().height);
   await page.mouse.click(200, 100);
   await expect(sheet).toBeHidden();
 });

@@ -1,6 +1,6 @@
 import findLast from 'lodash/findLast';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { Pressable, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -27,7 +27,14 @@ function SheetModal({ entry, isActive, hostLayout }: SheetModalProps): ReactNode
         // The default, the window's size, can exclude Android's system bars.
         deviceWidth={hostLayout?.width}
         deviceHeight={hostLayout?.height}
-        backdropColor={colors.backdrop}
+        customBackdrop={
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={entry.onDismiss}
+            style={[styles.fill, { backgroundColor: colors.backdrop }]}
+          />
+        }
         backdropOpacity={0.55}
         animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
         animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
@@ -35,7 +42,6 @@ function SheetModal({ entry, isActive, hostLayout }: SheetModalProps): ReactNode
         animationOutTiming={CLOSE_DURATION_MS}
         backdropTransitionInTiming={OPEN_DURATION_MS}
         backdropTransitionOutTiming={CLOSE_DURATION_MS}
-        onBackdropPress={entry.onDismiss}
         onBackButtonPress={entry.onDismiss}
         onModalHide={() => removeSheet(entry.id)}
         style={styles.modal}

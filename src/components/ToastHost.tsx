@@ -82,7 +82,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
     backgroundColor: colors.background,
-    boxShadow: `0 4px 16px ${applyAlpha(colors.backdrop, 0.35)}`,
+    boxShadow: `0 1px 6px ${applyAlpha(colors.backdrop, 0.35)}`,
   },
   message: { flex: 1 },
 }));
