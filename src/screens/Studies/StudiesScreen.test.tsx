@@ -1,7 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { buildDatabase, buildStudy } from '@test/builders';
-import { enterText, pressControl, pressHardwareBack, renderApp } from '@test/renderApp';
+import { installFakeTimers } from '@test/recorderControls';
+import {
+  enterText,
+  getCurrentRoute,
+  navigateTo,
+  runAndSettle,
+  pressControl,
+  pressHardwareBack,
+  renderApp,
+} from '@test/renderApp';
 import { getDatabase } from '@/store/databaseStore';
+import { renameStudy } from '@/store/studyActions';
 
 function renderStudies(...studies) {
   return renderApp({ database: buildDatabase({ studies }) });
@@ -111,4 +121,51 @@ test('a cancelled deletion keeps the study', async () => {
   await chooseMenuItem('Press bearing', 'Delete');
   await pressControl('Cancel');
   expect(getStudyNames()).toEqual(['Press bearing']);
+});
+
+test('a row opens Study Detail', async () => {
+  const study = buildStudy();
+  await renderStudies(study);
+  await pressControl(/^Press bearing/);
+  expect(getCurrentRoute()).toMatchObject({ name: 'StudyDetail', params: { studyId: study.id } });
+});
+
+test('Start stopwatch opens the Recorder without a form', async () => {
+  await renderStudies(buildStudy());
+  await pressControl('Start stopwatch');
+  const { name, params } = getCurrentRoute();
+  expect([name, getDatabase().studies[params.studyId].mode]).toEqual(['Recorder', 'simple']);
+});
+
+test('a covered list waits with a change until it is shown again', async () => {
+  const study = buildStudy();
+  await renderStudies(study);
+  await navigateTo('NewStudy');
+  await runAndSettle(() => renameStudy(study.id, 'Press seal'));
+  expect(screen.getByText('Press bearing', { includeHiddenElements: true })).toBeOnTheScreen();
+  await pressHardwareBack();
+  expect(screen.getByText('Press seal')).toBeVisible();
+});
+
+describe('during a recording', () => {
+  installFakeTimers();
+
+  beforeEach(async () => {
+    const study = buildStudy();
+    await renderStudies(study);
+    await navigateTo('Recorder', { studyId: study.id });
+    await pressControl('Start');
+    await pressControl('Minimise');
+  });
+
+  test('the recorded study cannot be deleted, and the menu says why', async () => {
+    await pressControl('More for Press bearing');
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+    expect(screen.getByText(/Stop the recording first/)).toBeVisible();
+  });
+
+  test('no second stopwatch is offered', () => {
+    expect(screen.getByText('1 study')).toBeVisible();
+    expect(screen.queryByText('Start stopwatch')).toBeNull();
+  });
 });
