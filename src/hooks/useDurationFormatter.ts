@@ -4,7 +4,7 @@ import { UNIT_SYMBOLS } from '@/domain/numbers/units';
 import type { Unit } from '@/domain/study/schema';
 import { useTranslation } from './useTranslation';
 
-export type DurationFormatter = {
+type DurationFormatter = {
   formatValue: (durationMs: number) => string;
   formatWithUnit: (durationMs: number) => string;
   /** Empty for a clock time, which needs no symbol. */

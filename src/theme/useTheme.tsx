@@ -3,7 +3,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { useDatabase } from '@/store/databaseStore';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
-export type Theme = { scheme: 'dark' | 'light'; colors: Colors };
+type Theme = { scheme: 'dark' | 'light'; colors: Colors };
 
 const DARK_THEME: Theme = { scheme: 'dark', colors: DARK_COLORS };
 const LIGHT_THEME: Theme = { scheme: 'light', colors: LIGHT_COLORS };
