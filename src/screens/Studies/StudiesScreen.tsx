@@ -11,7 +11,6 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { StopwatchIllustration } from '@/components/StopwatchIllustration';
 import type { Study } from '@/domain/study/schema';
 import { findStudies } from '@/domain/study/studyList';
-import { useDatabaseWhileFocused } from '@/hooks/useDatabaseWhileFocused';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
 import { RecordingCard } from './RecordingCard';
@@ -24,7 +23,7 @@ import { StudyRow } from './StudyRow';
 export function StudiesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const studies = useDatabaseWhileFocused((database) => database.studies);
+  const studies = useDatabase((database) => database.studies);
   /** Undefined while the search is closed. */
   const [query, setQuery] = useState<string>();
   const [menuStudyId, setMenuStudyId] = useState<string>();
