@@ -82,6 +82,17 @@ test('standard time', async ({ app, page, t, capture }) => {
   await capture('standard-time');
 });
 
+test('while the study is being recorded', async ({ app, page, t, capture }) => {
+  await openStatistics({ app, t }, buildPressStudy());
+  await app.pressControl(t('studyDetail.actions.continue'));
+  await page.getByRole('button', { name: t('common.minimize') }).or(page.getByRole('button', { name: t('common.back') })).first().waitFor();
+  await page.keyboard.press('ArrowDown');
+  await app.pressControl(t('common.minimize'));
+  await capture('recording');
+  await app.pressControl(t('studyDetail.menu.open'));
+  await capture('recording-menu');
+});
+
 test('empty study and its sheets', async ({ app, t, capture }) => {
   await openStatistics({ app, t }, buildStudy());
   await capture('empty');

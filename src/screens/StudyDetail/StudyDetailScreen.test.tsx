@@ -86,6 +86,12 @@ describe('an older revision', () => {
   });
 });
 
+test('Continue recording opens the Recorder', async () => {
+  await openStudyDetail(buildOneStepStudy([6]));
+  await pressControl('Continue recording');
+  expect(getCurrentRoute().name).toBe('Recorder');
+});
+
 describe('menu', () => {
   test('study details are stored without surrounding spaces', async () => {
     const study = buildStudy();
