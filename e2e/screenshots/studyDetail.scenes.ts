@@ -85,12 +85,18 @@ test('standard time', async ({ app, page, t, capture }) => {
 test('while the study is being recorded', async ({ app, page, t, capture }) => {
   await openStatistics({ app, t }, buildPressStudy());
   await app.pressControl(t('studyDetail.actions.continue'));
-  await page.getByRole('button', { name: t('common.minimize') }).or(page.getByRole('button', { name: t('common.back') })).first().waitFor();
-  await page.keyboard.press('ArrowDown');
+  await page.getByRole('button', { name: t('recorder.start') }).click();
   await app.pressControl(t('common.minimize'));
   await capture('recording');
   await app.pressControl(t('studyDetail.menu.open'));
   await capture('recording-menu');
+});
+
+test('new revision', async ({ app, t, capture }) => {
+  await openStatistics({ app, t }, buildPressStudy());
+  await app.pressControl(t('studyDetail.menu.open'));
+  await app.pressControl(t('studyDetail.menu.newRevision'));
+  await capture('new-revision');
 });
 
 test('empty study and its sheets', async ({ app, t, capture }) => {

@@ -9,8 +9,8 @@ import {
 import { roundHalfUp } from './rounding';
 import { MS_PER_SECOND, MS_PER_UNIT } from './units';
 
-export type DurationErrorCode = NumberErrorCode | 'invalidClockTime';
-export type DurationParseResult =
+type DurationErrorCode = NumberErrorCode | 'invalidClockTime';
+type DurationParseResult =
   { ok: true; durationMs: number } | { ok: false; errorCode: DurationErrorCode };
 
 /** `m:ss` or `h:mm:ss`, with optional decimals. The leading field has no upper bound. */

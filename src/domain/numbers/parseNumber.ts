@@ -2,8 +2,7 @@ import type { Language } from '../settings';
 import { DECIMAL_MARKS } from './formatNumber';
 
 export type NumberErrorCode = 'empty' | 'negative' | 'notANumber' | 'ambiguous' | 'tooLarge';
-export type NumberParseResult =
-  { ok: true; value: number } | { ok: false; errorCode: NumberErrorCode };
+type NumberParseResult = { ok: true; value: number } | { ok: false; errorCode: NumberErrorCode };
 
 /** Keeps every duration a safe integer of milliseconds, in any unit. */
 export const MAX_TYPED_NUMBER = 1e12;

@@ -1,7 +1,7 @@
 import max from 'lodash/max';
 import { isOutlier, type Statistics } from './calculateStatistics';
 
-export type Dot = {
+type Dot = {
   valueMs: number;
   /** Rows above (negative) or below (positive) the axis, which separate overlapping dots. */
   rowOffset: number;

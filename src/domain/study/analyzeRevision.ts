@@ -9,7 +9,7 @@ import type { Method, Revision, Step, Study, TimeEntry } from './schema';
 import { isRareStep } from './study';
 import { summarizeRevision, type RevisionSummary, type SummaryOptions } from './summarizeRevision';
 
-export type AnalysisOptions = SummaryOptions & { accuracyTargetPercent: number };
+type AnalysisOptions = SummaryOptions & { accuracyTargetPercent: number };
 
 type SpecialTimes = {
   /** The undeleted special times outside deleted cycles, in the order of creation. */

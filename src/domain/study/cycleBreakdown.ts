@@ -6,15 +6,15 @@ import { isRareStep } from './study';
 export function getCycleBreakdown(
   { entries }: CycleTimes,
   steps: readonly StepSummary[],
-): { entryId: string; stepIndex: number; durationMs: number }[] {
+): { stepIndex: number; durationMs: number }[] {
   const indexByStepId = new Map<string | undefined, number>(
     steps.flatMap(({ step }, stepIndex) => (isRareStep(step) ? [] : [[step.id, stepIndex]])),
   );
   return entries
-    .flatMap(({ id, stepId, kind, durationMs }) => {
+    .flatMap(({ stepId, kind, durationMs }) => {
       const stepIndex = indexByStepId.get(stepId);
       if (stepIndex === undefined || kind === 'skipped') return [];
-      return [{ entryId: id, stepIndex, durationMs }];
+      return [{ stepIndex, durationMs }];
     })
     .sort((left, right) => left.stepIndex - right.stepIndex);
 }

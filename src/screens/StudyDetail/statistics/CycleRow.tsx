@@ -34,7 +34,6 @@ export function CycleRow({ cycleTimes, analysis, unit, ...position }: CycleRowPr
   const [isExpanded, setIsExpanded] = useState(false);
   const { cycle, sumMs, isComplete } = cycleTimes;
   const segments = getCycleBreakdown(cycleTimes, analysis.steps).map((time) => ({
-    key: time.entryId,
     value: time.durationMs,
     color: getSeriesColor(colors, time.stepIndex),
   }));

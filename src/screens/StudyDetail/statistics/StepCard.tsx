@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.xs, marginBottom: SPACING.md, paddingVertical: 14 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   marker: { width: 4, height: 18, borderRadius: 2 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   value: { flexShrink: 0 },
   facts: {
     flexDirection: 'row',
