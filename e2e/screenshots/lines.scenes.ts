@@ -18,13 +18,20 @@ function buildClassifiedStudy(name, durationsMsByStep) {
   const stepNames = Object.keys(durationsMsByStep);
   const study = buildStudy({ name, stepNames, cyclesMs: [Object.values(durationsMsByStep)] });
   const [revision] = study.revisions;
-  const steps = revision.steps.map((step, index) => ({ ...step, valueClass: VALUE_CLASSES[index] }));
+  const steps = revision.steps.map((step, index) => ({
+    ...step,
+    valueClass: VALUE_CLASSES[index],
+  }));
   return { ...study, revisions: [{ ...revision, steps }] };
 }
 
 function buildLongLine(stationCount) {
   const elements = Array.from({ length: stationCount }, (_, index) => {
-    const durationsMs = [9_000 + ((index * 7) % 11) * 900, 12_000, 4_000 + ((index * 5) % 13) * 700];
+    const durationsMs = [
+      9_000 + ((index * 7) % 11) * 900,
+      12_000,
+      4_000 + ((index * 5) % 13) * 700,
+    ];
     return buildStation({
       name: `Assembly ${index + 1}`,
       knownCycleS: (durationsMs[0] + durationsMs[1] + durationsMs[2]) / 1000,
@@ -35,7 +42,11 @@ function buildLongLine(stationCount) {
 }
 
 function buildLinesDatabase() {
-  const press = buildClassifiedStudy('Press bearing', { Load: 5_150, Press: 14_200, Unload: 10_650 });
+  const press = buildClassifiedStudy('Press bearing', {
+    Load: 5_150,
+    Press: 14_200,
+    Unload: 10_650,
+  });
   const gearbox = buildClassifiedStudy('Gearbox assembly', {
     'Pick housing': 5_100,
     'Insert shaft': 8_000,
@@ -43,7 +54,11 @@ function buildLinesDatabase() {
     'Fetch screws': 9_500,
     'Check torque': 4_600,
   });
-  const label = buildClassifiedStudy('Label and scan', { Print: 6_000, Attach: 9_800, Scan: 3_200 });
+  const label = buildClassifiedStudy('Label and scan', {
+    Print: 6_000,
+    Attach: 9_800,
+    Scan: 3_200,
+  });
   const unmeasured = buildStudy({ name: 'Deburring' });
   const stops = [buildStop({ trigger: 'everyHours', interval: 2, durationS: 600 })];
   const gearMotorLine = buildLine({
@@ -78,7 +93,13 @@ function buildLinesDatabase() {
   });
   return buildDatabase({
     studies: [press, gearbox, label, unmeasured],
-    lines: [gearMotorLine, slowConveyorLine, incompleteLine, buildLongLine(40), buildLine({ name: 'Pump line' })],
+    lines: [
+      gearMotorLine,
+      slowConveyorLine,
+      incompleteLine,
+      buildLongLine(40),
+      buildLine({ name: 'Pump line' }),
+    ],
   });
 }
 

@@ -10,7 +10,7 @@ export const PLOT_BLEED = 1;
 export const TAKT_STROKE = { strokeWidth: 1.5, strokeDasharray: '5 4' };
 
 function createRectanglePath({ x, y, width, height }: Rectangle): string {
-  const radius = Math.min(CORNER_RADIUS, width / 2, height / 2);
+  const radius = Math.min(CORNER_RADIUS, width / 4, height / 2);
   if (radius < 1) return `M${x} ${y}h${width}v${height}h${-width}z`;
   const innerWidth = width - 2 * radius;
   const innerHeight = height - 2 * radius;

@@ -13,12 +13,15 @@ import { PLOT_BLEED, StationBarShapes } from './StationBarShapes';
 import { StationChartCaption } from './StationChartCaption';
 import type { ChartColorMode } from './stationChartColors';
 import { calculateChartColumns } from './stationChartColumns';
-import { calculateChartScale, calculateStationChartLayout } from './stationChartLayout';
+import {
+  calculateChartScale,
+  calculateOverviewLayout,
+  calculateStationChartLayout,
+} from './stationChartLayout';
 import { StationChartLegend } from './StationChartLegend';
 import { MAX_LABEL_SCALE, StationColumn, type StationPressHandlers } from './StationColumn';
 
 const LABEL_HEIGHT = 17;
-const OVERVIEW_HEIGHT = 38;
 
 type StationChartProps = StationPressHandlers & {
   /** From `buildStationBars`. At least one. */
@@ -107,7 +110,6 @@ export function StationChart({
   );
 
   const plotWidth = width - axisWidth;
-  const overviewSize = { slotWidth: plotWidth / bars.length, height: OVERVIEW_HEIGHT };
   return (
     <View style={[styles.chart, { width }]}>
       <StationChartCaption
@@ -143,8 +145,8 @@ export function StationChart({
             initialCenterX={(bars.indexOf(longestBar) + 0.5) * slotWidth}
             overview={
               <StationBarShapes
-                layout={{ ...calculateStationChartLayout(data, overviewSize), ticks: [] }}
-                colorMode={colorMode}
+                layout={calculateOverviewLayout(data, plotWidth)}
+                colorMode="step"
               />
             }
           >

@@ -30,24 +30,29 @@ export function StationChartCaption({
   return (
     <View accessible role="img" aria-label={`${summary} ${lineLabel}`} style={styles.caption}>
       <AppText preset="micro" color="textMuted" style={styles.unit}>
-        {t('lines.chart.perPart', { unit: UNIT_SYMBOLS[axisUnit] })}
+        {t('lines.chart.perPart', {
+          unit: axisUnit === 's' ? t('common.units.s') : UNIT_SYMBOLS[axisUnit],
+        })}
       </AppText>
-      {isLineOffScale ? (
-        <Icon name="arrow-up" size={12} />
-      ) : (
-        <Svg width={23} height={2}>
-          <Path d="M0 1H23" stroke={colors.textPrimary} {...TAKT_STROKE} />
-        </Svg>
-      )}
-      <AppText preset="figureMicro" style={styles.lineLabel}>
-        {lineLabel}
-      </AppText>
+      <View style={styles.lineKey}>
+        {isLineOffScale ? (
+          <Icon name="arrow-up" size={12} />
+        ) : (
+          <Svg width={23} height={2}>
+            <Path d="M0 1H23" stroke={colors.textPrimary} {...TAKT_STROKE} />
+          </Svg>
+        )}
+        <AppText preset="figureMicro" style={styles.lineLabel}>
+          {lineLabel}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   unit: { flexGrow: 1 },
+  lineKey: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, flexShrink: 1 },
   lineLabel: { flexShrink: 1 },
 });

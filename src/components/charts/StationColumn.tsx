@@ -11,6 +11,11 @@ import type { BarLayout, StationChartLayout } from './stationChartLayout';
 /** Chart labels grow with the system's text size up to this factor. */
 export const MAX_LABEL_SCALE = 1.3;
 
+/** A single word is truncated, because wrapping would split it at any letter. */
+export function countNameLines(name: string): number {
+  return /[\s-]/.test(name) ? 2 : 1;
+}
+
 export type StationPressHandlers = {
   onPressBar?: (bar: StationBar) => void;
   /** Makes each step a control of its own. The rest of the column still calls `onPressBar`. */
@@ -45,6 +50,7 @@ export function StationColumn({
   const { taktY = Infinity, slotWidth } = layout;
   const color = bar.isBottleneck ? 'accentText' : 'textSecondary';
   const isLabelOnTaktLine = taktY < y - 2 && taktY > y - labelHeight;
+  const labelStyle = [styles.label, isNarrow && styles.overflowingLabel];
   const labelProps = { color, align: 'center', maxFontSizeMultiplier: MAX_LABEL_SCALE } as const;
 
   return (
@@ -59,7 +65,7 @@ export function StationColumn({
         style={({ pressed }) => [styles.column, pressed && onPressBar && styles.pressed]}
       >
         <View style={{ height: labelHeight + layout.height + SPACING.sm, paddingTop: y }}>
-          <View style={styles.overflowingLabel}>
+          <View style={labelStyle}>
             <AppText
               {...labelProps}
               preset="figureMicro"
@@ -71,11 +77,12 @@ export function StationColumn({
             </AppText>
           </View>
         </View>
-        <View style={isNarrow ? styles.overflowingLabel : styles.name}>
+        <View style={labelStyle}>
           <AppText
             {...labelProps}
             preset={bar.isBottleneck ? 'microStrong' : 'micro'}
-            numberOfLines={2}
+            numberOfLines={countNameLines(nameLabel)}
+            style={styles.name}
           >
             {nameLabel}
           </AppText>
@@ -113,9 +120,10 @@ export function StationColumn({
 const useStyles = createStylesHook(({ colors }) => ({
   column: { flexGrow: 1, borderRadius: RADIUS.small },
   pressed: { backgroundColor: colors.fill },
-  name: { paddingHorizontal: 1 },
+  label: { alignItems: 'center' },
   // A label can be wider than a narrow column whose neighbours show none.
-  overflowingLabel: { alignItems: 'center', marginHorizontal: -SPACING.xxl, pointerEvents: 'none' },
+  overflowingLabel: { marginHorizontal: -SPACING.xl },
+  name: { maxWidth: '100%' },
   opaque: { paddingHorizontal: 2, backgroundColor: colors.surface },
   segment: { position: 'absolute', left: 0, right: 0 },
   pressedSegment: { backgroundColor: applyAlpha(colors.surface, 0.4) },

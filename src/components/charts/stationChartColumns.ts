@@ -1,6 +1,8 @@
 const DIGIT_WIDTH = 6.7;
 const LABEL_MARGIN = 6;
-const MIN_NAMED_SLOT_WIDTH = 54;
+const MIN_NAMED_SLOT_WIDTH = 46;
+/** Once the chart scrolls anyway, its names get more room. */
+const SCROLLING_EXTRA_WIDTH = 14;
 
 type ColumnInput = {
   width: number;
@@ -31,7 +33,7 @@ export function calculateChartColumns(input: ColumnInput): ChartColumns {
   const namedWidth = Math.max(MIN_NAMED_SLOT_WIDTH * labelScale, getLabelWidth(valueLength));
   const crowdedOverflow = fitsWidth ? 'number' : 'scroll';
   const overflow = fittingWidth < namedWidth ? crowdedOverflow : 'none';
-  const slotWidth = overflow === 'scroll' ? namedWidth : fittingWidth;
+  const slotWidth = overflow === 'scroll' ? namedWidth + SCROLLING_EXTRA_WIDTH : fittingWidth;
   return {
     axisWidth,
     slotWidth,

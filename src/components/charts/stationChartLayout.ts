@@ -5,6 +5,7 @@ import type { BarSegment, StationBar } from '@/domain/line/stationBars';
 const MAX_BAR_WIDTH = 72;
 const BAR_WIDTH_RATIO = 0.76;
 const SEGMENT_GAP = 2;
+const OVERVIEW_HEIGHT = 38;
 const MAX_TICK_INTERVAL_COUNT = 5;
 /** A takt beyond this multiple of the tallest bar would flatten the bars, so it is off scale. */
 const MAX_TAKT_RATIO = 2.5;
@@ -83,4 +84,14 @@ export function calculateStationChartLayout(
 
   const taktY = taktMs <= maxMs ? getY(taktMs) : undefined;
   return { width: slotWidth * bars.length, height, slotWidth, bars: barLayouts, ticks, taktY };
+}
+
+/** All bars at a small scale, without their steps and without ticks. */
+export function calculateOverviewLayout(data: ChartData, width: number): StationChartLayout {
+  const bars = data.bars.map((bar): StationBar => {
+    const { key, name, effectiveTimeMs } = bar;
+    return { ...bar, segments: [{ key, kind: 'cycle', name, durationMs: effectiveTimeMs }] };
+  });
+  const size = { slotWidth: width / bars.length, height: OVERVIEW_HEIGHT };
+  return { ...calculateStationChartLayout({ ...data, bars }, size), ticks: [] };
 }

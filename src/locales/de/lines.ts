@@ -53,7 +53,7 @@ export const lines: typeof english = {
   facts: {
     shift: '%{hours}\u00A0h\u00A0Schicht',
     breaks: '%{minutes}\u00A0min\u00A0Pausen',
-    demand: { one: '1\u00A0Teil je Schicht', other: '%{count}\u00A0Teile je Schicht' },
+    demand: 'Bedarf\u00A0%{count}',
     study: 'Studie: %{name}',
     revision: 'Rev.\u00A0%{number}',
     known: 'Bekannt: %{time}',
@@ -127,9 +127,9 @@ export const lines: typeof english = {
     kind: 'Art des Stillstands',
     kinds: { plannedStop: 'Geplanter Stillstand', specialCycle: 'Sonderzyklus' },
     remove: 'Entfernen: %{description}',
-    repeatsBy: 'Wiederholung nach',
-    intervalUnits: { parts: 'Teilen', hours: 'Stunden', minutes: 'Minuten' },
-    interval: 'Alle',
+    intervalUnit: 'Einheit des Intervalls',
+    intervalUnits: { parts: 'Teile', hours: 'Stunden', minutes: 'Minuten' },
+    interval: 'Intervall',
     duration: 'Dauer',
     durationPerMachine: 'Dauer je Maschine',
     durationUnit: 'Einheit der Dauer',
@@ -164,6 +164,7 @@ export const lines: typeof english = {
     leadTime: 'Durchlaufzeit',
     takt: 'Kundentakt',
     minimumStations: 'Stationen mindestens',
+    currentCount: '(jetzt %{number})',
   },
   chart: {
     title: 'Stationszeiten',
@@ -232,7 +233,7 @@ export const lines: typeof english = {
     },
     minimumStations: {
       description:
-        'Der Arbeitsinhalt eines Teils geteilt durch den Kundentakt, aufgerundet. Stillstände zählen nicht. Jede parallele Maschine zählt als Station, diese Linie hat also %{machineCount}.',
+        'Der Arbeitsinhalt eines Teils geteilt durch den Kundentakt, aufgerundet. Stillstände zählen nicht. Jede parallele Maschine zählt als Station.',
       work: 'Arbeitsinhalt je Teil',
     },
   },

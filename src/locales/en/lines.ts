@@ -43,7 +43,7 @@ export const lines = {
   facts: {
     shift: '%{hours}\u00A0h\u00A0shift',
     breaks: '%{minutes}\u00A0min\u00A0breaks',
-    demand: { one: '1\u00A0part per shift', other: '%{count}\u00A0parts per shift' },
+    demand: 'Demand\u00A0%{count}',
     study: 'Study: %{name}',
     revision: 'Rev.\u00A0%{number}',
     known: 'Known %{time}',
@@ -106,9 +106,9 @@ export const lines = {
     kind: 'Kind of stop',
     kinds: { plannedStop: 'Planned stop', specialCycle: 'Special cycle' },
     remove: 'Remove: %{description}',
-    repeatsBy: 'Repeats by',
+    intervalUnit: 'Unit of the interval',
     intervalUnits: { parts: 'Parts', hours: 'Hours', minutes: 'Minutes' },
-    interval: 'Every',
+    interval: 'Interval',
     duration: 'Duration',
     durationPerMachine: 'Duration per machine',
     durationUnit: 'Unit of the duration',
@@ -142,6 +142,7 @@ export const lines = {
     leadTime: 'Lead time',
     takt: 'Takt',
     minimumStations: 'Minimum stations',
+    currentCount: '(now %{number})',
   },
   chart: {
     title: 'Station times',
@@ -209,7 +210,7 @@ export const lines = {
     },
     minimumStations: {
       description:
-        'The work on one part divided by the takt, rounded up. Stops are left out. Each parallel machine counts as a station, so this line has %{machineCount}.',
+        'The work on one part divided by the takt, rounded up. Stops are left out. Each parallel machine counts as a station.',
       work: 'Work on one part',
     },
   },

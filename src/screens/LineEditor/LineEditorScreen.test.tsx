@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { buildDatabase, buildStudy } from '@test/builders';
 import { buildLine, buildStation, buildStop, buildThreeStationLine } from '@test/lineBuilders';
-import { enterText, pressControl, pressHardwareBack, renderApp, runAndSettle } from '@test/renderApp';
+import {
+  enterText,
+  pressControl,
+  pressHardwareBack,
+  renderApp,
+  runAndSettle,
+} from '@test/renderApp';
 import { getDatabase } from '@/store/databaseStore';
 
 function renderEditor(line = buildLine(), databaseFields = {}) {
@@ -115,7 +121,7 @@ describe('a stop', () => {
     await pressControl(/^Known/);
     await pressControl('Special cycle or planned stop');
     await pressControl(intervalUnit, 'radio');
-    await enterText('Every', intervalText);
+    await enterText('Interval', intervalText);
     await pressControl('min', 'radio');
     await enterText('Duration', '6');
     await pressControl('Done');
@@ -153,7 +159,9 @@ describe('a stop', () => {
 test('an element moves down', async () => {
   await renderEditor(buildThreeStationLine());
   const event = { nativeEvent: { actionName: 'moveDown' } };
-  await runAndSettle(() => fireEvent(screen.getByLabelText('Reorder Press'), 'accessibilityAction', event));
+  await runAndSettle(() =>
+    fireEvent(screen.getByLabelText('Reorder Press'), 'accessibilityAction', event),
+  );
   expect(getElementNames()).toEqual(['Leak test', 'Press', 'Gearbox']);
 });
 

@@ -73,7 +73,7 @@ export function StopSheet({ stop, elementType, onSubmit, onClose }: StopSheetPro
       <View style={styles.group}>
         <SectionLabel label={t('lines.stop.interval')} />
         <SegmentedControl
-          label={t('lines.stop.repeatsBy')}
+          label={t('lines.stop.intervalUnit')}
           options={INTERVAL_UNITS.map((value) => ({
             value,
             label: t(`lines.stop.intervalUnits.${value}`),

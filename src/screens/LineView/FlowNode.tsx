@@ -2,6 +2,7 @@ import range from 'lodash/range';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { countNameLines } from '@/components/charts/StationColumn';
 import { ELEMENT_ICONS } from '@/components/elementIcons';
 import { Icon } from '@/components/Icon';
 import type { LineElement } from '@/domain/line/schema';
@@ -70,7 +71,7 @@ export function FlowNode({
         preset={element.type === 'station' ? 'microStrong' : 'micro'}
         color={color}
         align="center"
-        numberOfLines={2}
+        numberOfLines={countNameLines(element.name)}
       >
         {element.name}
       </AppText>

@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import { useState, type ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { FigureStrip } from '@/components/FigureStrip';
@@ -33,6 +34,7 @@ export function LineFigures({ resolvedLine }: { resolvedLine: ResolvedLine }): R
   const [explanation, setExplanation] = useState<Explanation>();
   const { analysis, takt } = resolvedLine;
   const { leadTimeMs } = analysis;
+  const machineCount = sumBy(resolvedLine.stations, ({ station }) => station.parallel);
   const leadTimeUnit = LEAD_TIME_UNITS.find(({ minMs }) => leadTimeMs >= minMs);
   const showLineCycle = (): void => setExplanation(explainLineCycle(resolvedLine, format));
 
@@ -81,6 +83,7 @@ export function LineFigures({ resolvedLine }: { resolvedLine: ResolvedLine }): R
             {
               label: t('lines.figures.minimumStations'),
               value: String(takt.minimumStationCount),
+              unit: t('lines.figures.currentCount', { number: machineCount }),
               onPress: () => setExplanation(explainMinimumStations(resolvedLine, takt, format)),
             },
           ]}

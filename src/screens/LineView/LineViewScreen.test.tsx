@@ -68,7 +68,14 @@ test('times follow the default unit', async () => {
 });
 
 describe('a linked station', () => {
-  const study = buildStudy({ stepNames: ['Load', 'Weld'], cyclesMs: [[10_000, 10_000], [10_000, 10_000], [10_000, 40_000]] });
+  const study = buildStudy({
+    stepNames: ['Load', 'Weld'],
+    cyclesMs: [
+      [10_000, 10_000],
+      [10_000, 10_000],
+      [10_000, 40_000],
+    ],
+  });
 
   test('lists its steps, divided by the parallel count', async () => {
     await renderLinkedLine(study, { parallel: 2 });
@@ -86,7 +93,9 @@ describe('a linked station', () => {
 
   test('follows a change to the study at once', async () => {
     await renderLinkedLine(study);
-    await runAndSettle(() => updateStudy(study.id, (current) => ({ ...current, method: 'median' })));
+    await runAndSettle(() =>
+      updateStudy(study.id, (current) => ({ ...current, method: 'median' })),
+    );
     expect(screen.getByLabelText('Line cycle: 20.00 s')).toBeVisible();
   });
 

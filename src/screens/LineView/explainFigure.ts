@@ -1,4 +1,3 @@
-import sumBy from 'lodash/sumBy';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
 import type { TaktAnalysis } from '@/domain/line/takt';
 import { calculateWorkingTimeMs } from '@/domain/line/workingTime';
@@ -140,15 +139,13 @@ export function explainTakt(
 }
 
 export function explainMinimumStations(
-  { analysis, stations }: ResolvedLine,
+  { analysis }: ResolvedLine,
   { taktMs, minimumStationCount }: TaktAnalysis,
   { t, formatTime }: LineFormat,
 ): Explanation {
   return {
     title: t('lines.figures.minimumStations'),
-    description: t('lines.explanations.minimumStations.description', {
-      machineCount: sumBy(stations, ({ station }) => station.parallel),
-    }),
+    description: t('lines.explanations.minimumStations.description'),
     terms: [
       {
         label: t('lines.explanations.minimumStations.work'),

@@ -6,12 +6,14 @@ import { useTheme } from '@/theme/useTheme';
 
 const SIZE = 40;
 const MAX_SLOT_WIDTH = 13;
+const MIN_BOTTLENECK_WIDTH = 2.5;
 
 /** The stations' effective times as a small bar chart. */
 export function LineThumbnail({ resolvedLine }: { resolvedLine: ResolvedLine }): ReactNode {
   const { colors } = useTheme();
   const { stations, analysis } = resolvedLine;
   const slotWidth = Math.min(MAX_SLOT_WIDTH, SIZE / stations.length);
+  const barWidth = slotWidth * 0.75;
   const startX = (SIZE - slotWidth * (stations.length - 1)) / 2;
 
   function createBarsPath(isBottleneck: boolean): string {
@@ -25,9 +27,13 @@ export function LineThumbnail({ resolvedLine }: { resolvedLine: ResolvedLine }):
 
   return (
     <View aria-hidden>
-      <Svg width={SIZE} height={SIZE} strokeWidth={slotWidth * 0.75}>
+      <Svg width={SIZE} height={SIZE} strokeWidth={barWidth}>
         <Path d={createBarsPath(false)} stroke={colors.chartSeries[0]} />
-        <Path d={createBarsPath(true)} stroke={colors.chartAccent} />
+        <Path
+          d={createBarsPath(true)}
+          stroke={colors.chartAccent}
+          strokeWidth={Math.max(MIN_BOTTLENECK_WIDTH, barWidth)}
+        />
       </Svg>
     </View>
   );
