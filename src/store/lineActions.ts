@@ -1,6 +1,6 @@
 import omit from 'lodash/omit';
 import omitBy from 'lodash/omitBy';
-import { putRow } from '@/domain/database';
+import { putRow, type Database } from '@/domain/database';
 import {
   copyLine,
   createLine,
@@ -35,13 +35,17 @@ export function updateLineSettings(lineId: string, settings: Partial<LineSetting
   updateLine(lineId, (line) => ({ ...line, ...settings }));
 }
 
-/** Deletes the line together with its saved simulation runs. */
-export function deleteLine(lineId: string): void {
-  updateDatabase((database) => ({
+/** Removes the line together with its saved simulation runs. */
+export function removeLine(database: Database, lineId: string): Database {
+  return {
     ...database,
     lines: omit(database.lines, lineId),
     simRuns: omitBy(database.simRuns, (run) => run.lineId === lineId),
-  }));
+  };
+}
+
+export function deleteLine(lineId: string): void {
+  updateDatabase((database) => removeLine(database, lineId));
 }
 
 export function saveLineElement(lineId: string, element: LineElement): void {

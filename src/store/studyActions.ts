@@ -1,6 +1,6 @@
 import omit from 'lodash/omit';
 import { createCopyName } from '@/domain/copyName';
-import { putRow } from '@/domain/database';
+import { putRow, type Database } from '@/domain/database';
 import { assertWithinLimit } from '@/domain/limits';
 import { unlinkStudyFromLines } from '@/domain/line/studyLinks';
 import type { Study } from '@/domain/study/schema';
@@ -72,9 +72,13 @@ export function duplicateStudy(studyId: string): Study {
   return putStudy(copyStudySteps(study, copyName, createRecordContext()));
 }
 
-export function deleteStudy(studyId: string): void {
-  updateDatabase((database) => ({
+export function removeStudy(database: Database, studyId: string): Database {
+  return {
     ...unlinkStudyFromLines(releaseStudyFromRecorder(database, studyId), studyId),
     studies: omit(database.studies, studyId),
-  }));
+  };
+}
+
+export function deleteStudy(studyId: string): void {
+  updateDatabase((database) => removeStudy(database, studyId));
 }

@@ -7,6 +7,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { AppearanceSection } from './AppearanceSection';
 import { KeyTestSection } from './KeyTestSection';
 import { NumberSettingRow } from './NumberSettingRow';
+import { SampleSection } from './SampleSection';
 import { StudyDefaultsSection } from './StudyDefaultsSection';
 
 export function SettingsScreen(): ReactNode {
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactNode {
           unit="%"
         />
       </RowGroup>
+      <SampleSection />
     </Screen>
   );
 }
