@@ -12,6 +12,7 @@ import { StopwatchIllustration } from '@/components/StopwatchIllustration';
 import type { Study } from '@/domain/study/schema';
 import { findStudies } from '@/domain/study/studyList';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useDatabase } from '@/store/databaseStore';
 import { SPACING } from '@/theme/metrics';
 import { RecordingCard } from './RecordingCard';
 import { RenameStudySheet } from './RenameStudySheet';
