@@ -1,5 +1,8 @@
+import { resolveLine } from '@/domain/line/resolveLine';
+import { createLineSnapshot, createSimulationInput } from '@/domain/simulation/simRun';
+import { simulateLine } from '@/domain/simulation/simulateLine';
 import { getCurrentRevision } from '@/domain/study/study';
-import { buildStudy } from './builders';
+import { buildDatabase, buildStudy, TEST_CONTEXT } from './builders';
 import { buildBuffer, buildConveyor, buildLine, buildStation, buildStop } from './lineBuilders';
 import { buildCyclesMs, editRevision } from './reportBuilders';
 
@@ -125,4 +128,21 @@ export function buildExampleLine(studyFields = {}) {
     ],
   });
   return { line, studies: [press, gearbox, packing] };
+}
+
+export async function buildSimulatedExample() {
+  const { line, studies } = buildExampleLine();
+  const database = buildDatabase({ studies });
+  const resolvedLine = resolveLine(line, database.studies, database.settings);
+  const setup = {
+    periodH: 7.5,
+    failures: [{ elementId: line.elements[0].id, startH: 2, durationMin: 30 }],
+  };
+  const lineSnapshot = createLineSnapshot(resolvedLine);
+  const results = await simulateLine(createSimulationInput(lineSnapshot, setup));
+  return {
+    line,
+    studies,
+    run: { ...setup, createdAt: TEST_CONTEXT.createdAt, lineSnapshot, results },
+  };
 }

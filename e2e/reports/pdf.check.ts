@@ -1,9 +1,6 @@
 import { expect, test } from '@playwright/test';
 import range from 'lodash/range';
-import { resolveLine } from '@/domain/line/resolveLine';
-import { createLineSnapshot, createSimulationInput } from '@/domain/simulation/simRun';
-import { simulateLine } from '@/domain/simulation/simulateLine';
-import { buildDatabase, buildStudy, TEST_CONTEXT } from '@test/builders';
+import { buildStudy } from '@test/builders';
 import {
   AWKWARD_NAMES,
   buildCyclesMs,
@@ -12,27 +9,10 @@ import {
   renderLineFile,
   renderStudyFile,
 } from '@test/reportBuilders';
-import { buildExampleLine, buildRichStudy } from '@test/reportExample';
+import { buildRichStudy, buildSimulatedExample } from '@test/reportExample';
 import { createChromiumPrinting, readPdfInfo, readPdfPages, saveFile } from './tools';
 
 const LINE_SECTION_COUNT = { example: 5, plain: 3 };
-
-async function buildSimulatedExample() {
-  const { line, studies } = buildExampleLine();
-  const database = buildDatabase({ studies });
-  const resolvedLine = resolveLine(line, database.studies, database.settings);
-  const setup = {
-    periodH: 7.5,
-    failures: [{ elementId: line.elements[0].id, startH: 2, durationMin: 30 }],
-  };
-  const lineSnapshot = createLineSnapshot(resolvedLine);
-  const results = await simulateLine(createSimulationInput(lineSnapshot, setup));
-  return {
-    line,
-    studies,
-    run: { ...setup, createdAt: TEST_CONTEXT.createdAt, lineSnapshot, results },
-  };
-}
 
 /** The studies differ in length, so that their chapters span from one to several pages. */
 function buildThirtyStudyLine() {

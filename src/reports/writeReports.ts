@@ -18,7 +18,7 @@ export type StudyFormat = 'pdf' | 'xlsx' | 'csv';
 
 export type LineFormat = { extension: 'xlsx' } | { extension: 'pdf'; chartImage: ChartImage };
 
-export type ReportJob = TaskOptions & {
+type ReportJob = TaskOptions & {
   path: string;
   context: ReportContext;
   services: Pick<Services, 'files' | 'printing'>;

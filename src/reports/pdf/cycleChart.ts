@@ -6,9 +6,11 @@ import { createHeading } from './blocks';
 import { CONTENT } from './pageGeometry';
 import type { Block } from './paginate';
 import type { SectionContext } from './sectionContext';
+import { getFigureWidthPx } from './table';
 
 const HEIGHT_PX = 130;
-const PLOT = { leftPx: 70, rightPx: CONTENT.widthPx - 8, topPx: 10, bottomPx: HEIGHT_PX - 24 };
+const PLOT = { rightPx: CONTENT.widthPx - 8, topPx: 10, bottomPx: HEIGHT_PX - 24 };
+const LABEL_GAP_PX = 10;
 const MIN_CYCLE_COUNT = 3;
 const MAX_POINT_COUNT = 300;
 const MAX_DOT_COUNT = 80;
@@ -19,13 +21,14 @@ export function createCycleChart({ analysis }: StudyReport, context: SectionCont
   if (!cycleStatistics || cycleStatistics.sampleCount < MIN_CYCLE_COUNT) return [];
   const { minMs, maxMs } = cycleStatistics;
   if (minMs === maxMs) return [];
+  const leftPx = getFigureWidthPx(context.formatTime(maxMs).length) + LABEL_GAP_PX;
   const completeCycles = cycles.filter(({ isComplete }) => isComplete);
   const firstIndex = completeCycles[0].cycle.index;
   const lastIndex = completeCycles[completeCycles.length - 1].cycle.index;
   const getX = (cycleIndex: number): string =>
     (
-      PLOT.leftPx +
-      ((cycleIndex - firstIndex) / (lastIndex - firstIndex)) * (PLOT.rightPx - PLOT.leftPx)
+      leftPx +
+      ((cycleIndex - firstIndex) / (lastIndex - firstIndex)) * (PLOT.rightPx - leftPx)
     ).toFixed(1);
   const getY = (timeMs: number): string =>
     (PLOT.bottomPx - ((timeMs - minMs) / (maxMs - minMs)) * (PLOT.bottomPx - PLOT.topPx)).toFixed(
@@ -43,7 +46,7 @@ export function createCycleChart({ analysis }: StudyReport, context: SectionCont
   const points = downsampleSeries(completeCycles, ({ sumMs }) => sumMs, MAX_POINT_COUNT);
   const gridLines = [minMs, (minMs + maxMs) / 2, maxMs].map((timeMs) => {
     const y = getY(timeMs);
-    return `<path d="M${PLOT.leftPx} ${y}H${PLOT.rightPx}" stroke="${PRINT_COLORS.rule}"/><text x="${PLOT.leftPx - 10}" y="${y}" dy="3" text-anchor="end">${context.formatTime(timeMs)}</text>`;
+    return `<path d="M${leftPx} ${y}H${PLOT.rightPx}" stroke="${PRINT_COLORS.rule}"/><text x="${leftPx - LABEL_GAP_PX}" y="${y}" dy="3" text-anchor="end">${context.formatTime(timeMs)}</text>`;
   });
   const formatCycleLabel = (cycleIndex: number, anchor: string): string =>
     `<text x="${getX(cycleIndex)}" y="${HEIGHT_PX - 4}" text-anchor="${anchor}">${context.t('reports.times.cycle')} ${cycleIndex + 1}</text>`;

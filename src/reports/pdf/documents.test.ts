@@ -7,7 +7,7 @@ import {
   renderLineFile,
   renderStudyFile,
 } from '@test/reportBuilders';
-import { buildExampleLine } from '@test/reportExample';
+import { buildExampleLine, buildSimulatedExample } from '@test/reportExample';
 
 const CYCLES_MS = [[10_000], [10_000], [11_000], [10_000], [30_000]];
 
@@ -89,6 +89,19 @@ test('a line report shows the revision that the line reads', async () => {
   const text = getText(await renderLineFile({ line: buildLineOfStudies(studies), studies }, 'pdf'));
   expect(text).toMatch(/Revision 1 · .* no newer one has a complete cycle/);
 });
+
+test.each([
+  [0, false],
+  [1, true],
+])(
+  'with %i elements removed since the run, the note on a changed line is %s',
+  async (removedCount, isNoted) => {
+    const example = await buildSimulatedExample();
+    const line = { ...example.line, elements: example.line.elements.slice(removedCount) };
+    const text = getText(await renderLineFile({ ...example, line }, 'pdf'));
+    expect(text.includes('The line has changed since this run.')).toBe(isNoted);
+  },
+);
 
 test("none of the user's text becomes markup", async () => {
   const name = '<mark>A&B';

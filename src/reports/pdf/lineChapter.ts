@@ -145,7 +145,6 @@ export async function createLineChapter(
     { title: t('reports.line.keyFigures'), blocks: createSummaryBlocks(report, context) },
     {
       title: t('reports.line.stationTimes'),
-      aside: unitNote,
       blocks: [createChartBlock(chartImage, context)],
     },
     {

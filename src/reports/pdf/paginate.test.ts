@@ -32,6 +32,13 @@ test('a long table repeats its header', () => {
   ]);
 });
 
+test('the last row takes the row before it to the next page', () => {
+  expect(getPageTexts([buildFirstBlock(320), buildTable(4)])).toEqual([
+    'first header 1 2',
+    'header 3 4',
+  ]);
+});
+
 test('a short table moves to the next page whole', () => {
   expect(getPageTexts([buildFirstBlock(200), buildTable(2)])).toEqual(['first', 'header 1 2']);
 });

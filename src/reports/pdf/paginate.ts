@@ -26,20 +26,20 @@ export type Pagination = { pages: Page[]; entries: (ContentsEntry & { pageIndex:
 const MAX_UNSPLIT_HEIGHT_PX = 260;
 const MIN_LEADING_ROW_COUNT = 3;
 
+/** The height of the rows that must follow the head on its page. */
+function getLeadingHeightPx(rows: readonly Fragment[]): number {
+  const totalHeightPx = sumBy(rows, 'heightPx');
+  if (totalHeightPx <= MAX_UNSPLIT_HEIGHT_PX) return totalHeightPx;
+  const leadingHeightPx = sumBy(rows.slice(0, MIN_LEADING_ROW_COUNT), 'heightPx');
+  return leadingHeightPx <= MAX_UNSPLIT_HEIGHT_PX ? leadingHeightPx : rows[0].heightPx;
+}
+
 /** The height that must be free for the block, and for those that it keeps with, to start. */
 function getRequiredHeightPx(blocks: readonly Block[], blockIndex: number): number {
   const { head, rows = [], spaceBeforePx, keepsWithNext } = blocks[blockIndex];
-  const rowsHeightPx = sumBy(rows, 'heightPx');
-  const leadingRowsHeightPx =
-    rowsHeightPx <= MAX_UNSPLIT_HEIGHT_PX
-      ? rowsHeightPx
-      : Math.max(
-          rows[0].heightPx,
-          Math.min(MAX_UNSPLIT_HEIGHT_PX, sumBy(rows.slice(0, MIN_LEADING_ROW_COUNT), 'heightPx')),
-        );
   const hasNext = keepsWithNext && blockIndex + 1 < blocks.length;
   const nextHeightPx = hasNext ? getRequiredHeightPx(blocks, blockIndex + 1) : 0;
-  return spaceBeforePx + head.heightPx + leadingRowsHeightPx + nextHeightPx;
+  return spaceBeforePx + head.heightPx + getLeadingHeightPx(rows) + nextHeightPx;
 }
 
 /**
@@ -63,7 +63,10 @@ export function paginate(blocks: readonly Block[]): Pagination {
     let rowIndex = firstRowIndex;
     for (; rowIndex < rows.length; rowIndex += 1) {
       const row = rows[rowIndex];
-      if (rowIndex > firstRowIndex && topPx + heightPx + row.heightPx > CONTENT.heightPx) break;
+      // The last row, often a total, never stands alone on a page.
+      const keptRowHeightPx = rowIndex === rows.length - 2 ? rows[rowIndex + 1].heightPx : 0;
+      const bottomPx = topPx + heightPx + row.heightPx + keptRowHeightPx;
+      if (rowIndex > firstRowIndex && bottomPx > CONTENT.heightPx) break;
       html += row.html;
       heightPx += row.heightPx;
     }

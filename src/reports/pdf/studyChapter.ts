@@ -4,15 +4,12 @@ import { NO_VALUE, type ReportContext } from '../model/reportContext';
 import { describeRemark, type StudyReport } from '../model/studyReport';
 import type { ReportTask } from '../reportTask';
 import { createChapterHeading, createFactList, createHeading, createParagraph } from './blocks';
+import { createComparisonSection } from './comparisonSection';
 import { createCycleChart } from './cycleChart';
 import type { Block, ContentsEntry } from './paginate';
 import { createSectionContext, type SectionContext } from './sectionContext';
-import {
-  createComparisonSection,
-  createResultSection,
-  createStandardTimeSection,
-  createStatisticsSection,
-} from './studyResults';
+import { createStandardTimeSection } from './standardTimeSection';
+import { createResultSection, createStatisticsSection } from './studyResults';
 import { createTimesSection } from './studyTimes';
 import { createTable, type Column, type TableRow } from './table';
 

@@ -1,5 +1,4 @@
 import maxBy from 'lodash/maxBy';
-import type { DurationChange } from '@/domain/revisions/compareRevisions';
 import type { Accuracy } from '@/domain/statistics/calculateAccuracy';
 import type { Statistics } from '@/domain/statistics/calculateStatistics';
 import { NO_VALUE } from '../model/reportContext';
@@ -22,7 +21,7 @@ const STATISTICS_COLUMNS = [
   'epsilon',
 ] as const;
 
-function createStepColumn({ t }: SectionContext): Column {
+export function createStepColumn({ t }: SectionContext): Column {
   return { title: t('reports.study.step'), kind: 'text' };
 }
 
@@ -120,122 +119,5 @@ export async function createStatisticsSection(
       [...rows, { cells: cycleCells, className: 'total' }],
       context.task,
     ),
-  ];
-}
-
-export async function createStandardTimeSection(
-  { analysis, revision, hasStandardTime }: StudyReport,
-  context: SectionContext,
-): Promise<Block[]> {
-  const { t, formatTime, formatInput } = context;
-  const { steps, standardTime, realCycleMs } = analysis;
-  if (!hasStandardTime || !standardTime) return [];
-  const formatPercentInput = (percent: number): string => `${formatInput(percent)}\u00A0%`;
-  const stepRows = steps.map(({ step, contributionMs, appliedRatingPercent, basicTimeMs }) => ({
-    cells: [
-      step.name,
-      step.valueClass ? t(`statistics.valueClasses.${step.valueClass}`) : NO_VALUE,
-      formatTime(contributionMs),
-      step.isMachine ? t('reports.standardTime.machine') : formatPercentInput(appliedRatingPercent),
-      formatTime(basicTimeMs),
-    ],
-  }));
-  const createSurchargeRow = (label: string, percent: number, durationMs: number): TableRow => ({
-    cells: [`+ ${label} ${formatPercentInput(percent)}`, '', '', '', formatTime(durationMs)],
-  });
-  const basicTimeLabel = t('reports.standardTime.basicTime');
-  const rows: TableRow[] = [
-    ...stepRows,
-    {
-      cells: [
-        basicTimeLabel,
-        '',
-        formatTime(realCycleMs),
-        '',
-        formatTime(standardTime.basicTimeMs),
-      ],
-      className: 'total',
-    },
-    createSurchargeRow(
-      t('reports.standardTime.allowance'),
-      revision.allowancePercent,
-      standardTime.allowanceMs,
-    ),
-    createSurchargeRow(
-      t('reports.standardTime.recovery'),
-      revision.recoveryPercent,
-      standardTime.recoveryMs,
-    ),
-  ];
-  const columns: Column[] = [
-    createStepColumn(context),
-    { title: t('reports.standardTime.valueClass'), kind: 'text', weight: 0.5 },
-    { title: t('reports.study.contribution') },
-    { title: t('reports.standardTime.rating') },
-    { title: basicTimeLabel },
-  ];
-  return [
-    createHeading(t('reports.standardTime.title'), context.unitNote),
-    {
-      ...createKeyFigures([
-        context.createTimeFigure(t('reports.standardTime.timePerUnit'), standardTime.timePerUnitMs),
-        { label: t('reports.standardTime.partsPerCycle'), value: String(revision.partsPerCycle) },
-        {
-          label: t('reports.standardTime.partsPerHour'),
-          value: context.formatDecimal(standardTime.partsPerHour),
-        },
-      ]),
-      keepsWithNext: true,
-    },
-    await createTable(columns, rows, context.task),
-  ];
-}
-
-export async function createComparisonSection(
-  { comparison, revision }: StudyReport,
-  context: SectionContext,
-): Promise<Block[]> {
-  if (!comparison) return [];
-  const { t, formatTime, formatRatio } = context;
-  const { previousRevision, steps, total, hasUntimedSteps } = comparison;
-  const createCells = (name: string, { oldMs, newMs, deltaMs, deltaRatio }: DurationChange) => {
-    const sign = deltaMs !== null && deltaMs > 0 ? '+' : '';
-    const className = deltaMs !== null && deltaMs < 0 ? 'faster' : sign && 'slower';
-    const deltas = [
-      sign + formatTime(deltaMs),
-      deltaRatio === null ? NO_VALUE : sign + formatRatio(deltaRatio),
-    ];
-    return [
-      name,
-      formatTime(oldMs),
-      formatTime(newMs),
-      ...deltas.map((text) => ({ text, className })),
-    ];
-  };
-  const rows: TableRow[] = steps.map(({ name, status, ...change }) => ({
-    cells: createCells(
-      status === 'kept' ? name : `${name} (${t(`reports.comparison.${status}`)})`,
-      change,
-    ),
-  }));
-  const columns: Column[] = [
-    createStepColumn(context),
-    ...[previousRevision, revision].map(({ number }) => ({
-      title: t('reports.study.revision', { number }),
-    })),
-    { title: t('reports.comparison.change') },
-    { title: '%' },
-  ];
-  const totalRow: TableRow = {
-    cells: createCells(t('reports.study.realCycle'), total),
-    className: 'total',
-  };
-  return [
-    createHeading(
-      t('reports.comparison.title', { number: previousRevision.number }),
-      context.unitNote,
-    ),
-    await createTable(columns, [...rows, totalRow], context.task),
-    ...(hasUntimedSteps ? [createParagraph(t('reports.comparison.untimed'), 'caption')] : []),
   ];
 }

@@ -25,7 +25,7 @@ export const OVERVIEW_ROW_KEYS = [
 
 export type OverviewRowKey = (typeof OVERVIEW_ROW_KEYS)[number];
 
-export const OVERVIEW_ROW = numberRows(OVERVIEW_ROW_KEYS);
+const OVERVIEW_ROW = numberRows(OVERVIEW_ROW_KEYS);
 
 export const ELEMENT_COLUMNS = {
   element: 'A',

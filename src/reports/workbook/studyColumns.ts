@@ -14,7 +14,7 @@ import { formatOutlierTest, STUDY_ROW, type StudyRowKey } from './studyLayout';
 export type ColumnCells = Partial<Record<StudyRowKey, Cell>>;
 
 /** `range` holds the column's raw times, mixed with text for those that do not count. */
-export type ValueColumn = { column: string; range: string; durations: DurationCells };
+type ValueColumn = { column: string; range: string; durations: DurationCells };
 
 const ROW_KEY_BY_METHOD = { mean: 'mean', median: 'median', iqr: 'iqrMean' } as const;
 

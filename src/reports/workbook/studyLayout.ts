@@ -46,7 +46,7 @@ export type StudyRowKey = (typeof STUDY_ROW_KEYS)[number];
 export const STUDY_ROW = numberRows(STUDY_ROW_KEYS);
 
 /** Column A has the labels and B the cycle. The regular steps follow, then the rare ones. */
-export const FIRST_STEP_COLUMN_INDEX = 2;
+const FIRST_STEP_COLUMN_INDEX = 2;
 
 export function getStepColumn(stepIndex: number): string {
   return getColumnName(FIRST_STEP_COLUMN_INDEX + stepIndex);

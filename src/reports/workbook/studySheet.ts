@@ -33,7 +33,7 @@ import {
 import { buildCycleSection, buildRareStepSection, buildSpecialTimeRows } from './studyTimes';
 
 /** In a line workbook, a study sheet links to the overview and takes the IQR factor from it. */
-export type OverviewLink = { sheetName: string; iqrFactorAddress: string };
+type OverviewLink = { sheetName: string; iqrFactorAddress: string };
 
 const COLUMN_WIDTHS = { label: 32, value: 15 };
 const MIN_COLUMN_COUNT = 6;

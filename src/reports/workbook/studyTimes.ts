@@ -19,7 +19,7 @@ import {
 import { formatColumnRange, getStepColumn, type RowSpan } from './studyLayout';
 
 /** `span` covers the rows with times: at least one, so that every formula has a valid range. */
-export type TimesSection = { rows: Row[]; span: RowSpan };
+type TimesSection = { rows: Row[]; span: RowSpan };
 
 const HEADING_ROW_COUNT = 2;
 const MISSING_CELL = createTextCell(NO_VALUE, 'mutedFigure');
