@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 import { browserFiles } from './browserFiles';
 import { browserPrinting } from './browserPrinting';
 import { browserSharing } from './browserSharing';
+import { browserVideoPicker } from './browserVideoPicker';
 import { createBrowserRecorderInput } from './recorderInput';
 
 /** Replaces the services that a browser lacks. */
@@ -15,6 +16,7 @@ export function createBrowserServices(): Services {
     files: browserFiles,
     sharing: browserSharing,
     printing: browserPrinting,
+    videoPicker: browserVideoPicker,
     device: { ...EXPO_SERVICES.device, openAppSettings: async () => {} },
   };
 }

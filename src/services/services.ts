@@ -5,6 +5,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { Printing } from './printing';
 import type { RecorderInputService } from './recorderInput';
 import type { Sharing } from './sharing';
+import type { VideoPicker } from './videoPicker';
 
 /** Every device capability that the app uses. An entry point passes them to `App`. */
 export type Services = {
@@ -15,4 +16,5 @@ export type Services = {
   files: Files;
   sharing: Sharing;
   printing: Printing;
+  videoPicker: VideoPicker;
 };

@@ -4,6 +4,7 @@ import { createMemoryStorage } from './memoryStorage';
 import { createFakePrinting } from './printing';
 import { createFakeRecorderInput } from './recorderInput';
 import { createFakeSharing } from './sharing';
+import { createFakeVideoPicker } from './videoPicker';
 
 function createFakeHaptics() {
   const playedFeedback = [];
@@ -21,6 +22,7 @@ export function createFakeServices(overrides = {}) {
     files,
     sharing: createFakeSharing(files),
     printing: createFakePrinting(files),
+    videoPicker: createFakeVideoPicker(files),
     ...overrides,
   };
 }

@@ -5,6 +5,7 @@ import { expoHaptics } from './haptics';
 import { expoKeyValueStorage } from './keyValueStorage';
 import { expoPrinting } from './printing';
 import { expoSharing } from './sharing';
+import { expoVideoPicker } from './videoPicker';
 
 /** Every service but the app's own native module, which Expo Go does not contain. */
 export const EXPO_SERVICES: Omit<Services, 'recorderInput'> = {
@@ -14,4 +15,5 @@ export const EXPO_SERVICES: Omit<Services, 'recorderInput'> = {
   files: expoFiles,
   sharing: expoSharing,
   printing: expoPrinting,
+  videoPicker: expoVideoPicker,
 };
