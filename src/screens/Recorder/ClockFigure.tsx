@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { MISSING_VALUE } from '@/components/Figure';
+import { getFilledColor } from '@/components/PhaseCard';
 import { formatDuration } from '@/domain/numbers/formatDuration';
 import { UNIT_SYMBOLS } from '@/domain/numbers/units';
 import type { ClockReading } from '@/domain/recorder/recording';
@@ -11,7 +12,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { ColorName } from '@/theme/colors';
 import { TEXT_STYLES } from '@/theme/textStyles';
 import { useRecorderLayout } from './layout';
-import { getFilledColor } from './PhaseCard';
 
 export const CLOCK_INTERVAL_MS = 47;
 

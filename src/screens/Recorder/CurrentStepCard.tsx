@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { getFilledColor, PhaseCard } from '@/components/PhaseCard';
 import { ProgressBar } from '@/components/ProgressBar';
 import { RecordingStatus } from '@/components/RecordingStatus';
 import { formatDurationWithUnit } from '@/domain/numbers/formatDuration';
@@ -11,7 +12,6 @@ import { describeCycle, describeStep } from '@/locales/describeProgress';
 import { SPACING } from '@/theme/metrics';
 import { CLOCK_INTERVAL_MS, ClockFigure } from './ClockFigure';
 import { useRecorderLayout } from './layout';
-import { getFilledColor, PhaseCard } from './PhaseCard';
 import { StepTitle } from './StepTitle';
 
 /** `usualMs` is the step's value so far, or null before its first time. */

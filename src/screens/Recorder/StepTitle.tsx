@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { getFilledColor } from '@/components/PhaseCard';
 import type { RecordingView } from '@/hooks/useRecordingView';
 import { useTranslation } from '@/hooks/useTranslation';
 import { TEXT_STYLES } from '@/theme/textStyles';
 import { fitStepName, getStepNameHeight } from './fitStepName';
 import { useRecorderLayout } from './layout';
-import { getFilledColor } from './PhaseCard';
 
 const COMPACT_SIZE_RATIO = 0.76;
 

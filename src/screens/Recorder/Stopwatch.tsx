@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { getFilledColor, PhaseCard } from '@/components/PhaseCard';
 import { RecordingStatus } from '@/components/RecordingStatus';
 import { formatDuration } from '@/domain/numbers/formatDuration';
 import type { Recording } from '@/domain/recorder/schema';
@@ -12,7 +13,6 @@ import { SPACING } from '@/theme/metrics';
 import { CLOCK_INTERVAL_MS, ClockFigure } from './ClockFigure';
 import { LapList } from './LapList';
 import type { RecorderBodyProps } from './layout';
-import { getFilledColor, PhaseCard } from './PhaseCard';
 
 function LapClock({ recording, unit }: { recording: Recording; unit: Unit }): ReactNode {
   const { t, language } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/Card';
+import { Card } from './Card';
 import type { Progress } from '@/domain/recorder/schema';
 import type { ColorName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
