@@ -73,7 +73,7 @@ export function createStage(element: ElementModel, failures: readonly Interval[]
     hasHandling: element.type === 'buffer' && processingMs + handlingOutMs > 0,
     scheduledDowntimes: [...failures, ...getHourlyStops(element)],
     partCountStops,
-    slotFreeUptimesMs: Array.from({ length: slotCount }, () => 0),
+    slotFreeUptimesMs: new Array<number>(slotCount).fill(0),
     remainingProcessedUptimesMs: [],
     observePart: undefined,
     nextStopPartNumber: findNextStopPartNumber(partCountStops, 0),
