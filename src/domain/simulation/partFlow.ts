@@ -7,7 +7,7 @@ import { skipNextDowntime, stopSender, type Link } from './link';
 import { scheduleHandling, takeDueStopsMs } from './stage';
 
 /** The part in transit, which is in the sender of `link`. */
-export type PartFlow = {
+type PartFlow = {
   readonly periodMs: number;
   readonly firstLink: Link;
   link: Link;

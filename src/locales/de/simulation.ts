@@ -10,11 +10,6 @@ export const simulation: typeof english = {
     message:
       'Wählen Sie einen Zeitraum, fügen Sie Störungen hinzu und starten Sie die Simulation. Sie zeigt die Ausbringung, was Puffer retten und wo Stationen warten.',
   },
-  notReady: {
-    title: 'Diese Linie lässt sich noch nicht simulieren',
-    message: 'Sie braucht mindestens eine Station und für jede Station eine Zeit.',
-    editLine: 'Linie bearbeiten',
-  },
   period: {
     label: 'Zeitraum',
     shift: 'Schicht %{period}',

@@ -8,11 +8,6 @@ export const simulation = {
     message:
       'Choose a period, add failures and run the simulation. It shows the output, what buffers save and where stations wait.',
   },
-  notReady: {
-    title: 'This line cannot be simulated yet',
-    message: 'It needs at least one station, and a time for every station.',
-    editLine: 'Edit line',
-  },
   period: {
     label: 'Period',
     shift: 'Shift %{period}',

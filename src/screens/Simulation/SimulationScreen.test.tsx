@@ -259,6 +259,6 @@ test('a line with a station without a time cannot be run', async () => {
   const study = buildStudy();
   const line = buildLine({ elements: [buildStation({ studyId: study.id })] });
   await openSimulation(line, { studies: [study] });
-  expect(screen.getByText('This line cannot be simulated yet')).toBeVisible();
+  expect(screen.getByText('1 station has no time')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Run simulation' })).toBeNull();
 });

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { LineExportButton } from '@/components/export/LineExportButton';
-import { Notice } from '@/components/Notice';
+import { LineGate } from '@/components/LineGate';
+import { LineProblemState } from '@/components/LineProblemState';
 import { Screen } from '@/components/Screen';
 import type { Line } from '@/domain/line/schema';
 import { calculateWorkingTimeMs } from '@/domain/line/workingTime';
@@ -22,7 +22,6 @@ import { RunSummary } from './RunSummary';
 
 function LineSimulation({ line }: { line: Line }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const resolution = useLineResolution(line);
   const simRuns = useDatabase((database) => database.simRuns);
   const runs = useMemo(() => listSimRuns(simRuns, line.id), [simRuns, line.id]);
@@ -97,17 +96,7 @@ function LineSimulation({ line }: { line: Line }): ReactNode {
             />
           </>
         ) : (
-          <Notice
-            tone="warning"
-            title={t('simulation.notReady.title')}
-            message={t('simulation.notReady.message')}
-            actions={[
-              {
-                label: t('simulation.notReady.editLine'),
-                onPress: () => navigation.navigate('LineEditor', { lineId: line.id }),
-              },
-            ]}
-          />
+          <LineProblemState lineId={line.id} problem={resolution} />
         )}
       </ResultList>
     </Screen>
@@ -115,6 +104,7 @@ function LineSimulation({ line }: { line: Line }): ReactNode {
 }
 
 export function SimulationScreen({ route }: StackScreenProps<'Simulation'>): ReactNode {
-  const line = useDatabase((database) => database.lines[route.params.lineId]);
-  return line ? <LineSimulation line={line} /> : null;
+  return (
+    <LineGate lineId={route.params.lineId}>{(line) => <LineSimulation line={line} />}</LineGate>
+  );
 }
