@@ -7,7 +7,7 @@ import { createReadyProgress, getStepElapsedMs } from './progress';
 import type { Recording } from './schema';
 import { advanceAnchor } from './timeline';
 
-export const RESUME_TIMEOUT_MS = 60_000;
+const RESUME_TIMEOUT_MS = 60_000;
 
 /** The ID names its study, so that journal entries can rebuild a recording that was never stored. */
 export function createRecordingId(studyId: string, uniqueId: string): string {
