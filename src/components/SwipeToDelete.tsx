@@ -35,6 +35,7 @@ export function SwipeToDelete({
         <Pressable
           role="button"
           aria-label={label}
+          aria-hidden={!isEnabled}
           onPress={() => {
             swipeable.close();
             onDelete();

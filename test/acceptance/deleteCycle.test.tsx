@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildDatabase, buildStudy } from '../builders';
-import { pressControl, renderApp } from '../renderApp';
+import { buildStudy } from '../builders';
+import { pressControl } from '../renderApp';
+import { getRealCycleTime, openStudyDetail } from '../studyDetailHelpers';
 
 test('acceptance check 6: deleting cycle 2 of 3 recomputes the statistics from 2 cycles', async () => {
   const study = buildStudy({
@@ -11,16 +12,13 @@ test('acceptance check 6: deleting cycle 2 of 3 recomputes the statistics from 2
       [12_000, 8000],
     ],
   });
-  await renderApp({
-    database: buildDatabase({ studies: [study] }),
-    route: ['StudyDetail', { studyId: study.id }],
-  });
+  await openStudyDetail(study);
 
   await pressControl('Cycle 2');
   await pressControl('Delete cycle 2');
   await pressControl('Statistics', 'tab');
 
-  expect(screen.getByTestId('real-cycle-time')).toHaveTextContent('17.50 s');
+  expect(getRealCycleTime()).toHaveTextContent('17.50 s');
   expect(screen.getByText(/^2 cycles/)).toBeVisible();
   // The sums of A and B.
   expect(screen.getByText('22.00')).toBeVisible();

@@ -1,20 +1,26 @@
-import intersection from 'lodash/intersection';
 import isEqual from 'lodash/isEqual';
-import sortBy from 'lodash/sortBy';
 import type { StepDraft } from './stepEdits';
 
 /** Two names from this similarity upward are proposed as a rename, wherever the line is. */
 const MIN_RENAME_SIMILARITY = 0.5;
 
-function listBigrams(name: string): string[] {
+function collectBigrams(name: string): Set<string> {
   const text = ` ${name.toLowerCase()} `;
-  return [...new Set(Array.from(text.slice(1), (_, index) => text.slice(index, index + 2)))];
+  return new Set(
+    text
+      .slice(1)
+      .split('')
+      .map((character, index) => text[index] + character),
+  );
 }
 
 /** The Sørensen-Dice coefficient, from 0 to 1. */
-function calculateSimilarity(firstBigrams: string[], secondBigrams: string[]): number {
-  const sharedCount = intersection(firstBigrams, secondBigrams).length;
-  return (2 * sharedCount) / (firstBigrams.length + secondBigrams.length);
+function calculateSimilarity(firstBigrams: string[], secondBigrams: Set<string>): number {
+  let sharedCount = 0;
+  for (let index = 0; index < firstBigrams.length; index += 1) {
+    if (secondBigrams.has(firstBigrams[index])) sharedCount += 1;
+  }
+  return (2 * sharedCount) / (firstBigrams.length + secondBigrams.size);
 }
 
 function isUniqueIn(names: readonly string[], name: string): boolean {
@@ -41,7 +47,7 @@ function matchIndexes(
         })),
       )
       .filter(({ score }) => score > 0);
-    for (const { index, oldIndex } of sortBy(pairs, ({ score }) => -score)) {
+    for (const { index, oldIndex } of pairs.sort((left, right) => right.score - left.score)) {
       if (oldIndexes[index] === undefined && unmatchedOldIndexes.delete(oldIndex)) {
         oldIndexes[index] = oldIndex;
       }
@@ -55,8 +61,8 @@ function matchIndexes(
       .length;
   });
 
-  const oldBigrams = oldNames.map(listBigrams);
-  const bigrams = names.map(listBigrams);
+  const oldBigrams = oldNames.map((name) => [...collectBigrams(name)]);
+  const bigrams = names.map(collectBigrams);
   matchByScore((oldIndex, index) => {
     const similarity = calculateSimilarity(oldBigrams[oldIndex], bigrams[index]);
     return similarity >= MIN_RENAME_SIMILARITY ? similarity : 0;

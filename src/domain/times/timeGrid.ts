@@ -1,8 +1,9 @@
 import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
 import { getAllItems } from '../pagedList';
 import { collectTimes } from '../study/analysis/collectTimes';
 import { memoizeByRevision } from '../study/analysis/memoizeByRevision';
-import type { Cycle, Revision, Step, TimeEntry } from '../study/schema';
+import type { Cycle, Step, TimeEntry } from '../study/schema';
 import { isRareStep } from '../study/study';
 
 export type GridRow = {
@@ -34,49 +35,57 @@ export type GridCell = {
   otherDeletedEntries: TimeEntry[];
 };
 
-const getGridWithDeleted = memoizeByRevision((revision): TimeGrid => {
+/** Sorts all entries, deleted ones included, in a single pass. */
+const groupEntries = memoizeByRevision((revision) => {
   const rowByCycleId = new Map<string | undefined, GridRow>();
-  for (const cycle of getAllItems(revision.cycles)) {
-    rowByCycleId.set(cycle.id, { cycle, entries: [], isComplete: false });
-  }
+  getAllItems(revision.cycles).forEach((cycle) =>
+    rowByCycleId.set(cycle.id, { cycle, entries: [], sumMs: undefined, isComplete: false }),
+  );
+  const specialEntries: TimeEntry[] = [];
+  const entriesOutsideCycles: TimeEntry[] = [];
   const stepIdsInCycles = new Set<string | undefined>();
-  const maxima = { maxDurationMs: 0, maxEndMs: 0, maxSumMs: 0 };
-  let deletedEntryCount = 0;
-  for (const entry of getAllItems(revision.timeEntries)) {
-    const row = rowByCycleId.get(entry.cycleId);
-    if (!row || entry.kind === 'special') continue;
+  const totals = { deletedCount: 0, maxDurationMs: 0, maxEndMs: 0, maxSumMs: 0 };
+
+  getAllItems(revision.timeEntries).forEach((entry) => {
+    const { kind, cycleId, stepId, durationMs, endMs = 0, deleted } = entry;
+    const row = rowByCycleId.get(cycleId);
+    if (kind === 'special' || !row) {
+      (kind === 'special' ? specialEntries : entriesOutsideCycles).push(entry);
+      return;
+    }
     row.entries.push(entry);
-    stepIdsInCycles.add(entry.stepId);
-    maxima.maxDurationMs = Math.max(maxima.maxDurationMs, entry.durationMs);
-    maxima.maxEndMs = Math.max(maxima.maxEndMs, entry.endMs ?? 0);
-    if (entry.deleted && !row.cycle.deleted) deletedEntryCount += 1;
-  }
-  for (const { cycle, sumMs, isComplete } of collectTimes(revision).cycles) {
+    stepIdsInCycles.add(stepId);
+    if (durationMs > totals.maxDurationMs) totals.maxDurationMs = durationMs;
+    if (endMs > totals.maxEndMs) totals.maxEndMs = endMs;
+    if (row.cycle.deleted ? row.entries.length === 1 : deleted) totals.deletedCount += 1;
+  });
+  collectTimes(revision).cycles.forEach(({ cycle, sumMs, isComplete }) => {
     const row = rowByCycleId.get(cycle.id);
-    if (row) Object.assign(row, { sumMs, isComplete });
-    maxima.maxSumMs = Math.max(maxima.maxSumMs, sumMs);
-  }
-  const rows = [...rowByCycleId.values()].filter(({ entries }) => entries.length > 0);
-  return {
-    steps: revision.steps.filter(
-      (step) => stepIdsInCycles.has(step.id) || !(step.deleted || isRareStep(step)),
-    ),
-    rows,
-    deletedCount: deletedEntryCount + rows.filter(({ cycle }) => cycle.deleted).length,
-    ...maxima,
-  };
+    if (!row) return;
+    row.sumMs = sumMs;
+    row.isComplete = isComplete;
+    if (sumMs > totals.maxSumMs) totals.maxSumMs = sumMs;
+  });
+  return { rowByCycleId, specialEntries, entriesOutsideCycles, stepIdsInCycles, totals };
 });
+
+function hasUndeletedEntry({ cycle, entries, sumMs }: GridRow): boolean {
+  return sumMs !== undefined || (!cycle.deleted && entries.some((entry) => !entry.deleted));
+}
 
 /** Cycles by steps. With `includesDeleted`, deleted cycles and removed steps are part of it. */
 export const getTimeGrid = memoizeByRevision((revision, includesDeleted: boolean): TimeGrid => {
-  const grid = getGridWithDeleted(revision);
-  if (includesDeleted) return grid;
+  const { rowByCycleId, stepIdsInCycles, totals } = groupEntries(revision);
   return {
-    ...grid,
-    steps: grid.steps.filter((step) => !step.deleted),
-    rows: grid.rows.filter(
-      ({ cycle, entries }) => !cycle.deleted && entries.some((entry) => !entry.deleted),
+    steps: revision.steps.filter((step) =>
+      step.deleted
+        ? includesDeleted && stepIdsInCycles.has(step.id)
+        : !isRareStep(step) || stepIdsInCycles.has(step.id),
     ),
+    rows: Array.from(rowByCycleId.values()).filter(
+      includesDeleted ? ({ entries }) => entries.length > 0 : hasUndeletedEntry,
+    ),
+    ...totals,
   };
 });
 
@@ -90,10 +99,7 @@ export function getGridCell(row: GridRow, step: Step, includesDeleted: boolean):
 /** Each rare step, and each other step with times outside cycles. Deleted times are included. */
 export const listTimesOutsideCycles = memoizeByRevision(
   (revision): { step: Step; entries: TimeEntry[] }[] => {
-    const entries = getAllItems(revision.timeEntries).filter(
-      ({ kind, cycleId }) => kind !== 'special' && cycleId === undefined,
-    );
-    const entriesByStepId = groupBy(entries, 'stepId');
+    const entriesByStepId = groupBy(groupEntries(revision).entriesOutsideCycles, 'stepId');
     return revision.steps
       .filter((step) => step.id in entriesByStepId || (isRareStep(step) && !step.deleted))
       .map((step) => ({ step, entries: entriesByStepId[step.id] ?? [] }));
@@ -103,16 +109,14 @@ export const listTimesOutsideCycles = memoizeByRevision(
 export type SpecialTime = { entry: TimeEntry; cycle?: Cycle; step?: Step };
 
 /** The special times outside deleted cycles, deleted ones included, in the order of creation. */
-export function listSpecialTimes(revision: Revision): SpecialTime[] {
-  const cycleById = new Map<string | undefined, Cycle>(
-    getAllItems(revision.cycles).map((cycle) => [cycle.id, cycle]),
-  );
-  return getAllItems(revision.timeEntries)
-    .filter(({ kind }) => kind === 'special')
+export const listSpecialTimes = memoizeByRevision((revision): SpecialTime[] => {
+  const { rowByCycleId, specialEntries } = groupEntries(revision);
+  const stepById = keyBy(revision.steps, 'id');
+  return specialEntries
     .map((entry) => ({
       entry,
-      cycle: cycleById.get(entry.cycleId),
-      step: revision.steps.find(({ id }) => id === entry.stepId),
+      cycle: rowByCycleId.get(entry.cycleId)?.cycle,
+      step: entry.stepId === undefined ? undefined : stepById[entry.stepId],
     }))
     .filter(({ cycle }) => !cycle?.deleted);
-}
+});

@@ -103,7 +103,7 @@ export const times: typeof english = {
     count: { one: '1 Unterbrechung', other: '%{count} Unterbrechungen' },
     countLabel: 'Anzahl',
     total: 'Summe',
-    share: 'Der beobachteten Zeit',
+    share: 'Anteil an der Beobachtung',
     hint: 'Unterbrechungen (Sonderzeiten) zählen nie zur Zykluszeit. Tippen Sie auf eine, um einen Grund anzugeben.',
     emptyTitle: 'Keine Unterbrechungen',
     emptyMessage:

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
+import map from 'lodash/map';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -44,7 +45,8 @@ function StepsForm({ study, revision }: RevisionProps): ReactNode {
   const [reviewDrafts, setReviewDrafts] = useState<StepDraft[]>();
   const timeCounts = useMemo(() => countTimesByStep(revision), [revision]);
   const { allowLeaving } = useUnsavedChangesGuard(
-    !isEqual(getStepNames(steps), getStepNames(initialSteps)),
+    !isEqual(getStepNames(steps), getStepNames(initialSteps)) ||
+      !isEqual(map(steps.rows, 'stepId'), map(initialSteps.rows, 'stepId')),
   );
 
   function changeEditorMode(editorMode: StepEditorMode): void {

@@ -45,7 +45,7 @@ function InterruptionList({ study, revision }: RevisionProps): ReactNode {
   const commands = useTimeCommands(study, revision);
   const [showsDeleted, setShowsDeleted] = useState(false);
   const [openEntryId, setOpenEntryId] = useState<string>();
-  const allTimes = useMemo(() => listSpecialTimes(revision), [revision]);
+  const allTimes = listSpecialTimes(revision);
   const keptTimes = useMemo(() => allTimes.filter(({ entry }) => !entry.deleted), [allTimes]);
   const times = showsDeleted ? allTimes : keptTimes;
   const deletedCount = allTimes.length - keptTimes.length;

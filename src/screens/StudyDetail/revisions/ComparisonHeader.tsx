@@ -94,6 +94,7 @@ export function ComparisonHeader({
           unit={study.unit}
           scaleMs={Math.max(total.oldMs ?? 0, total.newMs ?? 0)}
           isTotal
+          isPartial={hasUntimedSteps}
         />
       </CardRow>
       {openSide && (

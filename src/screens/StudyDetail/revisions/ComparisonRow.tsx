@@ -29,10 +29,18 @@ type ComparisonRowProps = {
   /** The duration of a bar of full width. */
   scaleMs: number;
   isTotal?: boolean;
+  /** The change lacks untimed steps, so it is coloured neither as a gain nor as a loss. */
+  isPartial?: boolean;
 };
 
 /** One line of the table, above its pair of bars: old first, then new. */
-export function ComparisonRow({ change, unit, scaleMs, isTotal }: ComparisonRowProps): ReactNode {
+export function ComparisonRow({
+  change,
+  unit,
+  scaleMs,
+  isTotal,
+  isPartial,
+}: ComparisonRowProps): ReactNode {
   const { name, oldName, status = 'kept', oldMs, newMs, deltaMs, deltaRatio } = change;
   const { t, language } = useTranslation();
   const { formatValue } = useDurationFormatter(unit);
@@ -40,8 +48,12 @@ export function ComparisonRow({ change, unit, scaleMs, isTotal }: ComparisonRowP
 
   const magnitude = formatValue(Math.abs(deltaMs ?? 0));
   const signedDirection = (deltaMs ?? 0) < 0 ? 'shorter' : 'longer';
-  const { sign, color, icon } =
-    DIRECTIONS[magnitude === formatValue(0) ? 'unchanged' : signedDirection];
+  const {
+    sign,
+    color: directionColor,
+    icon,
+  } = DIRECTIONS[magnitude === formatValue(0) ? 'unchanged' : signedDirection];
+  const color = isPartial ? 'textMuted' : directionColor;
   const percent =
     deltaRatio === null ? null : sign + formatPercent(Math.abs(deltaRatio), 1, language);
   const figures = {

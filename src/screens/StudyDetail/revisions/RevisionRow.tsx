@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { requestConfirmation } from '@/components/confirmation';
 import { Duration } from '@/components/Duration';
 import { Icon } from '@/components/Icon';
@@ -41,7 +42,6 @@ export function RevisionRow({
   const count = t(study.mode === 'simple' ? 'common.lapCount' : 'common.cycleCount', {
     count: summary.cycleCount,
   });
-  const details = [formatDate(revision.createdAt, language), count];
 
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -83,7 +83,7 @@ export function RevisionRow({
     <>
       <ListRow
         title={name}
-        subtitle={(isCurrent ? [t('revisions.current'), ...details] : details).join(' · ')}
+        subtitle={`${formatDate(revision.createdAt, language)} · ${count.replace(' ', '\u00A0')}`}
         leading={
           <Icon
             name={isShown ? 'check-circle' : 'circle'}
@@ -108,6 +108,7 @@ export function RevisionRow({
             {revision.note}
           </AppText>
         ) : null}
+        {isCurrent && study.revisions.length > 1 && <Badge label={t('revisions.current')} />}
       </ListRow>
       {sheetName === 'menu' && <MenuSheet title={name} items={menuItems} onClose={closeSheet} />}
       {sheetName === 'note' && (

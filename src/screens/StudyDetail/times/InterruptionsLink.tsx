@@ -1,43 +1,57 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Duration } from '@/components/Duration';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
-import type { RevisionAnalysis } from '@/domain/study/analyzeRevision';
-import type { Revision, Study } from '@/domain/study/schema';
+import { useToastClearance } from '@/components/toast';
 import { listSpecialTimes } from '@/domain/times/timeGrid';
+import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
+import type { RevisionProps } from '../tabProps';
 import { MARKER_ICONS } from './timeMarkers';
 
-type InterruptionsLinkProps = { study: Study; revision: Revision; analysis: RevisionAnalysis };
+/** Below this window width, the total would break the title. */
+const MIN_WIDTH_FOR_TOTAL = 360;
 
-/** Stays under the grid, so that it is in reach however many cycles the study has. */
+/** A pinned link stays under the grid, in reach however many cycles the study has. */
 export function InterruptionsLink({
   study,
   revision,
-  analysis,
-}: InterruptionsLinkProps): ReactNode {
+  isPinned,
+}: RevisionProps & { isPinned: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { entries, totalMs } = analysis.specialTimes;
-  const hasSpecialTimes = useMemo(() => listSpecialTimes(revision).length > 0, [revision]);
+  const { width, height, fontScale } = useWindowDimensions();
+  const { entries, totalMs } = useRevisionAnalysis(study, revision).specialTimes;
+  const hasSpecialTimes = listSpecialTimes(revision).length > 0;
+
+  const viewRef = useRef<View>(null);
+  const [top, setTop] = useState(height);
+  useToastClearance(useIsFocused() && isPinned && hasSpecialTimes ? height - top : 0);
+
   if (!hasSpecialTimes) return null;
   return (
-    <View style={styles.link}>
+    <View
+      ref={viewRef}
+      onLayout={() => viewRef.current?.measureInWindow((_left, windowTop) => setTop(windowTop))}
+      style={isPinned ? styles.pinned : styles.inline}
+    >
       <RowGroup>
         <ListRow
           title={t('times.interruptions.count', { count: entries.length })}
           leading={<Icon name={MARKER_ICONS.interrupted} size={16} color="warning" />}
           trailing={
-            <Duration
-              durationMs={totalMs}
-              unit={study.unit}
-              preset="figureSmall"
-              color="textSecondary"
-            />
+            width / fontScale >= MIN_WIDTH_FOR_TOTAL && (
+              <Duration
+                durationMs={totalMs}
+                unit={study.unit}
+                preset="figureSmall"
+                color="textSecondary"
+              />
+            )
           }
           hasChevron
           onPress={() =>
@@ -50,5 +64,6 @@ export function InterruptionsLink({
 }
 
 const styles = StyleSheet.create({
-  link: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  pinned: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  inline: { paddingTop: SPACING.md },
 });

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import type { Step } from '@/domain/study/schema';
@@ -18,6 +19,9 @@ import { TimeSheet } from './sheets/TimeSheet';
 import { TimesToolbar } from './TimesToolbar';
 import { useTimeCommands } from './useTimeCommands';
 
+/** In a shorter window the link scrolls with the header, to leave the grid its rows. */
+const MIN_HEIGHT_FOR_PINNED_LINK = 700;
+
 const INITIAL_OPTIONS: GridOptions = {
   isCumulative: false,
   showsDeleted: false,
@@ -26,6 +30,7 @@ const INITIAL_OPTIONS: GridOptions = {
 
 export function TimesTab({ study, revision, header }: StudyTabProps): ReactNode {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
   const analysis = useRevisionAnalysis(study, revision);
   const commands = useTimeCommands(study, revision);
   const [options, setOptions] = useState(INITIAL_OPTIONS);
@@ -57,6 +62,10 @@ export function TimesTab({ study, revision, header }: StudyTabProps): ReactNode 
   const closeSheet = (): void => setOpenSheet(undefined);
   const hasRareSteps = listTimesOutsideCycles(revision).length > 0;
 
+  const isLinkPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_LINK;
+  const interruptionsLink = (
+    <InterruptionsLink study={study} revision={revision} isPinned={isLinkPinned} />
+  );
   const emptyState = (
     <EmptyState title={t(`${namespace}.emptyTitle`)} message={t('times.emptyMessage')}>
       {grid.steps.length > 0 && (
@@ -81,6 +90,7 @@ export function TimesTab({ study, revision, header }: StudyTabProps): ReactNode 
         header={
           <>
             {header}
+            {!isLinkPinned && interruptionsLink}
             <TimesToolbar
               grid={grid}
               isStopwatch={isStopwatch}
@@ -93,7 +103,7 @@ export function TimesTab({ study, revision, header }: StudyTabProps): ReactNode 
         }
         footer={grid.rows.length > 0 ? <GridLegend isStopwatch={isStopwatch} /> : emptyState}
       />
-      <InterruptionsLink study={study} revision={revision} analysis={analysis} />
+      {isLinkPinned && interruptionsLink}
       {openSheet === 'addCycle' && (
         <AddCycleSheet study={study} revision={revision} onClose={closeSheet} />
       )}

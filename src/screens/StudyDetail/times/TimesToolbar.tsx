@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
 import type { TimeGrid } from '@/domain/times/timeGrid';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -48,7 +48,12 @@ export function TimesToolbar({
     },
   ] as const;
   return (
-    <View style={styles.toolbar}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.toolbar}
+      contentContainerStyle={styles.chips}
+    >
       {hasRows && (
         <Chip label={t(`${getRowNamespace(isStopwatch)}.add`)} icon="plus" onPress={onAddCycle} />
       )}
@@ -69,10 +74,11 @@ export function TimesToolbar({
           onPress={onOpenRareTimes}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.md },
+  toolbar: { marginHorizontal: -SPACING.lg },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

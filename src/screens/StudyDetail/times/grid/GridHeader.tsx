@@ -4,6 +4,7 @@ import { AppText, type AppTextProps } from '@/components/AppText';
 import { CardRow } from '@/components/CardRow';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
 import { getRowNamespace } from '../cycleLabels';
 import { ColumnPager, PAGER_HEIGHT } from './ColumnPager';
 import { ColumnViewport } from './ColumnViewport';
@@ -30,36 +31,40 @@ function ColumnLabel(textProps: AppTextProps): ReactNode {
   );
 }
 
-export function GridHeader({ view }: { view: GridView }): ReactNode {
+/** While `isStuck`, a background hides the rows that scroll behind the rounded corners. */
+export function GridHeader({ view, isStuck }: { view: GridView; isStuck: boolean }): ReactNode {
   const { steps, isStopwatch, layout, scroll } = view;
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const namespace = getRowNamespace(isStopwatch);
   return (
-    <CardRow isFirst isLast={false}>
-      {layout.maxFirstIndex > 0 && <ColumnPager view={view} />}
-      <View style={[styles.labels, { height: layout.labelsHeight }]}>
-        <View style={[styles.cycle, { width: layout.cycleWidth }]}>
-          <ColumnLabel color="textMuted" align="left" numberOfLines={1}>
-            {t(`${namespace}.column`)}
-          </ColumnLabel>
+    <View collapsable={false} style={isStuck && { backgroundColor: colors.background }}>
+      <CardRow isFirst isLast={false}>
+        {layout.maxFirstIndex > 0 && <ColumnPager view={view} />}
+        <View style={[styles.labels, { height: layout.labelsHeight }]}>
+          <View style={[styles.cycle, { width: layout.cycleWidth }]}>
+            <ColumnLabel color="textMuted" align="left" numberOfLines={1}>
+              {t(`${namespace}.column`)}
+            </ColumnLabel>
+          </View>
+          <ColumnViewport
+            steps={steps}
+            layout={layout}
+            scroll={scroll}
+            renderColumn={(step) => (
+              <View style={styles.step}>
+                <ColumnLabel style={step.deleted && styles.deleted}>
+                  {isStopwatch ? t('times.lap.time') : step.name}
+                </ColumnLabel>
+              </View>
+            )}
+          />
+          <View style={[styles.sum, { width: layout.sumWidth }]}>
+            <ColumnLabel>{t(`${namespace}.total`)}</ColumnLabel>
+          </View>
         </View>
-        <ColumnViewport
-          steps={steps}
-          layout={layout}
-          scroll={scroll}
-          renderColumn={(step) => (
-            <View style={styles.step}>
-              <ColumnLabel style={step.deleted && styles.deleted}>
-                {isStopwatch ? t('times.lap.time') : step.name}
-              </ColumnLabel>
-            </View>
-          )}
-        />
-        <View style={[styles.sum, { width: layout.sumWidth }]}>
-          <ColumnLabel>{t(`${namespace}.total`)}</ColumnLabel>
-        </View>
-      </View>
-    </CardRow>
+      </CardRow>
+    </View>
   );
 }
 
@@ -68,7 +73,7 @@ const labelCell = { justifyContent: 'flex-end', paddingBottom: SPACING.sm } as c
 const styles = StyleSheet.create({
   labels: { flexDirection: 'row' },
   cycle: { ...labelCell, paddingLeft: SPACING.lg },
-  step: { ...labelCell, flex: 1, paddingLeft: 2, paddingRight: 5 },
+  step: { ...labelCell, flex: 1, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
   sum: { ...labelCell, paddingRight: SPACING.lg },
   deleted: { textDecorationLine: 'line-through' },
 });

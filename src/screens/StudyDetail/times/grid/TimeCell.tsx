@@ -70,8 +70,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: 5,
+    gap: 3,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.small - 2,
   },
   outlier: { backgroundColor: applyAlpha(colors.warning, 0.14) },
@@ -85,5 +85,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     height: 1.5,
     backgroundColor: colors.danger,
   },
-  markers: { position: 'absolute', right: 5, bottom: 2, flexDirection: 'row', gap: 3 },
+  markers: { position: 'absolute', right: SPACING.xs, bottom: 2, flexDirection: 'row', gap: 3 },
 }));

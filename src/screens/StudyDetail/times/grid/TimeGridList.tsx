@@ -54,6 +54,7 @@ export function TimeGridList(props: TimeGridListProps): ReactNode {
   const { study, grid, analysis, options, handlers, header, footer } = props;
   const { width, onLayout } = useContainerWidth(useWindowDimensions().width);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [isHeaderStuck, setIsHeaderStuck] = useState(false);
   const layout = useGridLayout(props, width - HORIZONTAL_INSET);
   const scroll = useColumnScroll(layout);
 
@@ -94,7 +95,7 @@ export function TimeGridList(props: TimeGridListProps): ReactNode {
       keyExtractor={(item) => (item === COLUMN_HEADER ? item : item.cycle.id)}
       renderItem={({ item, index }) =>
         item === COLUMN_HEADER ? (
-          <GridHeader view={view} />
+          <GridHeader view={view} isStuck={isHeaderStuck} />
         ) : (
           <CycleRow row={item} view={view} isLast={index === items.length - 1} />
         )
@@ -110,6 +111,7 @@ export function TimeGridList(props: TimeGridListProps): ReactNode {
       ListFooterComponent={footer}
       contentContainerStyle={listContentStyles.regular}
       onLayout={onLayout}
+      onScroll={({ nativeEvent }) => setIsHeaderStuck(nativeEvent.contentOffset.y > headerHeight)}
     />
   );
 }

@@ -8,8 +8,8 @@ export const OUTLIER_ICON_SIZE = 12;
 
 /** IBM Plex Mono advances by 0.6 em per character. */
 const CHARACTER_WIDTH = TEXT_STYLES.figure.fontSize * 0.6;
-const CELL_PADDING = OUTLIER_ICON_SIZE + SPACING.lg;
-const MIN_CYCLE_COLUMN_WIDTH = 54;
+const CELL_PADDING = OUTLIER_ICON_SIZE + SPACING.md;
+const MIN_CYCLE_COLUMN_WIDTH = 52;
 const MIN_SUM_CHARACTER_COUNT = 5;
 
 type GridContent = {
@@ -42,15 +42,19 @@ export function calculateGridLayout(content: GridContent): GridLayout {
     MIN_CYCLE_COLUMN_WIDTH * scale,
     cycleLength * characterWidth + SPACING.lg + 1,
   );
-  const sumWidth = Math.max(sumLength, MIN_SUM_CHARACTER_COUNT) * characterWidth + SPACING.xl;
-  const viewportWidth = width - cycleWidth - sumWidth;
-  const fittingCount = Math.floor(viewportWidth / (timeLength * characterWidth + CELL_PADDING));
+  const minSumWidth = Math.max(sumLength, MIN_SUM_CHARACTER_COUNT) * characterWidth + SPACING.xl;
+  const minColumnWidth = timeLength * characterWidth + CELL_PADDING;
+  const sharedWidth = width - cycleWidth - minSumWidth;
+  const fittingCount = Math.floor(sharedWidth / minColumnWidth);
   const visibleColumnCount = Math.max(1, Math.min(fittingCount, columnCount));
+  // The sum column takes an equal part of the width that is left over.
+  const spareWidth = Math.max(0, sharedWidth - visibleColumnCount * minColumnWidth);
+  const sumWidth = minSumWidth + spareWidth / (visibleColumnCount + 1);
   return {
     rowHeight: Math.round(SIZE.touchTarget + TEXT_STYLES.figure.lineHeight * (scale - 1)),
     labelsHeight: Math.round(2 * TEXT_STYLES.micro.lineHeight * scale + SPACING.lg),
     cycleWidth,
-    columnWidth: viewportWidth / visibleColumnCount,
+    columnWidth: (width - cycleWidth - sumWidth) / visibleColumnCount,
     sumWidth,
     visibleColumnCount,
     maxFirstIndex: Math.max(0, columnCount - visibleColumnCount),
