@@ -3,7 +3,8 @@ import type { Line, LineElement, PlannedStop } from '@/domain/line/schema';
 import { convertSecondsToMs } from '@/domain/line/stationTime';
 import { getStopDuration, getStopInterval } from '@/domain/line/stopUnits';
 import { formatDurationWithUnit } from '@/domain/numbers/formatDuration';
-import { formatTrimmedNumber } from '@/domain/numbers/formatNumber';
+import { formatNumber, formatTrimmedNumber } from '@/domain/numbers/formatNumber';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/numbers/units';
 import type { Language } from '@/domain/settings';
 import type { Unit } from '@/domain/study/schema';
 import { TRANSLATORS, type Translate } from './translate';
@@ -88,4 +89,19 @@ export function describeStop(
   });
   const isPerMachine = elementType === 'station' && stop.trigger === 'everyHours';
   return isPerMachine ? t('lines.stop.perMachine', { description }) : description;
+}
+
+/** A long lead time uses the largest of these units whose `minMs` it reaches. */
+const LEAD_TIME_UNITS = [
+  { symbol: 'h', unitMs: MS_PER_HOUR, minMs: 100 * MS_PER_MINUTE },
+  { symbol: 'min', unitMs: MS_PER_MINUTE, minMs: 100_000 },
+];
+
+/** Returns undefined for a lead time that is short enough for the line's own unit. */
+export function formatLongLeadTime(
+  leadTimeMs: number,
+  language: Language,
+): { value: string; unit: string } | undefined {
+  const unit = LEAD_TIME_UNITS.find(({ minMs }) => leadTimeMs >= minMs);
+  return unit && { value: formatNumber(leadTimeMs / unit.unitMs, 1, language), unit: unit.symbol };
 }

@@ -1,6 +1,7 @@
 import range from 'lodash/range';
 import { addRevision } from '@/domain/revisions/revisionEdits';
 import { buildStudy, TEST_CONTEXT } from '@test/builders';
+import { buildBufferedLine } from '@test/lineBuilders';
 import {
   buildLineOfStudies,
   editRevision,
@@ -82,6 +83,12 @@ test('a later revision is compared with the previous one', async () => {
 
 test('an empty study says that it has no times', async () => {
   expect(await renderText(buildStudy())).toContain('This revision has no times yet.');
+});
+
+test('the key figures of a line read as on its screen', async () => {
+  expect(getText(await renderLineFile({ line: buildBufferedLine() }, 'pdf'))).toContain(
+    'Line cycle time 40.00 s Output per hour 90 Line balance 77.1 % Lead time 15.3 min',
+  );
 });
 
 test('a line report shows the revision that the line reads', async () => {

@@ -1,5 +1,10 @@
 import escape from 'lodash/escape';
-import { createLineFormat, describeStop, joinFacts } from '@/locales/lineFormat';
+import {
+  createLineFormat,
+  describeStop,
+  formatLongLeadTime,
+  joinFacts,
+} from '@/locales/lineFormat';
 import type { LineReport } from '../model/lineReport';
 import { NO_VALUE } from '../model/reportContext';
 import {
@@ -36,7 +41,10 @@ export function createLineKeyFigures(
       value: context.formatDecimal(analysis.balanceRatio * 100),
       unit: '%',
     },
-    context.createTimeFigure(t('reports.line.leadTime'), analysis.leadTimeMs),
+    {
+      ...context.createTimeFigure(t('reports.line.leadTime'), analysis.leadTimeMs),
+      ...formatLongLeadTime(analysis.leadTimeMs, context.language),
+    },
   ];
 }
 

@@ -5,9 +5,9 @@ import { FigureStrip } from '@/components/FigureStrip';
 import { Sheet } from '@/components/Sheet';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
 import { formatNumber } from '@/domain/numbers/formatNumber';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/numbers/units';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useLineFormat } from '@/hooks/useLineFormat';
+import { formatLongLeadTime } from '@/locales/lineFormat';
 import { BottleneckCard } from './BottleneckCard';
 import { CalculationTable } from './CalculationTable';
 import {
@@ -20,12 +20,6 @@ import {
   type Explanation,
 } from './explainFigure';
 
-/** A long lead time uses the largest of these units whose `minMs` it reaches. */
-const LEAD_TIME_UNITS = [
-  { symbol: 'h', unitMs: MS_PER_HOUR, minMs: 100 * MS_PER_MINUTE },
-  { symbol: 'min', unitMs: MS_PER_MINUTE, minMs: 100_000 },
-];
-
 /** The bottleneck and the key figures. Each opens its calculation. */
 export function LineFigures({ resolvedLine }: { resolvedLine: ResolvedLine }): ReactNode {
   const format = useLineFormat();
@@ -35,7 +29,7 @@ export function LineFigures({ resolvedLine }: { resolvedLine: ResolvedLine }): R
   const { analysis, takt } = resolvedLine;
   const { leadTimeMs } = analysis;
   const machineCount = sumBy(resolvedLine.stations, ({ station }) => station.parallel);
-  const leadTimeUnit = LEAD_TIME_UNITS.find(({ minMs }) => leadTimeMs >= minMs);
+  const longLeadTime = formatLongLeadTime(leadTimeMs, language);
   const showLineCycle = (): void => setExplanation(explainLineCycle(resolvedLine, format));
 
   return (
@@ -63,10 +57,8 @@ export function LineFigures({ resolvedLine }: { resolvedLine: ResolvedLine }): R
           },
           {
             label: t('lines.figures.leadTime'),
-            value: leadTimeUnit
-              ? formatNumber(leadTimeMs / leadTimeUnit.unitMs, 1, language)
-              : formatValue(leadTimeMs),
-            unit: leadTimeUnit?.symbol ?? unitSymbol,
+            value: longLeadTime?.value ?? formatValue(leadTimeMs),
+            unit: longLeadTime?.unit ?? unitSymbol,
             onPress: () => setExplanation(explainLeadTime(resolvedLine, format)),
           },
         ]}
