@@ -69,8 +69,11 @@ test('while the study is being recorded', async ({ app, page, t, capture }) => {
   await capture('recording-menu');
 });
 
-test('new revision', async ({ app, t, capture }) => {
+test('older and new revision', async ({ app, t, capture }) => {
   await openStatistics({ app, t }, buildPressStudy());
+  await app.pressControl(t('studyDetail.tabs.revisions'), 'tab');
+  await app.pressControl(new RegExp(`^${t('revisions.name', { number: 1 })} `));
+  await capture('older-revision');
   await app.pressControl(t('studyDetail.menu.open'));
   await app.pressControl(t('studyDetail.menu.newRevision'));
   await capture('new-revision');

@@ -37,7 +37,7 @@ export const studyDetail = {
     start: 'Start revision',
   },
   olderRevision: {
-    title: 'Revision %{number} is an older one',
+    title: 'Revision %{number} is not the current one',
     message: 'New times go into revision %{number}.',
     showCurrent: 'Show current revision',
   },

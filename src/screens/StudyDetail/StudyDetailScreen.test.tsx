@@ -68,7 +68,7 @@ describe('an older revision', () => {
   test('is marked and cannot be continued', async () => {
     await openStudyDetail(study, options);
     expect(getRealCycleTime()).toHaveTextContent('9.00 s');
-    expect(screen.getByText('Revision 1 is an older one')).toBeVisible();
+    expect(screen.getByText('Revision 1 is not the current one')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Continue recording' })).toBeNull();
   });
 
