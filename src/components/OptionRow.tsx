@@ -6,7 +6,13 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ScalePressable } from './ScalePressable';
 
+const MARK_ICONS = {
+  radio: { selected: 'check-circle', unselected: 'circle' },
+  checkbox: { selected: 'check-square', unselected: 'square' },
+} as const;
+
 type OptionRowProps = {
+  role?: keyof typeof MARK_ICONS;
   title: string;
   description?: string;
   icon?: IconName;
@@ -17,8 +23,9 @@ type OptionRowProps = {
   onPress: () => void;
 };
 
-/** A radio button as a card. */
+/** A radio button or check box as a card. */
 export function OptionRow({
+  role = 'radio',
   title,
   description,
   icon,
@@ -30,7 +37,7 @@ export function OptionRow({
   const styles = useStyles();
   return (
     <ScalePressable
-      role="radio"
+      role={role}
       aria-label={title}
       accessibilityHint={description}
       aria-checked={isSelected}
@@ -51,7 +58,7 @@ export function OptionRow({
       </View>
       {trailing}
       <Icon
-        name={isSelected ? 'check-circle' : 'circle'}
+        name={MARK_ICONS[role][isSelected ? 'selected' : 'unselected']}
         color={isSelected ? 'textPrimary' : 'textMuted'}
       />
     </ScalePressable>

@@ -15,6 +15,7 @@ import { KeyTestScreen } from '@/screens/KeyTest/KeyTestScreen';
 import { LineEditorScreen } from '@/screens/LineEditor/LineEditorScreen';
 import { LineViewScreen } from '@/screens/LineView/LineViewScreen';
 import { NewStudyScreen } from '@/screens/NewStudy/NewStudyScreen';
+import { RebalanceScreen } from '@/screens/Rebalance/RebalanceScreen';
 import { SimulationScreen } from '@/screens/Simulation/SimulationScreen';
 import { StudyDetailScreen } from '@/screens/StudyDetail/StudyDetailScreen';
 import { RecorderScreen } from '@/screens/Recorder/RecorderScreen';
@@ -60,6 +61,7 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
           <Stack.Screen name="LineEditor" component={LineEditorScreen} />
           <Stack.Screen name="LineView" component={LineViewScreen} />
           <Stack.Screen name="NewStudy" component={NewStudyScreen} />
+          <Stack.Screen name="Rebalance" component={RebalanceScreen} />
           <Stack.Screen name="Simulation" component={SimulationScreen} />
           <Stack.Screen name="StudyDetail" component={StudyDetailScreen} />
           <Stack.Screen name="EditSteps" component={EditStepsScreen} />

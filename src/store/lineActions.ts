@@ -14,12 +14,12 @@ import type { Line, LineElement } from '@/domain/line/schema';
 import { getDatabase, updateDatabase } from './databaseStore';
 import { createRecordContext } from './services';
 
-function saveLine(line: Line): Line {
+export function saveLine(line: Line): Line {
   updateDatabase((database) => ({ ...database, lines: putRow(database.lines, line) }));
   return line;
 }
 
-function updateLine(lineId: string, update: (line: Line) => Line): void {
+export function updateLine(lineId: string, update: (line: Line) => Line): void {
   saveLine(update(getDatabase().lines[lineId]));
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { balanceLine, NoAssignmentError } from './balanceLine';
 
 const PARAMETERS = { seed: 20270111, numRuns: 400 };

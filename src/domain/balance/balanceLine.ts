@@ -14,7 +14,7 @@ import { restoreTasks } from './solver/restoreTasks';
 
 export type BalanceOptions = TaskOptions & { timeoutMs: number };
 
-export type BalanceResult = { stationIndexByTask: number[]; isProvenOptimal: boolean };
+type BalanceResult = { stationIndexByTask: number[]; isProvenOptimal: boolean };
 
 export class NoAssignmentError extends Error {
   /** `isProven` is false if the search ended early, so that an assignment may still exist. */
@@ -27,22 +27,22 @@ export class NoAssignmentError extends Error {
   }
 }
 
-/** Runs `search` in time slices. Returns its result, or false after a timeout or an abort. */
-async function runSearch(
-  search: Generator<void, boolean>,
+/** Runs `search` in time slices. Returns its result, or null after a timeout or an abort. */
+async function runSearch<Result>(
+  search: Generator<void, Result>,
   { timeoutMs, ...taskOptions }: BalanceOptions,
-): Promise<boolean> {
+): Promise<Result | null> {
   const startMs = performance.now();
   const scheduler = createTaskScheduler(taskOptions);
   for (let step = search.next(); ; step = search.next()) {
     if (step.done) return step.value;
     const elapsedMs = performance.now() - startMs;
-    if (elapsedMs >= timeoutMs) return false;
+    if (elapsedMs >= timeoutMs) return null;
     if (!scheduler.shouldYield()) continue;
     try {
       await scheduler.yieldToEventLoop(elapsedMs / timeoutMs);
     } catch (error) {
-      if (error instanceof TaskCancelledError) return false;
+      if (error instanceof TaskCancelledError) return null;
       throw error;
     }
   }
@@ -58,8 +58,14 @@ function selectInitialAssignment(problem: Problem, given?: Assignment): Assignme
 }
 
 /** The search fills each station to capacity, which moves more tasks than the objective needs. */
-function reduceMoves(problem: Problem, optimized: Assignment, original: Assignment): Assignment {
-  return restoreTasks(problem, repartitionSequence(problem, optimized, original), original);
+async function reduceMoves(
+  problem: Problem,
+  optimized: Assignment,
+  original: Assignment,
+): Promise<Assignment> {
+  const search = repartitionSequence(problem, optimized, original);
+  const repartitioned = await runSearch(search, { timeoutMs: Infinity });
+  return restoreTasks(problem, repartitioned ?? optimized, original);
 }
 
 /**
@@ -82,8 +88,9 @@ export async function balanceLine(
   const search = improveAssignment(problem, best, (assignment) => {
     best = areStationsInterchangeable ? compactStations(assignment) : assignment;
   });
-  const isProvenOptimal = await runSearch(search, options);
+  const isProvenOptimal = (await runSearch(search, options)) === true;
   if (!best) throw new NoAssignmentError(isProvenOptimal);
+  const stationIndexByTask = given ? await reduceMoves(problem, best, given) : best;
   options.onProgress?.(1);
-  return { stationIndexByTask: given ? reduceMoves(problem, best, given) : best, isProvenOptimal };
+  return { stationIndexByTask, isProvenOptimal };
 }

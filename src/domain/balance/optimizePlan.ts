@@ -20,7 +20,7 @@ export type Goal = { type: 'minCycleTime' } | { type: 'minStationCount'; taktMs:
 
 export type Optimization =
   | { status: 'improved' | 'unchanged'; plan: Plan; isProvenOptimal: boolean }
-  | { status: 'taktNotMet'; obstacle: TaktObstacle }
+  | { status: 'taktNotMet'; taktMs: number; obstacle: TaktObstacle }
   /** Locks keep the tasks of `violation`, or their neighbours, in the wrong order. */
   | { status: 'orderConflict'; violation: OrderViolation }
   | { status: 'notFound' };
@@ -96,7 +96,7 @@ async function minimizeStationCount(
   const input = createSolverInput(tasks, constraints, plan, slots);
 
   const obstacle = findTaktObstacle(resolvePlan(workspace, plan), input, slots, taktMs);
-  if (obstacle) return { status: 'taktNotMet', obstacle };
+  if (obstacle) return { status: 'taktNotMet', taktMs, obstacle };
   try {
     const objective = { type: 'minStationCount', cycleMs: taktMs } as const;
     const result = await balanceLine({ ...input, objective }, options);
@@ -112,7 +112,7 @@ async function minimizeStationCount(
     const longTasks = listLongTasks(input, taktMs);
     if (!(error instanceof NoAssignmentError && error.isProven && longTasks.length > 0))
       throw error;
-    return { status: 'taktNotMet', obstacle: { type: 'competingTasks', tasks: longTasks } };
+    return { status: 'taktNotMet', taktMs, obstacle: { type: 'competingTasks', tasks: longTasks } };
   }
 }
 

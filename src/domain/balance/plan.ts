@@ -32,10 +32,6 @@ export function getStationIndexes(plan: Plan): number[] {
   return plan.stationIdByTask.map((stationId) => indexById.get(stationId) ?? -1);
 }
 
-export function listTasksAt({ stationIdByTask }: Plan, stationId: string): number[] {
-  return [...stationIdByTask.keys()].filter((task) => stationIdByTask[task] === stationId);
-}
-
 export function moveTasks(plan: Plan, tasks: number[], stationId: string): Plan {
   const stationIdByTask = [...plan.stationIdByTask];
   for (const task of tasks) stationIdByTask[task] = stationId;

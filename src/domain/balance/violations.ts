@@ -1,5 +1,5 @@
 import type { LineTask } from './lineTasks';
-import { getStationIndexes, listTasksAt, moveTasks, type Plan } from './plan';
+import { getStationIndexes, type Plan } from './plan';
 import { listPrecedencePairs, type Constraints } from './workOrder';
 
 /** `task` stands at an earlier station than `predecessor`. */
@@ -18,20 +18,31 @@ export function listOrderViolations(plan: Plan, constraints: Constraints): Order
     .map(([predecessor, task]) => ({ type: 'order', predecessor, task }));
 }
 
-/** Why `move` is not allowed, or null. Violations among the other tasks do not block it. */
-export function findMoveRefusal(
+/**
+ * Returns a function that gives the reason why `movedTasks` may not move to a station, or null.
+ * Violations among the other tasks do not block the move.
+ */
+export function createMoveCheck(
   lineTasks: LineTask[],
   constraints: Constraints,
   plan: Plan,
-  move: { tasks: number[]; stationId: string },
-): MoveRefusal | null {
-  const lockedTask = move.tasks.find((task) => constraints.isLockedByTask[task]);
-  if (lockedTask !== undefined) return { type: 'locked', task: lockedTask };
-  const fixedTask = listTasksAt(plan, move.stationId).find((task) => lineTasks[task].isFixed);
-  if (fixedTask !== undefined) return { type: 'fixedStation', task: fixedTask };
-  const violation = listOrderViolations(
-    moveTasks(plan, move.tasks, move.stationId),
-    constraints,
-  ).find(({ predecessor, task }) => move.tasks.includes(predecessor) || move.tasks.includes(task));
-  return violation ?? null;
+  movedTasks: number[],
+): (stationIndex: number) => MoveRefusal | null {
+  const stationIndexes = getStationIndexes(plan);
+  const moved = new Set(movedTasks);
+  const lockedTask = movedTasks.find((task) => constraints.isLockedByTask[task]);
+  const fixedTasks = [...lineTasks.keys()].filter((task) => lineTasks[task].isFixed);
+  const crossingPairs = listPrecedencePairs(constraints.predecessorsByTask).filter(
+    ([predecessor, task]) => moved.has(predecessor) !== moved.has(task),
+  );
+  return (stationIndex) => {
+    if (lockedTask !== undefined) return { type: 'locked', task: lockedTask };
+    const fixedTask = fixedTasks.find((task) => stationIndexes[task] === stationIndex);
+    if (fixedTask !== undefined) return { type: 'fixedStation', task: fixedTask };
+    const getIndex = (task: number) => (moved.has(task) ? stationIndex : stationIndexes[task]);
+    const pair = crossingPairs.find(
+      ([predecessor, task]) => getIndex(predecessor) > getIndex(task),
+    );
+    return pair ? { type: 'order', predecessor: pair[0], task: pair[1] } : null;
+  };
 }

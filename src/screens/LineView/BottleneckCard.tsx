@@ -1,36 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
+import { describeTaktStatus, TaktStatus } from '@/components/TaktStatus';
 import { getStationNumber } from '@/domain/line/lineEdits';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
 import { useLineFormat } from '@/hooks/useLineFormat';
-import { joinFacts, type LineFormat } from '@/locales/lineFormat';
-import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { joinFacts } from '@/locales/lineFormat';
 
 /** A longer name is set smaller. */
 const MAX_FEATURED_NAME_LENGTH = 20;
-
-function describeTaktStatus(
-  { takt, analysis }: ResolvedLine,
-  { t, formatTime }: LineFormat,
-): { text: string; icon: IconName; color: ColorName } {
-  if (!takt) {
-    const text = t('lines.view.pace', { time: formatTime(analysis.lineCycleMs) });
-    return { text, icon: 'clock', color: 'textSecondary' };
-  }
-  const time = formatTime(Math.abs(takt.slackMs));
-  const isDifferenceVisible = time !== formatTime(0);
-  if (takt.isMet) {
-    const key = isDifferenceVisible ? 'lines.view.taktMet' : 'lines.view.taktJustMet';
-    return { text: t(key, { time }), icon: 'check', color: 'success' };
-  }
-  const key = isDifferenceVisible ? 'lines.view.taktMissed' : 'lines.view.taktJustMissed';
-  return { text: t(key, { time }), icon: 'alert-circle', color: 'danger' };
-}
 
 type BottleneckCardProps = { resolvedLine: ResolvedLine; onPress: () => void };
 
@@ -43,7 +23,7 @@ export function BottleneckCard({ resolvedLine, onPress }: BottleneckCardProps): 
     type === 'station'
       ? t('lines.stationNumber', { number: getStationNumber(line, analysis.bottleneckIndex) })
       : t(`lines.types.${type}`);
-  const { text, icon, color } = describeTaktStatus(resolvedLine, format);
+  const { text } = describeTaktStatus(resolvedLine, format);
 
   return (
     <ScalePressable
@@ -61,12 +41,7 @@ export function BottleneckCard({ resolvedLine, onPress }: BottleneckCardProps): 
         >
           {name}
         </AppText>
-        <View style={styles.status}>
-          <Icon name={icon} size={14} color={color} />
-          <AppText preset="caption" color={color} style={styles.statusText}>
-            {text}
-          </AppText>
-        </View>
+        <TaktStatus resolvedLine={resolvedLine} />
       </Card>
     </ScalePressable>
   );
@@ -74,6 +49,4 @@ export function BottleneckCard({ resolvedLine, onPress }: BottleneckCardProps): 
 
 const styles = StyleSheet.create({
   name: { marginVertical: 2 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
-  statusText: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { StationChart } from '@/components/charts/StationChart';
@@ -7,13 +7,11 @@ import type { ChartColorMode } from '@/components/charts/stationChartColors';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
 import { buildStationBars } from '@/domain/line/stationBars';
-import { useContainerWidth } from '@/hooks/useContainerWidth';
+import { useCardContentWidth } from '@/hooks/useCardContentWidth';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 
 const COLOR_MODES = ['step', 'valueClass'] as const;
-/** The screen's margins, and the card's border and padding. */
-const HORIZONTAL_INSET = 4 * SPACING.lg + 2;
 
 type StationChartCardProps = {
   resolvedLine: ResolvedLine;
@@ -29,8 +27,7 @@ export const StationChartCard = memo(function StationChartCard({
   onSelectElement,
 }: StationChartCardProps): ReactNode {
   const { t } = useTranslation();
-  const screenWidth = Math.min(useWindowDimensions().width, SIZE.maxContentWidth);
-  const { width, onLayout } = useContainerWidth(screenWidth - HORIZONTAL_INSET);
+  const { width, onLayout } = useCardContentWidth();
   const bars = useMemo(() => buildStationBars(resolvedLine), [resolvedLine]);
   return (
     <Card style={styles.card}>

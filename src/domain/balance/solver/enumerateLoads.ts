@@ -1,6 +1,6 @@
 import type { TaskGraph } from './taskGraph';
 
-export type LoadSearch = {
+type LoadSearch = {
   graph: TaskGraph;
   taskTimesMs: number[];
   /** Per task, its unassigned predecessors; negative once assigned. Restored on return. */
@@ -22,12 +22,13 @@ export type LoadSearch = {
  * faster than iterators.
  */
 export function enumerateLoads(search: LoadSearch): boolean {
-  const { graph, taskTimesMs, pendingCounts, maxIdleMs, onLoad } = search;
+  const { graph, taskTimesMs, pendingCounts, maxIdleMs, nodeLimit, onLoad } = search;
   const { successorsByTask, getDominatingTasks } = graph;
   const candidates = [...search.availableTasks];
   const load: number[] = [];
-  let remainingNodeCount = search.nodeLimit;
+  let remainingNodeCount = nodeLimit;
   let isComplete = true;
+  let hasReportedLoad = false;
 
   function isDominated(loadSize: number, idleMs: number): boolean {
     for (let loadIndex = 0; loadIndex < loadSize; loadIndex += 1) {
@@ -72,7 +73,11 @@ export function enumerateLoads(search: LoadSearch): boolean {
       for (let edge = 0; edge < successorCount; edge += 1) pendingCounts[successors[edge]] += 1;
       if (timeMs < shortestOmittedMs) shortestOmittedMs = timeMs;
     }
-    if (idleMs > maxIdleMs || idleMs >= shortestOmittedMs || isDominated(loadSize, idleMs)) return;
+    if (idleMs > maxIdleMs || idleMs >= shortestOmittedMs) return;
+    // The dominating loads may lie beyond `nodeLimit`, and a dominated load is better than none.
+    const needsAnyLoad = !hasReportedLoad && remainingNodeCount < nodeLimit / 2;
+    if (!needsAnyLoad && isDominated(loadSize, idleMs)) return;
+    hasReportedLoad = true;
     if (!onLoad(load.slice(0, loadSize), idleMs)) remainingNodeCount = 0;
   }
 

@@ -24,6 +24,9 @@ export type Level = {
   tightLoadLimit: number;
 };
 
+/** A node scans the available tasks, so with more than this many it counts as several nodes. */
+const TASKS_PER_NODE = 100;
+
 function listAvailableTasks(bestFirstOrder: number[], pendingCounts: number[]): number[] {
   const tasks: number[] = [];
   for (let index = 0; index < bestFirstOrder.length; index += 1) {
@@ -73,14 +76,15 @@ export function expandState(
   }
 
   const pendingCounts = markAssigned(graph, parentCounts, dueTasks);
+  const availableTasks = isClosed ? [] : listAvailableTasks(bestFirstOrder, pendingCounts);
   return enumerateLoads({
     graph,
     taskTimesMs,
     pendingCounts,
-    availableTasks: isClosed ? [] : listAvailableTasks(bestFirstOrder, pendingCounts),
+    availableTasks,
     capacityMs: freeCapacityMs,
     maxIdleMs: slackMs,
-    nodeLimit,
+    nodeLimit: Math.ceil(nodeLimit / Math.max(1, availableTasks.length / TASKS_PER_NODE)),
     onLoad: offerLoad,
   });
 }

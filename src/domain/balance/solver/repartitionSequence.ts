@@ -52,11 +52,11 @@ function calculateRow(partitioning: Partitioning, previous: number[], stationInd
  * Keeps the sequence in which `optimized` performs the tasks and, by dynamic programming, cuts it
  * into stations so that the fewest tasks differ from `original` at no higher cost.
  */
-export function repartitionSequence(
+export function* repartitionSequence(
   problem: Problem,
   optimized: Assignment,
   original: Assignment,
-): Assignment {
+): Generator<void, Assignment> {
   const { objective, stations, precedencePairs } = problem;
   const taskCount = optimized.length;
   const topologicalOrder = sortTopologically(listSuccessors(taskCount, precedencePairs));
@@ -66,11 +66,13 @@ export function repartitionSequence(
   const partitioning = { problem, sequence, original, cycleMs, stationCost };
 
   let costs = [0, ...sequence.map(() => Infinity)];
-  const startIndexesByStation = stations.map((_, stationIndex) => {
+  const startIndexesByStation: number[][] = [];
+  for (const stationIndex of stations.keys()) {
     const row = calculateRow(partitioning, costs, stationIndex);
     costs = row.costs;
-    return row.startIndexes;
-  });
+    startIndexesByStation.push(row.startIndexes);
+    yield;
+  }
 
   const assignment = [...optimized];
   let endIndex = taskCount;

@@ -43,6 +43,9 @@ export function findDueStations(problem: Precedence, direction: Direction): (num
   return dueStations;
 }
 
+/** Longer replacements rarely fit, and checking them all would slow down every load. */
+const MAX_DOMINATING_TASK_COUNT = 50;
+
 /** Jackson's rule: a task dominates another that is no longer and has no descendant it lacks. */
 function createDominanceLookup(
   taskTimesMs: number[],
@@ -60,7 +63,9 @@ function createDominanceLookup(
 
   const cache = taskTimesMs.map((): number[] | undefined => undefined);
   return (task) =>
-    (cache[task] ??= shortestFirstOrder.filter((other) => isDominating(other, task)));
+    (cache[task] ??= shortestFirstOrder
+      .filter((other) => isDominating(other, task))
+      .slice(0, MAX_DOMINATING_TASK_COUNT));
 }
 
 function sumMaskedTimesMs(taskTimesMs: number[], mask: bigint): number {
