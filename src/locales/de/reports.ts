@@ -110,7 +110,7 @@ export const reports: typeof english = {
   times: {
     title: 'Zeiten',
     stepRange: 'Abschnitte %{first} bis %{last}',
-    rareSteps: 'Gelegentliche Abschnitte',
+    rareSteps: 'Seltene Abschnitte',
     cycle: 'Zyklus',
     cycleSum: 'Zyklussumme',
     number: 'Nr.',

@@ -104,7 +104,7 @@ export const reports = {
   times: {
     title: 'Times',
     stepRange: 'Steps %{first} to %{last}',
-    rareSteps: 'Occasional steps',
+    rareSteps: 'Rare steps',
     cycle: 'Cycle',
     cycleSum: 'Cycle sum',
     number: 'No.',

@@ -56,13 +56,20 @@ export async function buildCycleSection(
     return entry.kind === 'skipped' ? skippedCell : durations.createInput(entry.durationMs);
   }
 
-  function createSumCell({ cellRows, sumMs, isComplete }: CycleRows): Cell {
-    const row = sectionRow + HEADING_ROW_COUNT + body.length;
+  function formatSumFormula(row: number, rowCount: number): string {
+    // A stopwatch has a formula per lap, so a short one keeps its sheet small.
+    if (regularSteps.length === 1 && rowCount === 1) {
+      return `IF(ISNUMBER(${firstColumn}${row}),${firstColumn}${row},${NO_VALUE_LITERAL})`;
+    }
     const firstCells = `${firstColumn}${row}:${lastColumn}${row}`;
-    const allCells = `${firstColumn}${row}:${lastColumn}${row + cellRows.length - 1}`;
+    const allCells = `${firstColumn}${row}:${lastColumn}${row + rowCount - 1}`;
     const coveredCount = `COUNT(${firstCells})+COUNTIF(${firstCells},"${skippedCell.value}")`;
     const isCovered = `AND(COUNT(${allCells})>0,${coveredCount}=${regularSteps.length})`;
-    const formula = `IF(${isCovered},SUM(${allCells}),${NO_VALUE_LITERAL})`;
+    return `IF(${isCovered},SUM(${allCells}),${NO_VALUE_LITERAL})`;
+  }
+
+  function createSumCell({ cellRows, sumMs, isComplete }: CycleRows): Cell {
+    const formula = formatSumFormula(sectionRow + HEADING_ROW_COUNT + body.length, cellRows.length);
     return durations.createFormula(formula, isComplete ? sumMs : null);
   }
 
@@ -121,19 +128,20 @@ export async function buildSpecialTimeRows(
     entries,
     (entry) =>
       createLabelledRow(
-        describeRemark(entry, context) || NO_VALUE,
+        report.getStepName(entry) || NO_VALUE,
         durations.createInput(entry.durationMs),
         { value: report.getCycleNumber(entry) ?? NO_VALUE, style: 'figure' },
-        createTextCell(report.getStepName(entry) || NO_VALUE, 'figure'),
+        createTextCell(describeRemark(entry, context) || NO_VALUE),
       ),
     1,
   );
   const header = createHeaderRow([
-    t('reports.special.reason'),
+    t('reports.study.step'),
     t('reports.times.duration'),
     t('reports.times.cycle'),
-    t('reports.study.step'),
   ]);
+  // The reason comes last, where a long one can run over the empty cells beside it.
+  header.cells.push(createTextCell(t('reports.special.reason'), 'textHeader'));
   const { rows, span } = createSection(t('reports.special.title'), header, body, sectionRow);
   const sumCell = durations.createFormula(
     `SUM(${formatColumnRange('B', span)})`,

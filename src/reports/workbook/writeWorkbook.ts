@@ -81,12 +81,12 @@ async function convertSheet(
   return Object.assign(cellRows, {
     '!ref': utils.encode_range({ r: 0, c: 0 }, lastCell),
     '!cols': columnWidths.map((wch) => ({ wch })),
-    '!rows': rows.map(({ heightPt = ROW_HEIGHT_PT }) => ({ hpt: heightPt })),
+    '!rows': rows.map(({ heightPt }) => ({ hpt: heightPt })),
     '!margins': PAGE_MARGINS_INCH,
   });
 }
 
-/** Adds what xlsx cannot write: no grid lines, a frozen column, highlights and an A4 page set-up. */
+/** Adds what xlsx cannot write: the view, the default row height, highlights and the page set-up. */
 function decorateSheet(sheetXml: string, { highlights }: Sheet): string {
   const highlightsXml = highlights.map(
     ({ range: cellRange, condition, name }, index) =>
@@ -98,6 +98,7 @@ function decorateSheet(sheetXml: string, { highlights }: Sheet): string {
       '<sheetView workbookViewId="0"/>',
       '<sheetView showGridLines="0" workbookViewId="0"><pane xSplit="1" topLeftCell="B1" activePane="topRight" state="frozen"/></sheetView>',
     )
+    .replace('<cols>', `<sheetFormatPr defaultRowHeight="${ROW_HEIGHT_PT}" customHeight="1"/>$&`)
     .replace('</sheetData>', (tag) => tag + highlightsXml.join(''))
     .replace(
       /<pageMargins[^>]*>/,
