@@ -5,7 +5,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { read } from 'xlsx';
 
-export const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/reports');
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/reports');
 
 const FONT_PATHS = {
   title: 'oswald/600SemiBold/Oswald_600SemiBold.ttf',
