@@ -1,5 +1,5 @@
 import { buildDatabase } from '@test/builders';
-import { buildThreeStationLine } from '@test/lineBuilders';
+import { buildLine, buildStation, buildThreeStationLine } from '@test/lineBuilders';
 import { expect, test } from './fixtures';
 
 async function openEditor(app) {
@@ -25,4 +25,18 @@ test('a dragged station keeps its new position after a restart', async ({ app, p
   await page.reload();
   await openEditor(app);
   await expect(handles.nth(1)).toHaveAccessibleName('Reorder Press');
+});
+
+test("a tap on a long chart's overview scrolls to those stations", async ({ app, page }) => {
+  const elements = Array.from({ length: 40 }, (_, index) =>
+    buildStation({ name: `Cell ${index + 1}`, knownCycleS: 20 + index }),
+  );
+  await app.launch(buildDatabase({ lines: [buildLine({ elements })] }));
+  await app.pressControl('Lines', 'tab');
+  await app.pressRow('Gear motor line');
+  await expect(page.getByRole('button', { name: /^Cell 40, / })).toBeInViewport();
+
+  await page.getByTestId('chart-overview').click({ position: { x: 4, y: 20 } });
+
+  await expect(page.getByRole('button', { name: /^Cell 1, / })).toBeInViewport();
 });

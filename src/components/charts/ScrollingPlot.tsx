@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedRef,
   useAnimatedScrollHandler,
@@ -59,14 +59,18 @@ export function ScrollingPlot({
       >
         {children}
       </Animated.ScrollView>
-      <Pressable
+      <View
         aria-hidden
-        onPressIn={({ nativeEvent }) => scrollToCenter(nativeEvent.locationX / scaleRatio, true)}
+        testID="chart-overview"
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={({ nativeEvent }) =>
+          scrollToCenter(nativeEvent.locationX / scaleRatio, true)
+        }
         style={styles.overview}
       >
         {overview}
         <Animated.View style={[styles.frame, { width: width * scaleRatio }, frameStyle]} />
-      </Pressable>
+      </View>
     </View>
   );
 }

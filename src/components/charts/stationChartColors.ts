@@ -8,7 +8,7 @@ export type ChartColorMode = 'step' | 'valueClass';
 export type SegmentPaint = { fill: string; stroke?: string };
 
 const SERIES_INDEX_BY_VALUE_CLASS = { valueAdding: 1, necessary: 0, waste: 4, unclassified: 3 };
-const ALTERNATE_STEP_ALPHA = 0.75;
+const ALTERNATE_STEP_ALPHA = 0.8;
 
 export function getValueClassPaint(valueClass: ValueClassKey, colors: Colors): SegmentPaint {
   return { fill: getSeriesColor(colors, SERIES_INDEX_BY_VALUE_CLASS[valueClass]) };

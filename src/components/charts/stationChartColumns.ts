@@ -14,7 +14,7 @@ type ColumnInput = {
   fitsWidth: boolean;
 };
 
-export type ChartColumns = {
+type ChartColumns = {
   axisWidth: number;
   slotWidth: number;
   /** How the chart copes with more bars than fit with their names. */

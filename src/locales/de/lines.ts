@@ -218,7 +218,6 @@ export const lines: typeof english = {
       sum: 'Summe der effektiven Zeiten',
     },
     leadTime: {
-      title: 'Durchlaufzeit',
       description:
         'So lange braucht ein Teil durch die Linie. Puffer und Förderstrecken zwischen der ersten Station und dem Engpass laufen voll, dort liegt das Teil.',
       stations: 'Zykluszeiten der Stationen',

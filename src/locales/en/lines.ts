@@ -195,7 +195,6 @@ export const lines = {
       sum: 'Sum of effective times',
     },
     leadTime: {
-      title: 'Lead time',
       description:
         'How long one part takes through the line. Buffers and conveyors between the first station and the bottleneck run full, so a part queues there.',
       stations: 'Station cycles',

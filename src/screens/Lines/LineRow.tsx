@@ -4,8 +4,8 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { CardRow } from '@/components/CardRow';
 import { Figure } from '@/components/Figure';
-import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
+import { RowMenuButton } from '@/components/RowMenuButton';
 import type { LineResolution } from '@/domain/line/resolveLine';
 import type { Line } from '@/domain/line/schema';
 import { useLineFormat } from '@/hooks/useLineFormat';
@@ -73,16 +73,7 @@ export const LineRow = memo(function LineRow({
             </View>
           )
         }
-        action={
-          <IconButton
-            label={t('common.moreFor', { name: line.name })}
-            icon="more-vertical"
-            iconSize={18}
-            color="textMuted"
-            onPress={() => onOpenMenu(line.id)}
-            style={styles.menuButton}
-          />
-        }
+        action={<RowMenuButton name={line.name} onPress={() => onOpenMenu(line.id)} />}
       >
         {(line.isSample || isTaktMissed) && (
           <View style={styles.badges}>
@@ -97,6 +88,5 @@ export const LineRow = memo(function LineRow({
 
 const styles = StyleSheet.create({
   result: { alignItems: 'flex-end' },
-  menuButton: { marginLeft: -SPACING.md, paddingLeft: SPACING.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
 });

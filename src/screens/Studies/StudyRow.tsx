@@ -4,9 +4,9 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { CardRow } from '@/components/CardRow';
 import { Duration } from '@/components/Duration';
-import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { MODE_ICONS } from '@/components/modeIcons';
+import { RowMenuButton } from '@/components/RowMenuButton';
 import type { Study } from '@/domain/study/schema';
 import { getCurrentRevision } from '@/domain/study/study';
 import { summarizeRevision } from '@/domain/study/summarizeRevision';
@@ -64,16 +64,7 @@ export const StudyRow = memo(function StudyRow({
             </AppText>
           </View>
         }
-        action={
-          <IconButton
-            label={t('common.moreFor', { name: study.name })}
-            icon="more-vertical"
-            iconSize={18}
-            color="textMuted"
-            onPress={() => onOpenMenu(study.id)}
-            style={styles.menuButton}
-          />
-        }
+        action={<RowMenuButton name={study.name} onPress={() => onOpenMenu(study.id)} />}
       >
         {study.isSample && (
           <View style={styles.badge}>
@@ -87,7 +78,5 @@ export const StudyRow = memo(function StudyRow({
 
 const styles = StyleSheet.create({
   result: { alignItems: 'flex-end' },
-  // The touch area overlaps the passive figure, which leaves the name more width.
-  menuButton: { marginLeft: -SPACING.md, paddingLeft: SPACING.sm },
   badge: { marginTop: SPACING.xs },
 });
