@@ -26,18 +26,15 @@ function createRectanglePath({ x, y, width, height }: Rectangle): string {
 type StationBarShapesProps = {
   layout: StationChartLayout;
   colorMode: ChartColorMode;
-  selectedSegmentKey?: string;
 };
 
 /** Draws one path per colour, so the number of native views is independent of the step count. */
 export const StationBarShapes = memo(function StationBarShapes({
   layout,
   colorMode,
-  selectedSegmentKey,
 }: StationBarShapesProps): ReactNode {
   const { colors } = useTheme();
   const shapesByFill = new Map<string, SegmentPaint & { path: string }>();
-  let selectedPath = '';
   for (const { bar, segments } of layout.bars) {
     for (const segmentLayout of segments) {
       const { segment, segmentIndex } = segmentLayout;
@@ -46,7 +43,6 @@ export const StationBarShapes = memo(function StationBarShapes({
       const shape = shapesByFill.get(paint.fill);
       if (shape) shape.path += path;
       else shapesByFill.set(paint.fill, { ...paint, path });
-      if (segment.key === selectedSegmentKey) selectedPath = path;
     }
   }
 
@@ -58,9 +54,6 @@ export const StationBarShapes = memo(function StationBarShapes({
       {Array.from(shapesByFill.values(), ({ fill, stroke, path }) => (
         <Path key={fill} d={path} fill={fill} stroke={stroke} strokeDasharray="3 2" />
       ))}
-      {selectedPath !== '' && (
-        <Path d={selectedPath} fill="none" stroke={colors.textPrimary} strokeWidth={2} />
-      )}
       {taktY !== undefined && (
         <Path d={`M0 ${taktY}H${width}`} stroke={colors.textPrimary} {...TAKT_STROKE} />
       )}

@@ -34,7 +34,6 @@ type StationChartProps = StationPressHandlers & {
   colorMode?: ChartColorMode;
   /** For a printed chart: many bars become narrow and numbered instead of scrolling. */
   fitsWidth?: boolean;
-  selectedSegmentKey?: string;
 };
 
 /**
@@ -49,7 +48,6 @@ export function StationChart({
   plotHeight = 180,
   colorMode = 'step',
   fitsWidth = false,
-  selectedSegmentKey,
   ...pressHandlers
 }: StationChartProps): ReactNode {
   const { t, language, unit, formatTime, formatValue } = useLineFormat();
@@ -86,11 +84,7 @@ export function StationChart({
   const plot = (
     <View style={styles.row}>
       <View aria-hidden style={[styles.shapes, { top: labelHeight - PLOT_BLEED }]}>
-        <StationBarShapes
-          layout={layout}
-          colorMode={colorMode}
-          selectedSegmentKey={selectedSegmentKey}
-        />
+        <StationBarShapes layout={layout} colorMode={colorMode} />
       </View>
       {layout.bars.map((barLayout, barIndex) => (
         <StationColumn

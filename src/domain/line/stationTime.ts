@@ -39,15 +39,18 @@ export function convertSecondsToMs(durationS: number): number {
   return roundHalfUp(durationS * MS_PER_SECOND);
 }
 
-function createStationStep(stationId: string, fields: Omit<StationStep, 'key'>): StationStep {
-  return { key: `${stationId}/${fields.sourceKey}`, ...fields };
+function createStationStep(
+  stationId: string,
+  sourceKey: string,
+  { name, isMachine, valueClass }: Pick<StationStep, 'name' | 'isMachine' | 'valueClass'>,
+  durationMs: number,
+): StationStep {
+  return { key: `${stationId}/${sourceKey}`, sourceKey, name, durationMs, isMachine, valueClass };
 }
 
 function resolveKnownTime({ id, knownCycleS, plannedSteps = [] }: TimeSource): StationTimeResult {
   if (knownCycleS === undefined) return { problem: 'noSource' };
-  const steps = plannedSteps.map(({ id: sourceKey, ...fields }) =>
-    createStationStep(id, { sourceKey, ...fields }),
-  );
+  const steps = plannedSteps.map((step) => createStationStep(id, step.id, step, step.durationMs));
   return { time: { cycleMs: convertSecondsToMs(knownCycleS), steps } };
 }
 
@@ -77,13 +80,12 @@ export function resolveStudyTime(
 
   const scaleRatio = perPartMs / (isStandard ? standardTime.basicTimeMs : realCycleMs);
   const steps = summary.steps.map(({ step, basicTimeMs, contributionMs }) =>
-    createStationStep(stationId, {
-      sourceKey: step.key,
-      name: step.name,
-      durationMs: (isStandard ? basicTimeMs : contributionMs) * scaleRatio,
-      isMachine: step.isMachine,
-      valueClass: step.valueClass,
-    }),
+    createStationStep(
+      stationId,
+      step.key,
+      step,
+      (isStandard ? basicTimeMs : contributionMs) * scaleRatio,
+    ),
   );
   const isCurrentRevision = revision.id === study.currentRevisionId;
   return { time: { cycleMs, steps, source: { study, revision, isCurrentRevision } } };
