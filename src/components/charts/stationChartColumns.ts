@@ -39,6 +39,6 @@ export function calculateChartColumns(input: ColumnInput): ChartColumns {
     slotWidth,
     overflow,
     showsAllValues: slotWidth >= getLabelWidth(valueLength),
-    numberInterval: slotWidth < 2 * DIGIT_WIDTH * labelScale + 1 ? 5 : 1,
+    numberInterval: slotWidth < getLabelWidth(2) ? 5 : 1,
   };
 }
