@@ -1,6 +1,7 @@
 import noop from 'lodash/noop';
 import { EXPO_SERVICES } from '@/services/expo/services';
 import type { Services } from '@/services/services';
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserFiles } from './browserFiles';
 import { browserPrinting } from './browserPrinting';
 import { browserSharing } from './browserSharing';
@@ -16,6 +17,7 @@ export function createBrowserServices(): Services {
     files: browserFiles,
     sharing: browserSharing,
     printing: browserPrinting,
+    documentPicker: browserDocumentPicker,
     videoPicker: browserVideoPicker,
     device: { ...EXPO_SERVICES.device, openAppSettings: async () => {} },
   };

@@ -9,6 +9,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { RecordingBanner } from '@/components/RecordingBanner';
 import { ScreenBannerContext } from '@/components/Screen';
 import { SheetHost } from '@/components/SheetHost';
+import { AboutScreen } from '@/screens/About/AboutScreen';
 import { EditStepsScreen } from '@/screens/EditSteps/EditStepsScreen';
 import { InterruptionsScreen } from '@/screens/Interruptions/InterruptionsScreen';
 import { KeyTestScreen } from '@/screens/KeyTest/KeyTestScreen';
@@ -57,6 +58,7 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
           screenLayout={renderScreenLayout}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="KeyTest" component={KeyTestScreen} />
           <Stack.Screen name="LineEditor" component={LineEditorScreen} />
           <Stack.Screen name="LineView" component={LineViewScreen} />

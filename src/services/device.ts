@@ -2,6 +2,7 @@ import type { Language } from '@/domain/settings';
 
 export type Device = {
   createUuid: () => string;
+  getAppVersion: () => string;
   getLanguage: () => Language;
   isInForeground: () => boolean;
   addForegroundListener: (listener: () => void) => { remove: () => void };

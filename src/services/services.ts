@@ -1,4 +1,5 @@
 import type { Device } from './device';
+import type { DocumentPicker } from './documentPicker';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -17,4 +18,5 @@ export type Services = {
   sharing: Sharing;
   printing: Printing;
   videoPicker: VideoPicker;
+  documentPicker: DocumentPicker;
 };

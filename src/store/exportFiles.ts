@@ -4,7 +4,7 @@ import { TaskCancelledError } from '@/domain/task';
 import { getServices } from './services';
 
 /** Each export has its own directory, `exports/<epoch ms>_<uuid>/`, so equal names never collide. */
-const EXPORT_DIRECTORY = 'exports';
+export const EXPORT_DIRECTORY = 'exports';
 
 /** A receiving app may read a shared file long after the share sheet has closed. */
 const RETENTION = { ageMs: 24 * MS_PER_HOUR, fileCount: 5, sizeBytes: 100e6 };

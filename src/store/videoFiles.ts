@@ -13,7 +13,10 @@ import { getServices } from './services';
 let lockCount = 0;
 let unsubscribe: (() => void) | undefined;
 
-function isFileUsed(path: string, { generationId, database, damagedRecords }: Generation): boolean {
+export function isFileUsed(
+  path: string,
+  { generationId, database, damagedRecords }: Generation,
+): boolean {
   const fileName = path.slice(path.lastIndexOf('/') + 1);
   return (
     damagedRecords.some(({ text }) => text.includes(fileName)) ||

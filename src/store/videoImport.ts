@@ -5,14 +5,13 @@ import { getVideoPath } from '@/domain/video/paths';
 import type { FileReader } from '@/services/files';
 import type { PickedVideo, VideoPickResult } from '@/services/videoPicker';
 import { getDatabase, useDatabaseStore } from './databaseStore';
+import { hasSpaceFor } from './freeSpace';
 import { getServices } from './services';
 import { updateRevision } from './studyUpdates';
 import type { RevisionAddress } from './timeActions';
 import { lockVideoFiles } from './videoFiles';
 
 const CHUNK_SIZE_BYTES = 2 * 1024 * 1024;
-/** An import leaves this much space free, so that the database can still be written. */
-const RESERVED_SPACE_BYTES = 20e6;
 
 export type ImportProblem = 'denied' | 'unplayable' | 'noSpace' | 'tooShort';
 export type ImportOutcome = 'imported' | 'cancelled' | ImportProblem;
@@ -28,10 +27,6 @@ async function copyFile(reader: FileReader, path: string, options: TaskOptions):
   } finally {
     await writer.close();
   }
-}
-
-async function hasSpaceFor(sizeBytes: number): Promise<boolean> {
-  return (await getServices().files.getFreeSpaceBytes()) >= sizeBytes + RESERVED_SPACE_BYTES;
 }
 
 async function storeVideo(

@@ -9,6 +9,7 @@ export function createFakeDevice() {
     appSettingsOpenCount: 0,
 
     createUuid: createTestId,
+    getAppVersion: () => '1.2.3',
     getLanguage: () => device.language,
     isInForeground: () => device.isForeground,
     addForegroundListener(listener) {

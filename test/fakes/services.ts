@@ -1,4 +1,5 @@
 import { createFakeDevice } from './device';
+import { createFakeDocumentPicker } from './documentPicker';
 import { createMemoryFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
 import { createFakePrinting } from './printing';
@@ -23,6 +24,7 @@ export function createFakeServices(overrides = {}) {
     sharing: createFakeSharing(files),
     printing: createFakePrinting(files),
     videoPicker: createFakeVideoPicker(files),
+    documentPicker: createFakeDocumentPicker(files),
     ...overrides,
   };
 }

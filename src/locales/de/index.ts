@@ -1,3 +1,4 @@
+import { about } from './about';
 import { backup } from './backup';
 import { common } from './common';
 import { keyTest } from './keyTest';
@@ -34,4 +35,5 @@ export const de = {
   reports,
   backup,
   sample,
+  about,
 };

@@ -4,7 +4,9 @@ import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { ACCURACY_TARGET_PERCENT_RANGE, IQR_FACTOR_RANGE } from '@/domain/settings';
 import { useTranslation } from '@/hooks/useTranslation';
+import { AboutSection } from './AboutSection';
 import { AppearanceSection } from './AppearanceSection';
+import { BackupSection } from './backup/BackupSection';
 import { KeyTestSection } from './KeyTestSection';
 import { NumberSettingRow } from './NumberSettingRow';
 import { SampleSection } from './SampleSection';
@@ -14,6 +16,7 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('common.tabs.settings')} backButton="none">
+      <BackupSection />
       <AppearanceSection />
       <KeyTestSection />
       <StudyDefaultsSection />
@@ -38,6 +41,7 @@ export function SettingsScreen(): ReactNode {
         />
       </RowGroup>
       <SampleSection />
+      <AboutSection />
     </Screen>
   );
 }

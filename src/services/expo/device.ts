@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
@@ -10,6 +11,7 @@ import type { Device } from '../device';
 
 export const expoDevice: Device = {
   createUuid: randomUUID,
+  getAppVersion: () => Constants.expoConfig?.version ?? '',
   getLanguage() {
     const supportedLanguages = getLocales().flatMap(
       ({ languageCode }) => settingsSchema.shape.language.safeParse(languageCode).data ?? [],

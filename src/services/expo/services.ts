@@ -1,5 +1,6 @@
 import type { Services } from '../services';
 import { expoDevice } from './device';
+import { expoDocumentPicker } from './documentPicker';
 import { expoFiles } from './files';
 import { expoHaptics } from './haptics';
 import { expoKeyValueStorage } from './keyValueStorage';
@@ -15,5 +16,6 @@ export const EXPO_SERVICES: Omit<Services, 'recorderInput'> = {
   files: expoFiles,
   sharing: expoSharing,
   printing: expoPrinting,
+  documentPicker: expoDocumentPicker,
   videoPicker: expoVideoPicker,
 };

@@ -1,0 +1,11 @@
+/** The user cancels the picker until a test calls `selectDocument`. */
+export function createFakeDocumentPicker(files) {
+  let document = null;
+  return {
+    selectDocument(bytes) {
+      document = { importToCache: async () => files.addPickedFile('document', bytes) };
+    },
+
+    pickDocument: async () => document,
+  };
+}
