@@ -20,6 +20,7 @@ import { RebalanceScreen } from '@/screens/Rebalance/RebalanceScreen';
 import { SimulationScreen } from '@/screens/Simulation/SimulationScreen';
 import { StudyDetailScreen } from '@/screens/StudyDetail/StudyDetailScreen';
 import { RecorderScreen } from '@/screens/Recorder/RecorderScreen';
+import { VideoMarkerScreen } from '@/screens/VideoMarker/VideoMarkerScreen';
 import { useTheme } from '@/theme/useTheme';
 import { navigationRef } from './navigationRef';
 import { PinnedWhileRecording } from './PinnedWhileRecording';
@@ -66,6 +67,7 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
           <Stack.Screen name="Rebalance" component={RebalanceScreen} />
           <Stack.Screen name="Simulation" component={SimulationScreen} />
           <Stack.Screen name="StudyDetail" component={StudyDetailScreen} />
+          <Stack.Screen name="VideoMarker" component={VideoMarkerScreen} />
           <Stack.Screen name="EditSteps" component={EditStepsScreen} />
           <Stack.Screen name="Interruptions" component={InterruptionsScreen} />
           <Stack.Screen

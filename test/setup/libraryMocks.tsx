@@ -9,6 +9,9 @@ jest.mock(
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
+// The real module throws on import without its native part.
+jest.mock('expo-video', () => jest.requireActual('../fakes/videoPlayer').fakeExpoVideo);
+
 // The real modal animates with timers that outlive a test. This one opens and closes at once.
 jest.mock('react-native-modal', () => {
   const { useEffect, useEffectEvent } = jest.requireActual('react');

@@ -1,6 +1,4 @@
 import clamp from 'lodash/clamp';
-import keyBy from 'lodash/keyBy';
-import sortBy from 'lodash/sortBy';
 import { getAllItems } from '../pagedList';
 import type { RecordedTimeRow } from '../recorder/recordedTimes';
 import type { Revision } from '../study/schema';
@@ -19,12 +17,13 @@ const MAX_WINDOW_LENGTH_MS = 60_000;
 
 /** In drawing order: an interruption follows the step that contains it. */
 export function listSegments(revision: Revision): Segment[] {
-  const cycles = keyBy(getAllItems(revision.cycles), 'id');
+  const cycles = new Map(getAllItems(revision.cycles).map((cycle) => [cycle.id, cycle]));
   const stepIndexById = new Map(revision.steps.map(({ id }, index) => [id, index]));
   const entries = listMarkedEntries(revision).filter(({ startMs, endMs }) => endMs > startMs);
+  entries.sort((first, second) => first.startMs - second.startMs || second.endMs - first.endMs);
   let cycleNumber = 1;
-  return sortBy(entries, 'startMs', ({ endMs }) => -endMs).map((entry) => {
-    const cycle = entry.cycleId === undefined ? undefined : cycles[entry.cycleId];
+  return entries.map((entry) => {
+    const cycle = cycles.get(entry.cycleId ?? '');
     // A time of a rare step belongs to no cycle, and is shown with the one in which it occurred.
     if (cycle) cycleNumber = cycle.index + 1;
     const stepIndex = stepIndexById.get(entry.stepId ?? '') ?? 0;

@@ -10,6 +10,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { saveTimeEntry } from '@/store/timeActions';
 import type { RevisionProps } from '../StudyDetail/tabProps';
 import { TimeFormSheet, type TimeAction } from '../StudyDetail/times/sheets/TimeFormSheet';
+import { useShowInVideoActions } from '../StudyDetail/times/useShowInVideoActions';
 import { useTimeCommands } from '../StudyDetail/times/useTimeCommands';
 import { ReasonPicker } from './ReasonPicker';
 
@@ -31,6 +32,7 @@ export function InterruptionSheet({
 }: InterruptionSheetProps): ReactNode {
   const { t } = useTranslation();
   const commands = useTimeCommands(study, revision);
+  const videoActions = useShowInVideoActions({ study, revision }, entry);
   const [reason, setReason] = useState(entry.reason);
   const cellEntry = useMemo(
     () => convertToCellTime(revision, study.mode, entry),
@@ -77,7 +79,7 @@ export function InterruptionSheet({
       entry={entry}
       noteLabel={reason === 'other' ? t('times.interruptions.ownText') : undefined}
       hasOtherChanges={reason !== entry.reason}
-      actions={actions}
+      actions={[...videoActions, ...actions]}
       onSave={(values) =>
         saveTimeEntry(commands.address, applyTimeChanges(entry, { ...values, reason }))
       }

@@ -9,6 +9,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { saveSkipMark, saveTimeEntry, saveTypedTime } from '@/store/timeActions';
 import { describeCell } from '../cycleLabels';
 import { MARKER_ICONS } from '../timeMarkers';
+import { useShowInVideoActions } from '../useShowInVideoActions';
 import { useTimeCommands } from '../useTimeCommands';
 import { RestoreSheet } from './RestoreSheet';
 import { TimeFormSheet, type TimeAction, type TimeFormValues } from './TimeFormSheet';
@@ -36,6 +37,7 @@ export function TimeSheet({
   const { t } = useTranslation();
   const { formatWithUnit } = useDurationFormatter(study.unit);
   const commands = useTimeCommands(study, revision);
+  const videoActions = useShowInVideoActions({ study, revision }, entry);
   const title = describeCell({ cycle, step }, study.mode === 'simple', t);
   const isSkipped = entry?.kind === 'skipped';
   const time = isSkipped || entry?.deleted ? undefined : entry;
@@ -100,7 +102,7 @@ export function TimeSheet({
       unit={study.unit}
       entry={time}
       focusesTime={!entry && deletedEntries.length === 0}
-      actions={actions}
+      actions={[...videoActions, ...actions]}
       onSave={saveTime}
       onClose={onClose}
     >

@@ -1,0 +1,36 @@
+import { createTestId } from '@test/builders';
+import { addMarks, buildVideoRevision, describeTimes, interruptAt } from '@test/videoBuilders';
+import { addTypedCycle } from '../times/timeEdits';
+import { undoMark } from './undoMark';
+
+const nameStep = (atMs, newStepName) => ({ type: 'next', atMs, newStepName });
+
+test.each([
+  ['the start', [], 500],
+  ['a step', [0, 1000], 2000],
+  ['the end of a cycle', [0, 1000, 2000], 3000],
+  ['the first step of a cycle', [0, 1000, 2000, 3000], 4000],
+  ['the start of an interruption', [0, 1000], interruptAt(1000)],
+  ['the end of an interruption', [0, 1000, interruptAt(1500)], 2000],
+  ['an interrupted step', [0, interruptAt(500), 1000], 2000],
+  ['a step that was not performed', [0, 1000], { type: 'skipStep', atMs: 1500 }],
+])('undoing %s restores the revision', (_, marks, lastMark) => {
+  const revision = buildVideoRevision({ marks });
+  expect(undoMark(addMarks(revision, lastMark))).toEqual(revision);
+});
+
+test.each([
+  ['the first name', [], nameStep(0, 'Clamp')],
+  ['a later name', [nameStep(0, 'Clamp')], nameStep(1000, 'Test')],
+  ['closing the cycle', [nameStep(0, 'Clamp'), nameStep(1000, 'Test')], 2000],
+])('while steps are named, undoing %s restores the revision', (_, marks, lastMark) => {
+  const revision = buildVideoRevision({ stepNames: [], marks });
+  expect(undoMark(addMarks(revision, lastMark))).toEqual(revision);
+});
+
+test('a time that was typed after the last mark stays', () => {
+  const marked = buildVideoRevision({ stepNames: ['A'], marks: [0, 1000, 3000] });
+  const times = [{ stepId: marked.steps[0].id, durationMs: 777 }];
+  const revision = undoMark(addTypedCycle(marked, 'video', times, createTestId));
+  expect(describeTimes(revision)).toEqual(['1 A 1000', '3 A 777']);
+});
