@@ -3,6 +3,7 @@ import { getAllItems } from '../pagedList';
 import { createReadyProgress } from '../recorder/progress';
 import { getSequenceSteps } from '../recorder/recording';
 import type { Progress } from '../recorder/schema';
+import { memoizeByRevision } from '../study/analysis/memoizeByRevision';
 import { findCycle, getNextCycleIndex } from '../study/appendTime';
 import type { Revision, Step } from '../study/schema';
 import { isMarkedEntry, listMarkedEntries } from './marks';
@@ -54,7 +55,7 @@ function readClock(revision: Revision, { startMs, interruptedAtMs }: Cursor): Pa
 }
 
 /** Derived from the cursor and the entries, so it follows every edit that is made elsewhere. */
-export function getMarking(revision: Revision): Marking {
+export const getMarking = memoizeByRevision((revision): Marking => {
   const steps = getSequenceSteps('video', revision);
   const cursor = revision.video?.cursor;
   if (!cursor || steps.length === 0) {
@@ -71,4 +72,4 @@ export function getMarking(revision: Revision): Marking {
     progress.currentStepIndex === steps.length - 1 &&
     cursor.cycleIndex === cursor.namingCycleIndex;
   return { steps, progress, needsStepName };
-}
+});

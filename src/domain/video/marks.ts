@@ -1,5 +1,5 @@
-import sortedUniq from 'lodash/sortedUniq';
 import { getAllItems } from '../pagedList';
+import { memoizeByRevision } from '../study/analysis/memoizeByRevision';
 import type { Revision, TimeEntry } from '../study/schema';
 import type { Cursor, RevisionVideo } from './schema';
 
@@ -21,17 +21,18 @@ export function isMarkedEntry(entry: TimeEntry): entry is MarkedEntry {
 }
 
 /** In the order of marking. */
-export function listMarkedEntries(revision: Revision): MarkedEntry[] {
-  return getAllItems(revision.timeEntries).filter(isMarkedEntry);
-}
+export const listMarkedEntries = memoizeByRevision((revision): readonly MarkedEntry[] =>
+  getAllItems(revision.timeEntries).filter(isMarkedEntry),
+);
 
 /** The position of every mark, ascending and distinct. */
-export function listMarks(revision: Revision): number[] {
+export const listMarks = memoizeByRevision((revision): readonly number[] => {
   const cursor = revision.video?.cursor;
-  const positionsMs = listMarkedEntries(revision).flatMap(({ startMs, endMs }) => [startMs, endMs]);
-  if (cursor) positionsMs.push(cursor.startMs, cursor.interruptedAtMs ?? cursor.startMs);
-  return sortedUniq(positionsMs.sort((first, second) => first - second));
-}
+  const positionsMs = new Set<number>();
+  for (const { startMs, endMs } of listMarkedEntries(revision)) positionsMs.add(startMs).add(endMs);
+  if (cursor) positionsMs.add(cursor.startMs).add(cursor.interruptedAtMs ?? cursor.startMs);
+  return [...positionsMs].sort((first, second) => first - second);
+});
 
 export function updateVideo(revision: Revision, changes: Partial<RevisionVideo>): Revision {
   if (!revision.video) throw new Error(`Revision ${revision.id} has no video`);

@@ -47,8 +47,8 @@ export function Marker({
 }: MarkerProps): ReactNode {
   const { t } = useTranslation();
   const address = { studyId: study.id, revisionId: revision.id };
-  const marking = useMemo(() => getMarking(revision), [revision]);
-  const marksMs = useMemo(() => listMarks(revision), [revision]);
+  const marking = getMarking(revision);
+  const marksMs = listMarks(revision);
   const segments = useMemo(() => listSegments(revision), [revision]);
 
   const startMs = initialPositionMs ?? marksMs.at(-1) ?? 0;
