@@ -94,6 +94,18 @@ fun testCaptureEngine() {
     assertEquals(1, engine.journal.readEntries(0).size)
   }
 
+  test("a restart does not reuse the sequence number of an entry that the disk refused") { directory ->
+    val engine = CaptureEngine(directory) {}
+    engine.startCapture(RECORDING_ID, buildDisplayState(), epochMs = 0)
+    val entriesFile = File(directory, "entries.log").apply { mkdir() }
+    engine.send("next", 1000)
+    val appliedSequenceNumber = engine.journal.lastSequenceNumber
+    entriesFile.delete()
+
+    val restartedEngine = openEngine(directory).apply { send("next", 2000) }
+    assertEquals(buildTimestamp(2000), restartedEngine.journal.readEntries(appliedSequenceNumber).single().timestamp)
+  }
+
   test("in the key test, volume down vibrates and never ends the capture") { directory ->
     val engine = startEngine(directory, buildDisplayState(Phase.KEY_TEST))
     assertEquals(List(3) { Feedback.STEP }, List(3) { engine.send("volumeDown.down", 1000L * it) })
