@@ -13,6 +13,7 @@ import {
 } from './generations';
 import { createLargeValueStore } from './largeValues';
 import { readDatabase } from './readDatabase';
+import { repairRecorder } from './repairRecorder';
 import { openTransactionLog } from './transactionLog';
 
 export type Generation = {
@@ -39,7 +40,8 @@ export async function openStorage(
   const storedData = readDatabase(texts, defaults);
   return {
     generationId,
-    database: storedData.database,
+    // The writer compares with the unrepaired data, so the next transaction stores the repair.
+    database: repairRecorder(storedData.database, storedData.damagedRecords),
     damagedRecords: [...storedData.archivedRecords, ...storedData.damagedRecords],
     writeDatabase: createDatabaseWriter(log, storedData, createId),
   };

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Database, Table } from '@/domain/database';
 import { lineSchema } from '@/domain/line/schema';
 import { getAllItems } from '@/domain/pagedList';
-import { recorderStateSchema, type RecorderState } from '@/domain/recorder/schema';
+import { recorderStateSchema } from '@/domain/recorder/schema';
 import { settingsSchema } from '@/domain/settings';
 import { simRunSchema } from '@/domain/simulation/schema';
 import {
@@ -73,13 +73,6 @@ function readStudies(reader: DocumentReader): Table<Study> {
   return studies;
 }
 
-function dropOrphanedRecording(recorder: RecorderState, studies: Table<Study>): RecorderState {
-  const { recording } = recorder;
-  const revisions = recording && studies[recording.studyId]?.revisions;
-  const hasRevision = revisions?.some(({ id }) => id === recording?.revisionId);
-  return hasRevision ? recorder : { lastSequenceNumber: recorder.lastSequenceNumber };
-}
-
 /** Loads every valid record. `defaults` supplies the settings and recorder state if absent. */
 export function readDatabase(texts: ReadonlyMap<string, string>, defaults: Database): StoredData {
   const reader = createDocumentReader(texts);
@@ -95,7 +88,7 @@ export function readDatabase(texts: ReadonlyMap<string, string>, defaults: Datab
       studies,
       lines,
       simRuns: keyBy(simRuns, 'id'),
-      recorder: dropOrphanedRecording(recorder ?? defaults.recorder, studies),
+      recorder: recorder ?? defaults.recorder,
     },
     damagedRecords: reader.getDamagedRecords(),
     archivedRecords,

@@ -45,8 +45,9 @@ export function isRecordingActive(recording: Recording | undefined): boolean {
 }
 
 /** How much longer Resume is offered at timeline position `atMs`; 0 or less if it is not. */
-export function getResumeRemainingMs({ progress, reachedLimit }: Recording, atMs: number): number {
-  if (progress.phase !== 'stopped' || reachedLimit) return 0;
+export function getResumeRemainingMs(recording: Recording, atMs: number): number {
+  const { progress, reachedLimit, undoStack } = recording;
+  if (progress.phase !== 'stopped' || reachedLimit || undoStack.length === 0) return 0;
   return progress.segmentStartedAtMs + RESUME_TIMEOUT_MS - atMs;
 }
 
