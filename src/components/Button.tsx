@@ -21,7 +21,13 @@ export type ButtonVariant = keyof typeof BUTTON_CONTENT_COLORS;
 
 export type ButtonBaseProps = Pick<
   PressableProps,
-  'onPress' | 'onPressIn' | 'onPressOut' | 'onLongPress' | 'accessibilityHint' | 'testID'
+  | 'onPress'
+  | 'onPressIn'
+  | 'onPressOut'
+  | 'onLongPress'
+  | 'pressRetentionOffset'
+  | 'accessibilityHint'
+  | 'testID'
 > & {
   label: string;
   variant?: ButtonVariant;

@@ -1,6 +1,7 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
+import type { KeyInput } from '@/domain/recorder/journal';
 import type { RecordingView } from '@/hooks/useRecordingView';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useCaptureStore } from '@/store/recorder/capture';
@@ -13,6 +14,10 @@ const NEXT_LABEL_KEYS = {
   simple: 'recorder.lap',
   steptimer: 'recorder.repeatStep',
 } as const;
+
+function sendVolumeUp(phase: KeyInput['phase']): void {
+  sendInput({ type: 'key', key: 'volumeUp', phase });
+}
 
 function getAppearance({ recording, study }: RecordingView) {
   switch (recording.progress.phase) {
@@ -37,29 +42,50 @@ function getAppearance({ recording, study }: RecordingView) {
   }
 }
 
+/**
+ * Larger than any screen. A pressable ends its press when the finger leaves this margin and begins
+ * another when it returns, which would cut a hold short and count one touch twice.
+ */
+const PRESS_RETENTION_OFFSET = 10_000;
+
 /** Mirrors the volume keys: it counts from touch-down, and holding it opens an interruption. */
 export function MainButton({ view }: { view: RecordingView }): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useRecorderLayout();
   const hasKeys = useCaptureStore(({ inputStatus }) => inputStatus?.keyCapture !== 'unavailable');
-  const isTouchHandled = useRef(false);
+  const isTouchHandledRef = useRef(false);
+  const isKeyDownRef = useRef(false);
   const isReady = view.recording.progress.phase === 'ready';
   const { variant, labelKey, hintKey } = getAppearance(view);
 
   function handlePressIn(): void {
-    isTouchHandled.current = true;
-    sendInput(
-      isReady
-        ? { type: 'action', action: 'start' }
-        : { type: 'key', key: 'volumeUp', phase: 'down' },
-    );
+    isTouchHandledRef.current = true;
+    isKeyDownRef.current = !isReady;
+    if (isReady) sendInput({ type: 'action', action: 'start' });
+    else sendVolumeUp('down');
+  }
+
+  /** The touch that started the recording must not end a press of the real key. */
+  function handlePressOut(): void {
+    if (isKeyDownRef.current) sendVolumeUp('up');
+    isKeyDownRef.current = false;
   }
 
   /** A screen reader activates the button without a touch. */
   function handlePress(): void {
-    if (!isTouchHandled.current) sendInput({ type: 'action', action: isReady ? 'start' : 'next' });
-    isTouchHandled.current = false;
+    if (!isTouchHandledRef.current) {
+      sendInput({ type: 'action', action: isReady ? 'start' : 'next' });
+    }
+    isTouchHandledRef.current = false;
   }
+
+  // An unmounted button reports no release, and the clock would stand still until the next press.
+  useEffect(
+    () => () => {
+      if (isKeyDownRef.current) sendVolumeUp('cancel');
+    },
+    [],
+  );
 
   return (
     <Button
@@ -68,8 +94,9 @@ export function MainButton({ view }: { view: RecordingView }): ReactNode {
       hintIcon={isReady ? 'volume-1' : 'volume-2'}
       size="large"
       variant={variant}
+      pressRetentionOffset={PRESS_RETENTION_OFFSET}
       onPressIn={handlePressIn}
-      onPressOut={() => sendInput({ type: 'key', key: 'volumeUp', phase: 'up' })}
+      onPressOut={handlePressOut}
       onPress={handlePress}
       style={isCompact && styles.compact}
     />
