@@ -1,6 +1,8 @@
 import type { InitialState } from '@react-navigation/native';
 import { Component, type ReactNode } from 'react';
+import { isRecordingActive } from '@/domain/recorder/recording';
 import { CrashScreen } from '@/screens/Launch/CrashScreen';
+import { getDatabase } from '@/store/databaseStore';
 import type { LaunchResult } from '@/store/launch';
 import { AppNavigator } from './AppNavigator';
 import type { TabRoutes } from './routes';
@@ -9,7 +11,11 @@ type State = { initialState?: InitialState; crash?: { error: unknown } };
 
 function createInitialState({ initialScreen }: LaunchResult): InitialState | undefined {
   if (!initialScreen) return undefined;
-  const { name, studyId } = initialScreen;
+  const { studyId } = initialScreen;
+  // Stop can arrive between the launch and the first render, before useStopNavigation listens.
+  const name = isRecordingActive(getDatabase().recorder.recording)
+    ? initialScreen.name
+    : 'StudyDetail';
   return { routes: [{ name: 'Tabs' }, { name, params: { studyId } }] };
 }
 

@@ -1,15 +1,10 @@
 import omit from 'lodash/omit';
 import { createCopyName } from '@/domain/copyName';
-import { putRow, type Database } from '@/domain/database';
+import { countTimeEntries, putRow, type Database } from '@/domain/database';
 import { assertWithinLimit } from '@/domain/limits';
 import { unlinkStudyFromLines } from '@/domain/line/studyLinks';
 import type { Study } from '@/domain/study/schema';
-import {
-  createStudy,
-  getCurrentRevision,
-  replaceRevision,
-  type NewStudy,
-} from '@/domain/study/study';
+import { createStudy, type NewStudy } from '@/domain/study/study';
 import { copyStudySteps } from '@/domain/study/studyList';
 import { formatDateTime } from '@/locales/formatDate';
 import { TRANSLATORS } from '@/locales/translate';
@@ -23,12 +18,13 @@ function putStudy(study: Study): Study {
 }
 
 /** Takes the unit and the method from the settings. A stopwatch study gets its implicit step. */
-export function addStudy({ name, mode, stepNames }: Omit<NewStudy, 'unit' | 'method'>): Study {
+export function addStudy(
+  { name, mode, stepNames }: Omit<NewStudy, 'unit' | 'method'>,
+  context = createRecordContext(),
+): Study {
   const { defaultUnit: unit, defaultMethod: method, language } = getDatabase().settings;
   const names = mode === 'simple' ? [TRANSLATORS[language]('studies.lapStepName')] : stepNames;
-  return putStudy(
-    createStudy({ name, mode, unit, method, stepNames: names }, createRecordContext()),
-  );
+  return putStudy(createStudy({ name, mode, unit, method, stepNames: names }, context));
 }
 
 function formatStopwatchName(createdAt: string): string {
@@ -37,26 +33,12 @@ function formatStopwatchName(createdAt: string): string {
   return TRANSLATORS[language]('studies.stopwatchName', { dateTime });
 }
 
-function isUnusedStopwatch(study: Study): boolean {
-  return (
-    study.mode === 'simple' &&
-    study.revisions.every((revision) => revision.timeEntries.itemCount === 0) &&
-    study.name === formatStopwatchName(study.createdAt)
-  );
-}
-
-/**
- * Returns a stopwatch study that is named after the current time. One that was opened and left
- * without a lap is used again, so that empty studies do not accumulate.
- */
-export function prepareStopwatchStudy(): Study {
-  const { createdAt } = createRecordContext();
-  const name = formatStopwatchName(createdAt);
-  const unusedStudy = Object.values(getDatabase().studies).find(isUnusedStopwatch);
-  if (!unusedStudy) return addStudy({ name, mode: 'simple', stepNames: [] });
-  const { defaultUnit: unit, defaultMethod: method } = getDatabase().settings;
-  const revision = { ...getCurrentRevision(unusedStudy), createdAt };
-  return putStudy(replaceRevision({ ...unusedStudy, name, createdAt, unit, method }, revision));
+/** Adds a stopwatch study that is named after the current time. */
+export function addStopwatchStudy(): Study {
+  assertWithinLimit('timesInTotal', countTimeEntries(getDatabase().studies) + 1);
+  const context = createRecordContext();
+  const name = formatStopwatchName(context.createdAt);
+  return addStudy({ name, mode: 'simple', stepNames: [] }, context);
 }
 
 export function renameStudy(studyId: string, name: string): void {
@@ -77,6 +59,16 @@ export function removeStudy(database: Database, studyId: string): Database {
     ...unlinkStudyFromLines(releaseStudyFromRecorder(database, studyId), studyId),
     studies: omit(database.studies, studyId),
   };
+}
+
+/** Removes the study if `addStopwatchStudy` created it and it has no lap and no name of its own. */
+export function removeUnusedStopwatch(database: Database, studyId: string): Database {
+  const study = database.studies[studyId];
+  const isUnused =
+    study.mode === 'simple' &&
+    study.name === formatStopwatchName(study.createdAt) &&
+    study.revisions.every((revision) => revision.timeEntries.itemCount === 0);
+  return isUnused ? removeStudy(database, studyId) : database;
 }
 
 export function deleteStudy(studyId: string): void {

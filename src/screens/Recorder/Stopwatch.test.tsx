@@ -43,3 +43,26 @@ test('keeps running when it is minimised during the first lap', async () => {
   await pressVolumeKey('volumeUp', { delayMs: 5_000 });
   expect(getStoredTimes()).toEqual([[1, 'Lap', 'lap', 5_000]]);
 });
+
+describe('without a Start it leaves no study', () => {
+  test('when it is minimised', async () => {
+    await renderApp();
+    await pressControl('Start stopwatch');
+    await pressControl('Minimise');
+    expect(screen.getByText('No studies yet')).toBeVisible();
+  });
+
+  test('when the app is killed', async () => {
+    const { relaunch } = await renderApp();
+    await pressControl('Start stopwatch');
+    await relaunch();
+    expect(screen.getByText('No studies yet')).toBeVisible();
+  });
+
+  test('when Start is undone', async () => {
+    await recordLaps([]);
+    await pressControl('Undo');
+    await pressControl('Minimise');
+    expect(screen.getByText('No studies yet')).toBeVisible();
+  });
+});

@@ -5,7 +5,7 @@ import { runAction } from '@/components/runAction';
 import { isRecordingActive } from '@/domain/recorder/recording';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
-import { prepareStopwatchStudy } from '@/store/studyActions';
+import { addStopwatchStudy } from '@/store/studyActions';
 
 /** Absent during a recording, since only one runs at a time. */
 export function StartStopwatchButton({ isCompact }: { isCompact?: boolean }): ReactNode {
@@ -17,7 +17,7 @@ export function StartStopwatchButton({ isCompact }: { isCompact?: boolean }): Re
   function openStopwatch(): void {
     // The second press of a double tap arrives after the navigation.
     if (navigation.isFocused())
-      navigation.navigate('Recorder', { studyId: prepareStopwatchStudy().id });
+      navigation.navigate('Recorder', { studyId: addStopwatchStudy().id });
   }
 
   return (

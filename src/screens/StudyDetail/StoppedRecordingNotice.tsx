@@ -40,8 +40,8 @@ export function StoppedRecordingNotice({
   );
   const canResume = useCanResume(recording);
 
-  async function handleResume(): Promise<void> {
-    if (await runAction(resumeRecording)) navigation.navigate('Recorder', { studyId: study.id });
+  async function resumeAndOpenRecorder(): Promise<void> {
+    if (await resumeRecording()) navigation.navigate('Recorder', { studyId: study.id });
   }
 
   if (recording?.reachedLimit) {
@@ -51,7 +51,7 @@ export function StoppedRecordingNotice({
   }
 
   const resumeActions = canResume
-    ? [{ label: t('recorder.stopped.resume'), onPress: handleResume }]
+    ? [{ label: t('recorder.stopped.resume'), onPress: () => runAction(resumeAndOpenRecorder) }]
     : [];
   const measurement = revision.unfinishedMeasurement;
   if (!measurement) {

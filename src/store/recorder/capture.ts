@@ -51,6 +51,12 @@ export async function updateCapture(): Promise<void> {
   );
 }
 
+/** Starts the capture, then catches up with any input that was applied during the native call. */
+export async function startAndUpdateCapture(recording: Recording): Promise<void> {
+  await startCapture(recording);
+  await updateCapture();
+}
+
 export async function requestNotificationPermission(): Promise<void> {
   const inputStatus = await getServices().recorderInput.requestNotificationPermission();
   useCaptureStore.setState({ inputStatus });

@@ -1,12 +1,12 @@
 import { isRecordingActive } from '@/domain/recorder/recording';
-import type { Recording } from '@/domain/recorder/schema';
+import type { RecorderState, Recording } from '@/domain/recorder/schema';
 import { getDatabase } from '../databaseStore';
 import { getServices } from '../services';
 import {
   refreshInputStatus,
   reportInputFailure,
   resetCaptureStore,
-  startCapture,
+  startAndUpdateCapture,
   stopCapture,
 } from './capture';
 import { syncJournal } from './journalSync';
@@ -54,24 +54,34 @@ function cancelAbandonedPress(recording: Recording): void {
   );
 }
 
+async function restoreCapture(): Promise<void> {
+  await syncJournal({ isLive: false });
+  await closeRecorder();
+  const { recording } = getDatabase().recorder;
+  if (!recording || !isRecordingActive(recording)) return stopCapture();
+  await startAndUpdateCapture(recording);
+  cancelAbandonedPress(recording);
+}
+
+/** `storedState` is the recorder state before the replay. */
+function chooseInitialScreen(storedState: RecorderState): InitialScreen | undefined {
+  const { recording } = getDatabase().recorder;
+  if (!recording || recording.progress.phase === 'ready') return undefined;
+  const { studyId } = recording;
+  if (isRecordingActive(recording)) return { name: 'Recorder', studyId };
+  const isStopReplayed = storedState.recording?.progress !== recording.progress;
+  const hasJustStopped = isStopReplayed || getResumeTimeoutMs(recording) > 0;
+  return hasJustStopped ? { name: 'StudyDetail', studyId } : undefined;
+}
+
 /** Replays the journal, captures again if a recording is running, and chooses the first screen. */
 export async function restoreRecorder(): Promise<InitialScreen | undefined> {
   clearTimeout(releaseTimer);
   resetCaptureStore();
   resetTransitionQueue();
-  const wasActive = isRecordingActive(getDatabase().recorder.recording);
+  const storedState = getDatabase().recorder;
   subscribeToInput();
-  const replayedCount = await syncJournal({ isLive: false });
-  await closeRecorder();
-
-  const { recording } = getDatabase().recorder;
-  if (recording && isRecordingActive(recording)) {
-    await startCapture(recording).catch(reportInputFailure);
-    cancelAbandonedPress(recording);
-    return { name: 'Recorder', studyId: recording.studyId };
-  }
-  await stopCapture();
-  if (!recording) return undefined;
-  const hasJustStopped = wasActive || replayedCount > 0 || getResumeTimeoutMs(recording) > 0;
-  return hasJustStopped ? { name: 'StudyDetail', studyId: recording.studyId } : undefined;
+  // The stored data stays reachable, for a backup too, when the input service fails.
+  await restoreCapture().catch(reportInputFailure);
+  return chooseInitialScreen(storedState);
 }
