@@ -64,11 +64,17 @@ function StepNotes({ view: { recording, study, steps }, usualMs }: CurrentStepPr
         });
   return (
     <View style={styles.notes}>
-      <AppText preset="caption" color={isUntimed ? 'warning' : 'textMuted'}>
+      <AppText preset="caption" color={isUntimed ? 'warning' : 'textMuted'} numberOfLines={1}>
         {isUntimed ? t('recorder.untimed') : usualTime}
       </AppText>
       {study.mode === 'time' && (
-        <AppText preset="caption" color="textMuted" numberOfLines={1} style={styles.nextStep}>
+        <AppText
+          preset="caption"
+          color="textMuted"
+          numberOfLines={1}
+          align="right"
+          style={styles.nextStep}
+        >
           {t('recorder.nextStepName', {
             stepName: steps[(currentStepIndex + 1) % steps.length].name,
           })}
@@ -107,9 +113,8 @@ const styles = StyleSheet.create({
   clock: { gap: SPACING.sm },
   notes: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
     gap: SPACING.md,
     marginTop: SPACING.sm,
   },
-  nextStep: { flexShrink: 1 },
+  nextStep: { flex: 1 },
 });

@@ -35,25 +35,18 @@ export function Recorder({ view, onRetryCapture }: RecorderProps): ReactNode {
       backButton={isLocked ? 'none' : 'minimize'}
       actions={
         !isLocked && (
-          <>
-            <IconButton
-              label={t('recorder.lock.lock')}
-              icon="unlock"
-              onPress={() => setIsLocked(true)}
-            />
-            <IconButton
-              label={t('recorder.menu.title')}
-              icon="more-horizontal"
-              onPress={() => setIsMenuOpen(true)}
-            />
-          </>
+          <IconButton
+            label={t('recorder.lock.lock')}
+            icon="unlock"
+            onPress={() => setIsLocked(true)}
+          />
         )
       }
       footer={
         isLocked ? (
           <TouchLock onUnlock={() => setIsLocked(false)} />
         ) : (
-          <RecorderControls view={view} />
+          <RecorderControls view={view} onOpenMenu={() => setIsMenuOpen(true)} />
         )
       }
     >

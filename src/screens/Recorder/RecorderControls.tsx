@@ -10,11 +10,15 @@ import { SIZE, SPACING } from '@/theme/metrics';
 import { useRecorderLayout } from './layout';
 import { MainButton } from './MainButton';
 
-/** Estimates for deciding whether the three labels and their icons fit on one line. */
+/** Estimates of a label's width, and of what a button adds to it: padding, border and gap. */
 const CHARACTER_WIDTH = 8.5;
-const BUTTON_FRAME_WIDTH = 56;
+const BUTTON_FRAME_WIDTH = 26;
+const ICON_WIDTH = 24;
 
-export function RecorderControls({ view }: { view: RecordingView }): ReactNode {
+type RecorderControlsProps = { view: RecordingView; onOpenMenu: () => void };
+
+/** As the row gets narrower it drops the icons, then the labels of Undo and Stop. */
+export function RecorderControls({ view, onOpenMenu }: RecorderControlsProps): ReactNode {
   const { t } = useTranslation();
   const { contentWidth, fontScale } = useRecorderLayout();
   const { progress, undoStack } = view.recording;
@@ -38,27 +42,36 @@ export function RecorderControls({ view }: { view: RecordingView }): ReactNode {
       isDisabled: progress.phase === 'ready',
     },
   ] as const;
-  const requiredWidth = sumBy(
+  const labelsWidth = sumBy(
     controls,
     ({ label }) => label.length * CHARACTER_WIDTH * fontScale + BUTTON_FRAME_WIDTH,
   );
+  const spareWidth = contentWidth - SIZE.touchTarget - labelsWidth;
+  const showsIcons = spareWidth >= controls.length * ICON_WIDTH;
 
   return (
     <>
       <View style={styles.row}>
-        {controls.map(({ action, ...buttonProps }) => {
-          const showsLabel = action === 'interrupt' || requiredWidth <= contentWidth;
-          const Control = showsLabel ? Button : IconButton;
-          return (
-            <Control
-              key={action}
-              {...buttonProps}
-              variant="outline"
-              onPress={() => sendInput({ type: 'action', action })}
-              style={styles.control}
-            />
+        {controls.map(({ action, icon, ...control }) => {
+          const buttonProps = {
+            ...control,
+            variant: 'outline',
+            onPress: () => sendInput({ type: 'action', action }),
+            style: styles.control,
+          } as const;
+          return spareWidth >= 0 || action === 'interrupt' ? (
+            <Button key={action} icon={showsIcons ? icon : undefined} {...buttonProps} />
+          ) : (
+            <IconButton key={action} icon={icon} {...buttonProps} />
           );
         })}
+        <IconButton
+          label={t('recorder.menu.title')}
+          icon="more-horizontal"
+          variant="outline"
+          isDisabled={progress.phase === 'ready'}
+          onPress={onOpenMenu}
+        />
       </View>
       <MainButton view={view} />
     </>
@@ -67,5 +80,5 @@ export function RecorderControls({ view }: { view: RecordingView }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  control: { flexGrow: 1, minHeight: SIZE.button },
+  control: { flexGrow: 1, flexShrink: 1, minHeight: SIZE.button, paddingHorizontal: SPACING.sm },
 });

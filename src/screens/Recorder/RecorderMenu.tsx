@@ -44,7 +44,6 @@ export function RecorderMenu({
       label: t('recorder.menu.showResults'),
       description: t('recorder.menu.showResultsHint'),
       icon: 'bar-chart-2',
-      isDisabled: recording.progress.phase === 'ready',
       onPress: () => navigation.navigate('StudyDetail', { studyId: study.id }),
     },
   ];
