@@ -60,6 +60,28 @@ describe('launch', () => {
     expect(screen.getByText('1 record could not be read')).toBeVisible();
     expect(screen.getByText('Press bearing')).toBeVisible();
   });
+
+  async function dismissDamagedRecordNotice() {
+    const services = createFakeServices();
+    await seedStorage(services.storage, buildDatabase(), [{ key: 'study/damaged', text: '{' }]);
+    const app = await renderApp({ services });
+    await pressControl('Dismiss');
+    return app;
+  }
+
+  test('a dismissed notice about damaged records stays hidden', async () => {
+    const { relaunch } = await dismissDamagedRecordNotice();
+    await relaunch();
+    expect(screen.queryByText(/could not be read/)).toBeNull();
+  });
+
+  test('a dismissed notice returns for a further damaged record', async () => {
+    const { relaunch, services } = await dismissDamagedRecordNotice();
+    const { values } = services.storage;
+    const recorderKey = [...values.keys()].find((key) => key.endsWith('/recorder'));
+    await relaunch({ whileClosed: () => values.set(recorderKey, '{') });
+    expect(screen.getByText('2 records could not be read')).toBeVisible();
+  });
 });
 
 test('a failed write is reported, and so is the retry that stores it', async () => {

@@ -16,6 +16,8 @@ export const settingsSchema = z.object({
     .min(ACCURACY_TARGET_PERCENT_RANGE.min)
     .max(ACCURACY_TARGET_PERCENT_RANGE.max),
   lastBackupAt: dateTimeSchema.optional(),
+  /** The notice about damaged records returns once their count exceeds this one. */
+  dismissedDamagedRecordCount: z.int().nonnegative().optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -3,6 +3,7 @@ import type { studies as english } from '../en/studies';
 export const studies: typeof english = {
   count: { one: '1 Studie', other: '%{count} Studien' },
   newStudy: 'Neue Studie',
+  addStudy: 'Studie hinzufügen',
   startStopwatch: 'Stoppuhr starten',
   stopwatchName: 'Stoppuhr %{dateTime}',
   lapStepName: 'Runde',
@@ -25,6 +26,7 @@ export const studies: typeof english = {
     title: { one: '1 Datensatz ist nicht lesbar', other: '%{count} Datensätze sind nicht lesbar' },
     message:
       'Es wurde nichts gelöscht, und Sicherungen enthalten auch unlesbare Datensätze. Alle anderen sind nutzbar.',
+    dismiss: 'Ausblenden',
   },
   menu: {
     renameTitle: 'Studie umbenennen',

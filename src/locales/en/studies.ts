@@ -1,6 +1,7 @@
 export const studies = {
   count: { one: '1 study', other: '%{count} studies' },
   newStudy: 'New study',
+  addStudy: 'Add study',
   startStopwatch: 'Start stopwatch',
   stopwatchName: 'Stopwatch %{dateTime}',
   lapStepName: 'Lap',
@@ -21,6 +22,7 @@ export const studies = {
   damaged: {
     title: { one: '1 record could not be read', other: '%{count} records could not be read' },
     message: 'Nothing was deleted, and backups include unreadable records. All others are usable.',
+    dismiss: 'Dismiss',
   },
   menu: {
     renameTitle: 'Rename study',

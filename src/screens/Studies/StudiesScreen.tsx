@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Fab } from '@/components/Fab';
@@ -21,8 +21,12 @@ import { StorageNotices } from './StorageNotices';
 import { StudyMenu } from './StudyMenu';
 import { StudyRow } from './StudyRow';
 
+/** In a shorter window the floating button would cover the empty state's buttons. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
+
 export function StudiesScreen(): ReactNode {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const studies = useDatabase((database) => database.studies);
   /** Undefined while the search is closed. */
@@ -80,7 +84,7 @@ export function StudiesScreen(): ReactNode {
     </EmptyState>
   ) : (
     <EmptyState
-      illustration={<StopwatchIllustration />}
+      illustration={height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <StopwatchIllustration />}
       title={t('studies.empty.title')}
       message={t('studies.empty.message')}
     >
@@ -89,7 +93,6 @@ export function StudiesScreen(): ReactNode {
     </EmptyState>
   );
 
-  const showsFab = hasStudies && !isSearching;
   return (
     <Screen
       title={t('common.appName')}
@@ -97,7 +100,7 @@ export function StudiesScreen(): ReactNode {
       layout="fixed"
       hidesBanner
       actions={hasStudies && searchButton}
-      floatingAction={showsFab && <Fab label={t('studies.newStudy')} onPress={openNewStudy} />}
+      floatingAction={!isSearching && <Fab label={t('studies.addStudy')} onPress={openNewStudy} />}
     >
       {isSearching && (
         <View style={styles.search}>
@@ -121,7 +124,7 @@ export function StudiesScreen(): ReactNode {
         ListEmptyComponent={emptyState}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={listContentStyles[showsFab ? 'underFab' : 'regular']}
+        contentContainerStyle={listContentStyles[isSearching ? 'regular' : 'underFab']}
       />
       {menuStudy ? (
         <StudyMenu
