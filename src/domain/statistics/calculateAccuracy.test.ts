@@ -24,6 +24,10 @@ test('a target of 0 is refused', () => {
   expect(() => calculateAccuracy([8, 7], 0)).toThrow('targetRatio is 0');
 });
 
+test('a required count past the safe integers is returned', () => {
+  expect(calculateAccuracy([8, 7], 21 * 1e-12).requiredSampleCount).toBeGreaterThan(2 ** 53);
+});
+
 // Student's t at 0.975 by degrees of freedom, as in table B.1 of
 // https://bookdown.org/pingapang9/linear_models_bookdown/appt.html
 const T_TABLE = [

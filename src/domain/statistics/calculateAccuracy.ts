@@ -28,6 +28,8 @@ function calculateEpsilon(variationRatio: number, sampleCount: number): number {
 function findRequiredSampleCount(variationRatio: number, targetRatio: number): number {
   // Student's t exceeds the normal quantile, so this is a lower bound, short by at most 3.
   let sampleCount = Math.max(2, Math.ceil(((NORMAL_QUANTILE * variationRatio) / targetRatio) ** 2));
+  // Past the safe integers, adding 1 changes nothing and the loop would not end.
+  if (!Number.isSafeInteger(sampleCount)) return sampleCount;
   while (calculateEpsilon(variationRatio, sampleCount) > targetRatio) sampleCount += 1;
   return sampleCount;
 }
