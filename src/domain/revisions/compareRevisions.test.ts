@@ -64,3 +64,10 @@ it('reports a step without times instead of a saving', () => {
 it('has no total delta before the new revision is measured', () => {
   expect(compareWith(['A', 'B'], []).total.deltaMs).toBeNull();
 });
+
+it('counts a step that is no longer performed as a saving', () => {
+  expect(compareWith(['A', 'B'], [[10_000, 'skipped']])).toMatchObject({
+    steps: [{ deltaMs: 0 }, { newMs: 0, deltaMs: -20_000 }],
+    hasUntimedSteps: false,
+  });
+});

@@ -39,8 +39,9 @@ function calculateChange(
   return { oldMs: oldMs ?? null, newMs: newMs ?? null, deltaMs, deltaRatio };
 }
 
-function getContributionMs({ valueMs, contributionMs }: StepSummary): number | null {
-  return valueMs === null ? null : contributionMs;
+/** A step that was never performed contributes a known 0; one that was never observed gives null. */
+function getContributionMs({ valueMs, skippedCount, contributionMs }: StepSummary): number | null {
+  return valueMs === null && skippedCount === 0 ? null : contributionMs;
 }
 
 /**

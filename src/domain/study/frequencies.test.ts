@@ -1,5 +1,6 @@
 import { buildStudy } from '@test/builders';
 import { applyFrequencies, isFrequencyAllowed, proposeFrequencies } from './frequencies';
+import { summarizeRevision } from './summarizeRevision';
 
 const buildRevision = (cyclesMs) => buildStudy({ mode: 'steptimer', cyclesMs }).revisions[0];
 const UNEQUAL_CYCLES_MS = [[1_000, 9_000], [1_000], [1_000]];
@@ -21,6 +22,13 @@ test('a step timed once in three cycles gets the frequency 1 in 3', () => {
 test('applied frequencies are not proposed again', () => {
   const revision = buildRevision(UNEQUAL_CYCLES_MS);
   expect(proposeFrequencies(applyFrequencies(revision, proposeFrequencies(revision)))).toBeNull();
+});
+
+test('a step that is marked as not performed is not reduced twice', () => {
+  const revision = buildRevision([[1_000, 9_000], [1_000, 'skipped'], [1_000]]);
+  const result = applyFrequencies(revision, proposeFrequencies(revision));
+  const { realCycleMs } = summarizeRevision(result, { method: 'mean', iqrFactor: 1.5 });
+  expect(realCycleMs).toBeCloseTo(1_000 + 9_000 / 3);
 });
 
 describe('making the first step rare', () => {

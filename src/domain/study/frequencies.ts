@@ -1,5 +1,5 @@
 import max from 'lodash/max';
-import { collectTimes } from './analysis/collectTimes';
+import { collectTimes, type StepTimes } from './analysis/collectTimes';
 import type { Revision, Step } from './schema';
 import { getActiveSteps, isRareStep } from './study';
 
@@ -9,21 +9,27 @@ function isSameRate(left: Step['frequency'], right: Step['frequency']): boolean 
   return left.occurrenceCount * right.cycleCount === right.occurrenceCount * left.cycleCount;
 }
 
+/** A skip mark already reduces the step's contribution, so the frequency must not do so again. */
+function countObservations({ entries, skippedCount }: StepTimes): number {
+  return entries.length + skippedCount;
+}
+
 /**
  * For a step timer study whose steps have unequal counts: each timed step's count, in as many
- * cycles as the most frequent step has times. Null if the counts are equal or already applied.
+ * cycles as the most frequent step has. Null if the counts are equal or already applied.
  */
 export function proposeFrequencies(revision: Revision): FrequencyProposal | null {
   const timedSteps = collectTimes(revision).steps.filter(({ entries }) => entries.length > 0);
-  const cycleCount = max(timedSteps.map(({ entries }) => entries.length)) ?? 0;
-  if (timedSteps.every(({ entries }) => entries.length === cycleCount)) return null;
-  const proposal = timedSteps.map(({ step, entries }) => ({
+  const counts = timedSteps.map(countObservations);
+  const cycleCount = max(counts) ?? 0;
+  if (counts.every((count) => count === cycleCount)) return null;
+  const proposal = timedSteps.map(({ step, entries }, index) => ({
     step,
     timeCount: entries.length,
     frequency:
-      entries.length === cycleCount
+      counts[index] === cycleCount
         ? { occurrenceCount: 1, cycleCount: 1 }
-        : { occurrenceCount: entries.length, cycleCount },
+        : { occurrenceCount: counts[index], cycleCount },
   }));
   const isApplied = proposal.every(({ step, frequency }) => isSameRate(step.frequency, frequency));
   return isApplied ? null : proposal;
