@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import type { StepDraft } from './stepEdits';
+import type { StepLine } from './stepLines';
 
 /** Two names from this similarity upward are proposed as a rename, wherever the line is. */
 const MIN_RENAME_SIMILARITY = 0.5;
@@ -27,11 +28,12 @@ function isUniqueIn(names: readonly string[], name: string): boolean {
   return names.indexOf(name) === names.lastIndexOf(name);
 }
 
-/** Returns, for each of `names`, the index of the old name that it continues, if any. */
+/** Returns, for each of `lines`, the index of the old name that it continues, if any. */
 function matchIndexes(
   oldNames: readonly string[],
-  names: readonly string[],
+  lines: readonly StepLine[],
 ): (number | undefined)[] {
+  const names = lines.map(({ name }) => name);
   const oldIndexes: (number | undefined)[] = names.map(() => undefined);
   const unmatchedOldIndexes = new Set(oldNames.keys());
 
@@ -53,6 +55,9 @@ function matchIndexes(
       }
     }
   }
+
+  // A line that was edited in place continues its step, even under another step's former name.
+  matchByScore((oldIndex, index) => (lines[index].originIndex === oldIndex ? 1 : 0));
 
   // Equal names. Among duplicates, the one with the same neighbours wins.
   matchByScore((oldIndex, index) => {
@@ -79,16 +84,18 @@ function matchIndexes(
 }
 
 /**
- * Turns the lines of edited text back into drafts. Only a name that occurs exactly once before and
- * after the edit identifies its step; every other match is a proposal, marked `isInferred`.
+ * Turns the lines of edited text back into drafts. Only an unchanged name that occurs exactly once
+ * before and after the edit identifies its step; every other match is marked `isInferred`.
  */
 export function matchStepNames(
   oldDrafts: readonly StepDraft[],
-  names: readonly string[],
+  allLines: readonly StepLine[],
 ): StepDraft[] {
+  const lines = allLines.filter(({ name }) => name !== '');
+  const names = lines.map(({ name }) => name);
   const oldNames = oldDrafts.map(({ name }) => name);
   if (isEqual(oldNames, names)) return [...oldDrafts];
-  return matchIndexes(oldNames, names).map((oldIndex, index) => {
+  return matchIndexes(oldNames, lines).map((oldIndex, index) => {
     const name = names[index];
     if (oldIndex === undefined) return { name };
     const oldDraft = oldDrafts[oldIndex];

@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 import { buildStudy, createTestId } from '@test/builders';
+import { buildRevisedStudy } from '@test/revisedStudy';
+import { appendRareStep } from '@test/timeBuilders';
 import { LimitError } from '../limits';
 import { getAllItems } from '../pagedList';
-import { getActiveSteps } from '../study/study';
+import { getActiveSteps, getCurrentRevision } from '../study/study';
 import { putTimeEntry } from '../times/timeEdits';
 import { matchStepNames } from './matchStepNames';
 import {
@@ -12,6 +14,7 @@ import {
   listStepConsequences,
   restoreStep,
 } from './stepEdits';
+import { createStepLines, updateStepLines } from './stepLines';
 
 /** The step at index n has one time of n + 1 ms, which identifies it. */
 function buildRevision(stepNames = ['A', 'B', 'C']) {
@@ -26,14 +29,28 @@ function listStepTimes(revision) {
   ]);
 }
 
-function editAsText(oldNames, names) {
+/** `nameLists` holds the text's lines after each change. */
+function matchEditedText(revision, nameLists) {
+  const oldDrafts = createStepDrafts(revision);
+  const lines = nameLists.reduce(
+    (previousLines, names) => updateStepLines(previousLines, names.join('\n')),
+    createStepLines(oldDrafts.map(({ name }) => name)),
+  );
+  return matchStepNames(oldDrafts, lines);
+}
+
+function listConsequences(revision, drafts) {
+  return listStepConsequences({ revisions: [revision] }, revision, drafts);
+}
+
+function editAsText(oldNames, ...nameLists) {
   const revision = buildRevision(oldNames);
-  const drafts = matchStepNames(createStepDrafts(revision), names);
+  const drafts = matchEditedText(revision, nameLists);
   return {
     durationsMs: listStepTimes(applyStepDrafts(revision, drafts, createTestId)).map(
       ([, durationMs]) => durationMs,
     ),
-    needsConfirmation: listStepConsequences(revision, drafts).length > 0,
+    needsConfirmation: listConsequences(revision, drafts).length > 0,
   };
 }
 
@@ -70,12 +87,40 @@ describe('editing as text', () => {
     expect(editAsText(oldNames, names)).toEqual({ durationsMs, needsConfirmation: true });
   });
 
-  it('needs no confirmation for steps without times', () => {
-    const [revision] = buildStudy().revisions;
+  it('proposes a rename when two names are typed over each other', () => {
+    expect(editAsText(['A', 'B'], ['B', 'B'], ['B', 'A'])).toEqual({
+      durationsMs: [1, 2],
+      needsConfirmation: true,
+    });
+  });
 
-    expect(
-      listStepConsequences(revision, matchStepNames(createStepDrafts(revision), ['X'])),
-    ).toEqual([]);
+  it('follows renumbered lines', () => {
+    expect(editAsText(['S1', 'S2'], ['S1', 'S3'], ['S1', 'S2', 'S3'])).toEqual({
+      durationsMs: [1, undefined, 2],
+      needsConfirmation: true,
+    });
+  });
+
+  it('needs no confirmation for a line that is cut and pasted', () => {
+    expect(editAsText(['A', 'B'], ['', 'B'], ['B'], ['B', ''], ['B', 'A'])).toEqual({
+      durationsMs: [2, 1],
+      needsConfirmation: false,
+    });
+  });
+});
+
+describe('replacing the line of a step without times', () => {
+  const stepNames = ['A', 'B'];
+
+  it.each([
+    ['a new study', buildStudy({ stepNames }), false],
+    ['a step with a frequency', appendRareStep(buildStudy({ stepNames: ['A'] }), 'B'), true],
+    ['a step of an earlier revision', buildRevisedStudy([[[1, 2]], []], { stepNames }), true],
+  ])('needs confirmation only if something is inherited: %s', (_, study, needsConfirmation) => {
+    const revision = getCurrentRevision(study);
+    const drafts = matchEditedText(revision, [['A', 'X']]);
+
+    expect(listStepConsequences(study, revision, drafts).length > 0).toBe(needsConfirmation);
   });
 });
 
@@ -181,6 +226,34 @@ describe('any edit of steps', () => {
     return rows;
   }
 
+  function expectAnnouncedResult(revision, rows, drafts) {
+    const consequences = listConsequences(revision, drafts);
+    const stepTimes = listStepTimes(applyStepDrafts(revision, drafts, createTestId));
+    expect(stepTimes.map(([name]) => name)).toEqual(rows.map(({ name }) => name));
+    revision.steps.forEach((step, stepIndex) => {
+      const actualIndex = stepTimes.findIndex(([, durationMs]) => durationMs === stepIndex + 1);
+      const consequence = consequences.find((candidate) => candidate.step === step);
+      if (consequence) expect(actualIndex).toBe(consequence.draftIndex ?? -1);
+      else expect(rows[actualIndex]?.stepId).toBe(step.id);
+    });
+  }
+
+  it('as text announces where the times go when lines are retyped with existing names', () => {
+    const renamesArbitrary = fc.array(fc.tuple(fc.nat(), fc.nat()), { minLength: 1, maxLength: 6 });
+    const property = fc.property(oldNamesArbitrary, renamesArbitrary, (oldNames, renames) => {
+      const revision = buildRevision(oldNames);
+      const rows = createStepDrafts(revision);
+      const nameLists = renames.map(([source, target]) => {
+        rows[target % rows.length].name = oldNames[source % rows.length];
+        return rows.map(({ name }) => name);
+      });
+
+      expectAnnouncedResult(revision, rows, matchEditedText(revision, nameLists));
+    });
+
+    fc.assert(property, { seed: 42, numRuns: 1000 });
+  });
+
   it.each(['list', 'text'])('as a %s moves or deletes only times that it announces', (mode) => {
     let unconfirmedEditCount = 0;
     const property = fc.property(oldNamesArbitrary, operationsArbitrary, (oldNames, operations) => {
@@ -190,18 +263,9 @@ describe('any edit of steps', () => {
       const names = rows.map(({ name }) => name);
       fc.pre(mode === 'list' || names.join() !== oldNames.join());
 
-      const drafts = mode === 'list' ? rows : matchStepNames(oldDrafts, names);
-      const consequences = listStepConsequences(revision, drafts);
-      const stepTimes = listStepTimes(applyStepDrafts(revision, drafts, createTestId));
-
-      if (consequences.length === 0) unconfirmedEditCount += 1;
-      expect(stepTimes.map(([name]) => name)).toEqual(names);
-      revision.steps.forEach((step, stepIndex) => {
-        const actualIndex = stepTimes.findIndex(([, durationMs]) => durationMs === stepIndex + 1);
-        const consequence = consequences.find((candidate) => candidate.step === step);
-        if (consequence) expect(actualIndex).toBe(consequence.draftIndex ?? -1);
-        else expect(rows[actualIndex]?.stepId).toBe(step.id);
-      });
+      const drafts = mode === 'list' ? rows : matchEditedText(revision, [names]);
+      if (listConsequences(revision, drafts).length === 0) unconfirmedEditCount += 1;
+      expectAnnouncedResult(revision, rows, drafts);
     });
 
     fc.assert(property, { seed: 42, numRuns: 3000 });

@@ -1,7 +1,7 @@
 import { assertWithinLimit } from '../limits';
 import { getAllItems, updateItems } from '../pagedList';
-import type { Revision, Step } from '../study/schema';
-import { createStep, getActiveSteps } from '../study/study';
+import type { Revision, Step, Study } from '../study/schema';
+import { createStep, getActiveSteps, hasDefaultSettings } from '../study/study';
 
 export type StepDraft = {
   name: string;
@@ -11,11 +11,11 @@ export type StepDraft = {
   isInferred?: boolean;
 };
 
-/** What saving does to a step that has times, where that needs the user's confirmation. */
+/** What saving does to a step, where that needs the user's confirmation. */
 export type StepConsequence = {
   step: Step;
   timeCount: number;
-  /** The draft that receives the times. Absent if they are deleted. */
+  /** The draft that continues the step. Absent if the step is removed with its times. */
   draftIndex?: number;
 };
 
@@ -33,15 +33,25 @@ export function countTimesByStep(revision: Revision): Map<string | undefined, nu
   return timeCounts;
 }
 
+/** True if a match passes on the step's settings or its counterpart in another revision. */
+function hasInheritableState({ revisions }: Study, step: Step): boolean {
+  return (
+    !hasDefaultSettings(step) ||
+    revisions.some(({ steps }) => steps.some(({ id, key }) => key === step.key && id !== step.id))
+  );
+}
+
 /** `drafts` can be saved without confirmation if and only if the result is empty. */
 export function listStepConsequences(
+  study: Study,
   revision: Revision,
   drafts: readonly StepDraft[],
 ): StepConsequence[] {
   const timeCounts = countTimesByStep(revision);
+  const hasInferredDraft = drafts.some(({ isInferred }) => isInferred);
   return getActiveSteps(revision).flatMap((step) => {
-    const timeCount = timeCounts.get(step.id);
-    if (timeCount === undefined) return [];
+    const timeCount = timeCounts.get(step.id) ?? 0;
+    if (timeCount === 0 && !(hasInferredDraft && hasInheritableState(study, step))) return [];
     const draftIndex = drafts.findIndex(({ stepId }) => stepId === step.id);
     if (draftIndex === -1) return [{ step, timeCount }];
     return drafts[draftIndex].isInferred ? [{ step, timeCount, draftIndex }] : [];

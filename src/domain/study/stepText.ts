@@ -12,10 +12,13 @@ export function hasLineBreak(text: string): boolean {
   return LINE_BREAK.test(text);
 }
 
+export function splitLines(text: string): string[] {
+  return text.split(LINE_BREAK);
+}
+
 /** Returns one step name for each line of `text` that is not blank. */
 export function splitStepText(text: string): string[] {
-  return text
-    .split(LINE_BREAK)
+  return splitLines(text)
     .map(normalizeStepName)
     .filter((name) => name !== '');
 }

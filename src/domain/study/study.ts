@@ -1,19 +1,22 @@
+import isMatch from 'lodash/isMatch';
 import type { RecordContext } from '../commonSchemas';
 import { assertWithinLimit } from '../limits';
 import { createPagedList } from '../pagedList';
 import type { Revision, Step, Study } from './schema';
 
+const DEFAULT_STEP_SETTINGS = {
+  ratingPercent: 100,
+  isMachine: false,
+  frequency: { occurrenceCount: 1, cycleCount: 1 },
+};
+
 export function createStep(name: string, createId: () => string): Step {
   const id = createId();
-  return {
-    id,
-    key: id,
-    name,
-    deleted: false,
-    ratingPercent: 100,
-    isMachine: false,
-    frequency: { occurrenceCount: 1, cycleCount: 1 },
-  };
+  return { id, key: id, name, deleted: false, ...DEFAULT_STEP_SETTINGS };
+}
+
+export function hasDefaultSettings(step: Step): boolean {
+  return step.valueClass === undefined && isMatch(step, DEFAULT_STEP_SETTINGS);
 }
 
 export type NewStudy = Pick<Study, 'name' | 'mode' | 'unit' | 'method'> & {

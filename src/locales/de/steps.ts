@@ -19,6 +19,13 @@ export const steps: typeof english = {
     deleted: { one: '1 Zeit wird gelöscht', other: '%{count} Zeiten werden gelöscht' },
     chooseTarget: 'Zeiten von „%{name}“',
     deleteOption: 'Die Zeiten löschen',
+    untimed: {
+      title: 'Ist es derselbe Abschnitt?',
+      kept: 'Wird zu „%{target}“, mit seiner Bewertung und dem Bezug zu anderen Revisionen',
+      deleted: 'Wird entfernt',
+      chooseTarget: 'Was wird aus „%{name}“?',
+      deleteOption: 'Den Abschnitt entfernen',
+    },
     save: 'Abschnitte speichern',
     deleteAndSave: {
       one: '1 Zeit löschen und speichern',

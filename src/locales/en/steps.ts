@@ -17,6 +17,13 @@ export const steps = {
     deleted: { one: '1 time will be deleted', other: '%{count} times will be deleted' },
     chooseTarget: 'Times of “%{name}”',
     deleteOption: 'Delete the times',
+    untimed: {
+      title: 'Is it the same step?',
+      kept: 'Becomes “%{target}”, with its settings and its link to other revisions',
+      deleted: 'Will be removed',
+      chooseTarget: 'What becomes of “%{name}”?',
+      deleteOption: 'Remove the step',
+    },
     save: 'Save steps',
     deleteAndSave: { one: 'Delete 1 time and save', other: 'Delete %{count} times and save' },
   },

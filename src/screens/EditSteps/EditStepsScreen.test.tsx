@@ -8,6 +8,7 @@ import {
   pressHardwareBack,
   runAndSettle,
 } from '@test/renderApp';
+import { buildRevisedStudy } from '@test/revisedStudy';
 import { getRealCycleTime, openStudyDetail } from '@test/studyDetailHelpers';
 import { appendRareStep } from '@test/timeBuilders';
 
@@ -53,6 +54,26 @@ test('a changed line shows where its times go before saving', async () => {
   expect(screen.getByText('1 time goes to “2. Press”')).toBeVisible();
   await pressControl('Save steps');
   expect(listCells()).toEqual(['A: 1.00', 'Press: 2.00']);
+});
+
+test('names typed over each other show where the times go before saving', async () => {
+  await openEditor();
+  await enterStepText('B\nB');
+  await enterText('Steps, one per line', 'B\nA');
+  await pressControl('Save');
+  await pressControl('Save steps');
+  expect(listCells()).toEqual(['B: 1.00', 'A: 2.00']);
+});
+
+test('a replaced line in a new revision can be declared a different step', async () => {
+  await openEditor(buildRevisedStudy([[[1000, 2000]], []], { stepNames: ['A', 'B'] }));
+  await enterStepText('A\nGlue');
+  await pressControl('Save');
+  await pressControl('2. B');
+  await pressControl('Remove the step', 'radio');
+  await pressControl('Save steps');
+  await pressControl('Revisions', 'tab');
+  expect(screen.getByLabelText(/^Glue: .*Added$/)).toBeVisible();
 });
 
 test('a proposed match still needs confirmation after a switch to the list', async () => {

@@ -28,7 +28,12 @@ import { saveSteps } from '@/store/revisionActions';
 import { getStepNames } from '../NewStudy/newStudyForm';
 import { RevisionLoader } from '../StudyDetail/RevisionLoader';
 import type { RevisionProps } from '../StudyDetail/tabProps';
-import { createEditorState, createEditStepsSchema, getStepDrafts } from './editStepsForm';
+import {
+  changeEditorText,
+  createEditorState,
+  createEditStepsSchema,
+  getStepDrafts,
+} from './editStepsForm';
 import { StepReviewSheet } from './StepReviewSheet';
 
 function StepsForm({ study, revision }: RevisionProps): ReactNode {
@@ -68,7 +73,7 @@ function StepsForm({ study, revision }: RevisionProps): ReactNode {
   function submitForm(): Promise<unknown> {
     return handleSubmit(
       ({ steps: drafts }) =>
-        listStepConsequences(revision, drafts).length > 0
+        listStepConsequences(study, revision, drafts).length > 0
           ? setReviewDrafts(drafts)
           : runAction(() => saveDrafts(drafts)),
       () => editorRef.current?.scrollTo('steps'),
@@ -89,7 +94,7 @@ function StepsForm({ study, revision }: RevisionProps): ReactNode {
         rows={steps.rows}
         onRowsChange={(rows) => field.onChange({ ...steps, rows })}
         text={steps.text}
-        onTextChange={(text) => field.onChange({ ...steps, text })}
+        onTextChange={(text) => field.onChange(changeEditorText(steps, text))}
         getRowNote={({ id }) => {
           const count = timeCounts.get(id);
           return count === undefined ? undefined : t('steps.timeCount', { count });
@@ -99,6 +104,7 @@ function StepsForm({ study, revision }: RevisionProps): ReactNode {
       />
       {reviewDrafts && (
         <StepReviewSheet
+          study={study}
           revision={revision}
           drafts={reviewDrafts}
           onDraftsChange={setReviewDrafts}

@@ -14,22 +14,23 @@ import {
   type StepConsequence,
   type StepDraft,
 } from '@/domain/steps/stepEdits';
-import type { Revision } from '@/domain/study/schema';
+import { getActiveSteps } from '@/domain/study/study';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
+import type { RevisionProps } from '../StudyDetail/tabProps';
 
 const DELETE_OPTION = 'delete';
 
-type StepReviewSheetProps = {
-  revision: Revision;
+type StepReviewSheetProps = RevisionProps & {
   drafts: StepDraft[];
   onDraftsChange: (drafts: StepDraft[]) => void;
   onConfirm: () => void;
   onClose: () => void;
 };
 
-/** Shows where the times of each removed or uncertain step will go, and lets the user change it. */
+/** Shows what becomes of each removed or uncertain step, and lets the user change it. */
 export function StepReviewSheet({
+  study,
   revision,
   drafts,
   onDraftsChange,
@@ -38,7 +39,7 @@ export function StepReviewSheet({
 }: StepReviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const [selection, setSelection] = useState<StepConsequence>();
-  const consequences = listStepConsequences(revision, drafts);
+  const consequences = listStepConsequences(study, revision, drafts);
   const deletedCount = sumBy(consequences, ({ draftIndex, timeCount }) =>
     draftIndex === undefined ? timeCount : 0,
   );
@@ -48,11 +49,21 @@ export function StepReviewSheet({
     isDraftAssignable(draft) ? [{ value: draftIndex, label: describeDraft(draftIndex) }] : [],
   );
   const hasTargets = targets.length > 0;
+  const hasTimes = consequences.some(({ timeCount }) => timeCount > 0);
+  const titleKey = hasTimes ? 'steps.review.title' : 'steps.review.untimed.title';
+  const selectionNamespace = selection?.timeCount ? 'steps.review' : 'steps.review.untimed';
+
+  function describeConsequence({ timeCount: count, draftIndex }: StepConsequence): string {
+    const namespace = count > 0 ? 'steps.review' : 'steps.review.untimed';
+    return draftIndex === undefined
+      ? t(`${namespace}.deleted`, { count })
+      : t(`${namespace}.kept`, { count, target: describeDraft(draftIndex) });
+  }
 
   return (
     <>
       <Sheet
-        title={t(hasTargets ? 'steps.review.title' : 'steps.review.removeTitle')}
+        title={t(hasTargets ? titleKey : 'steps.review.removeTitle')}
         layout="fixed"
         onClose={onClose}
         footer={
@@ -77,9 +88,9 @@ export function StepReviewSheet({
             </AppText>
           }
           renderItem={({ item }) => {
-            const { step, timeCount: count, draftIndex } = item;
+            const { step, draftIndex } = item;
             const isDeleted = draftIndex === undefined;
-            const number = revision.steps.indexOf(step) + 1;
+            const number = getActiveSteps(revision).indexOf(step) + 1;
             return (
               <ListRow
                 title={t('steps.review.step', { number, name: step.name })}
@@ -88,9 +99,7 @@ export function StepReviewSheet({
                 onPress={hasTargets ? () => setSelection(item) : undefined}
               >
                 <AppText preset="caption" color={isDeleted ? 'danger' : 'textSecondary'}>
-                  {isDeleted
-                    ? t('steps.review.deleted', { count })
-                    : t('steps.review.kept', { count, target: describeDraft(draftIndex) })}
+                  {describeConsequence(item)}
                 </AppText>
               </ListRow>
             );
@@ -99,8 +108,11 @@ export function StepReviewSheet({
       </Sheet>
       {selection && (
         <OptionSheet<number | typeof DELETE_OPTION>
-          title={t('steps.review.chooseTarget', { name: selection.step.name })}
-          options={[...targets, { value: DELETE_OPTION, label: t('steps.review.deleteOption') }]}
+          title={t(`${selectionNamespace}.chooseTarget`, { name: selection.step.name })}
+          options={[
+            ...targets,
+            { value: DELETE_OPTION, label: t(`${selectionNamespace}.deleteOption`) },
+          ]}
           value={selection.draftIndex ?? DELETE_OPTION}
           onChange={(value) => {
             const draftIndex = value === DELETE_OPTION ? undefined : value;

@@ -3,31 +3,42 @@ import type { StepEditorMode } from '@/components/StepListEditor';
 import { createStepRow } from '@/components/useStepRowActions';
 import { matchStepNames } from '@/domain/steps/matchStepNames';
 import type { StepDraft } from '@/domain/steps/stepEdits';
+import { createStepLines, updateStepLines, type StepLine } from '@/domain/steps/stepLines';
 import type { Revision, StudyMode } from '@/domain/study/schema';
-import { normalizeStepName, splitStepText } from '@/domain/study/stepText';
+import { normalizeStepName } from '@/domain/study/stepText';
 import { isRareStep } from '@/domain/study/study';
 import type { Translate } from '@/locales/translate';
 import { findStepsError, type StepsDraft } from '../NewStudy/newStudyForm';
 
-/** In text mode, `rows` holds the steps as they were when the text was created from them. */
-export type EditorState = Omit<StepsDraft, 'rows'> & { rows: (StepDraft & { id: string })[] };
+export type EditorState = Omit<StepsDraft, 'rows'> & {
+  /** In text mode, the steps as they were when the text was created from them. */
+  rows: (StepDraft & { id: string })[];
+  /** The lines of `text`. */
+  lines: StepLine[];
+};
 
 export function createEditorState(
   editorMode: StepEditorMode,
   drafts: readonly StepDraft[],
 ): EditorState {
+  const names = drafts.map(({ name }) => name);
   return {
     editorMode,
     rows: drafts.map((draft) => ({ ...draft, id: draft.stepId ?? createStepRow(draft.name).id })),
-    text: drafts.map(({ name }) => name).join('\n'),
+    text: names.join('\n'),
+    lines: createStepLines(names),
   };
 }
 
-export function getStepDrafts({ editorMode, rows, text }: EditorState): StepDraft[] {
+export function changeEditorText(state: EditorState, text: string): EditorState {
+  return { ...state, text, lines: updateStepLines(state.lines, text) };
+}
+
+export function getStepDrafts({ editorMode, rows, lines }: EditorState): StepDraft[] {
   const drafts = rows
     .map(({ name, stepId, isInferred }) => ({ name: normalizeStepName(name), stepId, isInferred }))
     .filter(({ name }) => name !== '');
-  return editorMode === 'text' ? matchStepNames(drafts, splitStepText(text)) : drafts;
+  return editorMode === 'text' ? matchStepNames(drafts, lines) : drafts;
 }
 
 export function createEditStepsSchema(
