@@ -1,12 +1,7 @@
-import { useWindowDimensions } from 'react-native';
-import { SIZE, SPACING } from '@/theme/metrics';
 import { useContainerWidth } from './useContainerWidth';
-
-/** The screen's margins, and the card's border and padding. */
-const HORIZONTAL_INSET = 4 * SPACING.lg + 2;
+import { useScreenLayout } from './useScreenLayout';
 
 /** Starts from the width inside a full-width card, so that a chart draws in the first render. */
 export function useCardContentWidth(): ReturnType<typeof useContainerWidth> {
-  const screenWidth = Math.min(useWindowDimensions().width, SIZE.maxContentWidth);
-  return useContainerWidth(screenWidth - HORIZONTAL_INSET);
+  return useContainerWidth(useScreenLayout().cardContentWidth);
 }

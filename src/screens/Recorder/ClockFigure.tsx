@@ -8,10 +8,10 @@ import { UNIT_SYMBOLS } from '@/domain/numbers/units';
 import type { ClockReading } from '@/domain/recorder/recording';
 import type { Progress } from '@/domain/recorder/schema';
 import type { Unit } from '@/domain/study/schema';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ColorName } from '@/theme/colors';
 import { TEXT_STYLES } from '@/theme/textStyles';
-import { useRecorderLayout } from './layout';
 
 export const CLOCK_INTERVAL_MS = 47;
 
@@ -31,7 +31,7 @@ type ClockFigureProps = { progress: Progress; reading: ClockReading; unit: Unit;
 /** The large clock. It shrinks to stay on one line, and keeps its height. */
 export function ClockFigure({ progress, reading, unit, align }: ClockFigureProps): ReactNode {
   const { language } = useTranslation();
-  const { cardContentWidth, isCompact } = useRecorderLayout();
+  const { cardContentWidth, isCompact } = useScreenLayout();
   const text = formatDuration(reading.currentMs, unit, language);
   const [figure, suffix, suffixRatio] =
     unit === 'mmss'

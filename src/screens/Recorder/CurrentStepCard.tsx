@@ -7,11 +7,11 @@ import { RecordingStatus } from '@/components/RecordingStatus';
 import { formatDurationWithUnit } from '@/domain/numbers/formatDuration';
 import { useClockReading } from '@/hooks/useClockReading';
 import type { RecordingView } from '@/hooks/useRecordingView';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeCycle, describeStep } from '@/locales/describeProgress';
 import { SPACING } from '@/theme/metrics';
 import { CLOCK_INTERVAL_MS, ClockFigure } from './ClockFigure';
-import { useRecorderLayout } from './layout';
 import { StepTitle } from './StepTitle';
 
 /** `usualMs` is the step's value so far, or null before its first time. */
@@ -89,7 +89,7 @@ export function CurrentStepCard({ view, usualMs }: CurrentStepProps): ReactNode 
   const { recording, study, steps } = view;
   const { progress } = recording;
   // On a short screen, the step timer needs the room for its grid.
-  const isReduced = useRecorderLayout().isCompact && study.mode === 'steptimer';
+  const isReduced = useScreenLayout().isCompact && study.mode === 'steptimer';
 
   const labels = [
     progress.phase === 'ready' ? t('recorder.ready') : describeCycle(progress, study.mode, t),

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import type { KeyInput } from '@/domain/recorder/journal';
 import type { RecordingView } from '@/hooks/useRecordingView';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useCaptureStore } from '@/store/recorder/capture';
 import { sendInput } from '@/store/recorder/recorderActions';
-import { useRecorderLayout } from './layout';
 
 const NEXT_LABEL_KEYS = {
   time: 'recorder.nextStep',
@@ -51,7 +51,7 @@ const PRESS_RETENTION_OFFSET = 10_000;
 /** Mirrors the volume keys: it counts from touch-down, and holding it opens an interruption. */
 export function MainButton({ view }: { view: RecordingView }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useRecorderLayout();
+  const { isCompact } = useScreenLayout();
   const hasKeys = useCaptureStore(({ inputStatus }) => inputStatus?.keyCapture !== 'unavailable');
   const isTouchHandledRef = useRef(false);
   const isKeyDownRef = useRef(false);

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import type { RecordingView } from '@/hooks/useRecordingView';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { sendInput } from '@/store/recorder/recorderActions';
 import { SIZE, SPACING } from '@/theme/metrics';
-import { useRecorderLayout } from './layout';
 import { MainButton } from './MainButton';
 
 /** Estimates of a label's width, and of what a button adds to it: padding, border and gap. */
@@ -20,7 +20,7 @@ type RecorderControlsProps = { view: RecordingView; onOpenMenu: () => void };
 /** As the row gets narrower it drops the icons, then the labels of Undo and Stop. */
 export function RecorderControls({ view, onOpenMenu }: RecorderControlsProps): ReactNode {
   const { t } = useTranslation();
-  const { contentWidth, fontScale } = useRecorderLayout();
+  const { contentWidth, fontScale } = useScreenLayout();
   const { progress, undoStack } = view.recording;
   const controls = [
     {

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { SPACING } from '@/theme/metrics';
 import { CurrentStepCard } from './CurrentStepCard';
 import { LastTimes } from './LastTimes';
-import { useRecorderLayout, type RecorderBodyProps } from './layout';
+import type { RecorderBodyProps } from './bodyProps';
 import { StepGrid } from './StepGrid';
 import { StepStrip } from './StepStrip';
 
@@ -14,7 +15,7 @@ export function StepRecorder({
   analysis,
   notice,
 }: RecorderBodyProps): ReactNode {
-  const { isCompact } = useRecorderLayout();
+  const { isCompact } = useScreenLayout();
   const { study, steps, recording } = view;
   const { currentStepIndex } = recording.progress;
   const stepAnalysis = analysis.steps.find(({ step }) => step.id === steps[currentStepIndex].id);

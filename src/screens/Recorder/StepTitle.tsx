@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { getFilledColor } from '@/components/PhaseCard';
 import type { RecordingView } from '@/hooks/useRecordingView';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { TEXT_STYLES } from '@/theme/textStyles';
 import { fitStepName, getStepNameHeight } from './fitStepName';
-import { useRecorderLayout } from './layout';
 
 const COMPACT_SIZE_RATIO = 0.76;
 
@@ -15,7 +15,7 @@ type StepTitleProps = { view: RecordingView; isSingleLine: boolean };
 /** The current step's name, or the word for an interruption, as large as fits. */
 export function StepTitle({ view: { recording, steps }, isSingleLine }: StepTitleProps): ReactNode {
   const { t } = useTranslation();
-  const { cardContentWidth, isCompact } = useRecorderLayout();
+  const { cardContentWidth, isCompact } = useScreenLayout();
   const { progress } = recording;
   const interruptionTitle = t('recorder.interruption');
   const title =

@@ -12,7 +12,7 @@ import { describeCycle } from '@/locales/describeProgress';
 import { SPACING } from '@/theme/metrics';
 import { CLOCK_INTERVAL_MS, ClockFigure } from './ClockFigure';
 import { LapList } from './LapList';
-import type { RecorderBodyProps } from './layout';
+import type { RecorderBodyProps } from './bodyProps';
 
 function LapClock({ recording, unit }: { recording: Recording; unit: Unit }): ReactNode {
   const { t, language } = useTranslation();

@@ -5,9 +5,9 @@ import { Button } from '@/components/Button';
 import { getMarking } from '@/domain/video/markingProgress';
 import { listMarks } from '@/domain/video/marks';
 import { listSegments } from '@/domain/video/timeline';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
-import { useRecorderLayout } from '../Recorder/layout';
 import type { RevisionProps } from '../StudyDetail/tabProps';
 import { ImportState } from './ImportState';
 import { LastMarks } from './LastMarks';
@@ -55,7 +55,7 @@ export function Marker({
   const { player, playback } = usePlayback(uri, startMs, revision.video?.frameRate);
   const status = useStore(playback.store, (state) => state.status);
   const commands = useMarkCommands(address, playback);
-  const { isCompact } = useRecorderLayout();
+  const { isCompact } = useScreenLayout();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const [selectedMarkMs, setSelectedMarkMs] = useState<number>();
   const selectMark = useCallback(

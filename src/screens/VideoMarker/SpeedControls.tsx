@@ -7,11 +7,11 @@ import { formatTrimmedNumber } from '@/domain/numbers/formatNumber';
 import { FRAME_RATE_DECIMAL_COUNT } from '@/domain/video/frames';
 import { FRAME_RATE_RANGE } from '@/domain/video/schema';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RevisionAddress } from '@/store/timeActions';
 import { saveFrameRate } from '@/store/videoActions';
 import { SPACING } from '@/theme/metrics';
-import { useRecorderLayout } from '../Recorder/layout';
 import type { Playback } from './playback';
 
 const SPEEDS = [
@@ -31,7 +31,7 @@ export function SpeedControls({ address, playback }: SpeedControlsProps): ReactN
   const currentSpeed = useStore(playback.store, (state) => state.speed);
   const frameRate = useStore(playback.store, (state) => state.frameRate);
   const reportedFrameRate = useStore(playback.store, (state) => state.reportedFrameRate);
-  const { contentWidth, fontScale } = useRecorderLayout();
+  const { contentWidth, fontScale } = useScreenLayout();
   const isNarrow = contentWidth / fontScale < MIN_REGULAR_WIDTH;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const formatRate = (rate: number): string =>

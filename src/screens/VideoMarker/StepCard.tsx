@@ -11,18 +11,18 @@ import type { Unit } from '@/domain/study/schema';
 import type { Marking } from '@/domain/video/markingProgress';
 import { findSegmentAt, type Segment } from '@/domain/video/timeline';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeCycle, describeStep } from '@/locales/describeProgress';
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
-import { useRecorderLayout } from '../Recorder/layout';
 import { getTimeName } from './describeTime';
 import type { Playback } from './playback';
 
 type HeadingProps = { label: string; name: string; color?: ColorName; children?: ReactNode };
 
 function Heading({ label, name, color, children }: HeadingProps): ReactNode {
-  const { isCompact } = useRecorderLayout();
+  const { isCompact } = useScreenLayout();
   return (
     <View style={styles.heading}>
       <AppText preset="label" color={color ?? 'textSecondary'} numberOfLines={1}>
@@ -57,7 +57,7 @@ type StepCardProps = {
 export function StepCard({ playback, marking, segments, unit }: StepCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatValue, unitSymbol } = useDurationFormatter(unit);
-  const { isCompact } = useRecorderLayout();
+  const { isCompact } = useScreenLayout();
   const positionMs = useStore(playback.store, (state) => state.positionMs);
   const { steps, progress, needsStepName } = marking;
   const { phase, segmentStartedAtMs } = progress;
