@@ -1,71 +1,78 @@
-import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import clamp from 'lodash/clamp';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View, type FlatList } from 'react-native';
 import Animated, {
-  useAnimatedRef,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import type { StationBar } from '@/domain/line/stationBars';
 import { applyAlpha } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
 type ScrollingPlotProps = {
-  width: number;
-  contentWidth: number;
-  /** The position in the content that is centred at first. */
-  initialCenterX: number;
-  /** The whole content, drawn at `width`. */
+  bars: readonly StationBar[];
+  slotWidth: number;
+  visibleCount: number;
+  /** The height of the tallest column, so that the plot keeps its height while it scrolls. */
+  minHeight: number;
+  initialCenterIndex: number;
+  renderColumn: (bar: StationBar, barIndex: number) => ReactElement;
+  /** All bars, drawn at the width of the visible slots. */
   overview: ReactNode;
-  children: ReactNode;
 };
 
-/** Scrolls a wide plot above its overview, which frames the visible part and scrolls on a tap. */
+/** Scrolls a virtualised plot above its overview, which frames the visible part and scrolls on a tap. */
 export function ScrollingPlot({
-  width,
-  contentWidth,
-  initialCenterX,
+  bars,
+  slotWidth,
+  visibleCount,
+  minHeight,
+  initialCenterIndex,
+  renderColumn,
   overview,
-  children,
 }: ScrollingPlotProps): ReactNode {
   const styles = useStyles();
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const hasCenteredRef = useRef(false);
-  const scrollX = useSharedValue(0);
-  const scaleRatio = width / contentWidth;
+  const listRef = useRef<FlatList<StationBar>>(null);
+  const width = slotWidth * visibleCount;
+  const scaleRatio = visibleCount / bars.length;
+  const getFirstIndex = (centerIndex: number): number =>
+    clamp(centerIndex - Math.floor(visibleCount / 2), 0, bars.length - visibleCount);
+  const [initialIndex] = useState(getFirstIndex(initialCenterIndex));
+  const scrollX = useSharedValue(initialIndex * slotWidth);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
   const frameStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: scrollX.get() * scaleRatio }],
   }));
 
-  function scrollToCenter(centerX: number, animated: boolean): void {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, centerX - width / 2), animated });
-  }
-
-  function centerOnce(): void {
-    if (!hasCenteredRef.current) scrollToCenter(initialCenterX, false);
-    hasCenteredRef.current = true;
+  function scrollToOverviewX(overviewX: number): void {
+    const centerIndex = Math.floor((overviewX / width) * bars.length);
+    listRef.current?.scrollToOffset({ offset: getFirstIndex(centerIndex) * slotWidth });
   }
 
   return (
     <View style={{ width }}>
-      <Animated.ScrollView
-        ref={scrollViewRef}
+      <Animated.FlatList
+        ref={listRef}
         horizontal
+        data={bars}
+        keyExtractor={(bar) => bar.key}
+        renderItem={({ item, index }) => renderColumn(item, index)}
+        getItemLayout={(_, index) => ({ index, length: slotWidth, offset: index * slotWidth })}
+        initialScrollIndex={Math.min(initialIndex, bars.length - visibleCount)}
+        initialNumToRender={visibleCount}
+        windowSize={3}
+        snapToInterval={slotWidth}
         showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={16}
         onScroll={handleScroll}
-        onContentSizeChange={centerOnce}
-      >
-        {children}
-      </Animated.ScrollView>
+        contentContainerStyle={{ minHeight }}
+      />
       <View
         aria-hidden
         testID="chart-overview"
         onStartShouldSetResponder={() => true}
-        onResponderRelease={({ nativeEvent }) =>
-          scrollToCenter(nativeEvent.locationX / scaleRatio, true)
-        }
+        onResponderRelease={({ nativeEvent }) => scrollToOverviewX(nativeEvent.locationX)}
         style={styles.overview}
       >
         {overview}

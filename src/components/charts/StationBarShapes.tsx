@@ -1,13 +1,21 @@
-import { memo, type ReactNode } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import Svg, { Path, type SvgProps } from 'react-native-svg';
+import type { StationBar } from '@/domain/line/stationBars';
 import { useTheme } from '@/theme/useTheme';
 import { getSegmentPaint, type ChartColorMode, type SegmentPaint } from './stationChartColors';
-import type { Rectangle, StationChartLayout } from './stationChartLayout';
+import type { BarLayout, ChartScale, Rectangle } from './stationChartLayout';
 
 const CORNER_RADIUS = 3;
 /** Leaves room for the stroke of a line at the top or the bottom of the plot. */
 export const PLOT_BLEED = 1;
 export const TAKT_STROKE = { strokeWidth: 1.5, strokeDasharray: '5 4' };
+
+/** On a phone `Svg` truncates a fractional size, which would shrink the drawing. */
+export function getPlotViewport(plotWidth: number, plotHeight: number): SvgProps {
+  const width = Math.ceil(plotWidth);
+  const height = Math.ceil(plotHeight) + 2 * PLOT_BLEED;
+  return { width, height, viewBox: `0 ${-PLOT_BLEED} ${width} ${height}` };
+}
 
 function createRectanglePath({ x, y, width, height }: Rectangle): string {
   const radius = Math.min(CORNER_RADIUS, width / 4, height / 2);
@@ -24,39 +32,53 @@ function createRectanglePath({ x, y, width, height }: Rectangle): string {
 }
 
 type StationBarShapesProps = {
-  layout: StationChartLayout;
+  bar: StationBar;
+  barLayout: BarLayout;
+  scale: ChartScale;
+  /** The slot's position in the chart, which joins its part of the takt line to its neighbours'. */
+  slotX: number;
+  slotWidth: number;
   colorMode: ChartColorMode;
 };
 
-/** Draws one path per colour, so the number of native views is independent of the step count. */
-export const StationBarShapes = memo(function StationBarShapes({
-  layout,
+/**
+ * One slot of the plot: its grid lines, its bar and its part of the takt line. It draws one path
+ * per colour, so the number of native views is independent of the step count.
+ */
+export function StationBarShapes({
+  bar,
+  barLayout,
+  scale,
+  slotX,
+  slotWidth,
   colorMode,
 }: StationBarShapesProps): ReactNode {
   const { colors } = useTheme();
   const shapesByFill = new Map<string, SegmentPaint & { path: string }>();
-  for (const { bar, segments } of layout.bars) {
-    for (const segmentLayout of segments) {
-      const { segment, segmentIndex } = segmentLayout;
-      const paint = getSegmentPaint(bar, segment, segmentIndex, colorMode, colors);
-      const path = createRectanglePath(segmentLayout);
-      const shape = shapesByFill.get(paint.fill);
-      if (shape) shape.path += path;
-      else shapesByFill.set(paint.fill, { ...paint, path });
-    }
+  for (const segmentLayout of barLayout.segments) {
+    const { segment, segmentIndex } = segmentLayout;
+    const paint = getSegmentPaint(bar, segment, segmentIndex, colorMode, colors);
+    const path = createRectanglePath(segmentLayout);
+    const shape = shapesByFill.get(paint.fill);
+    if (shape) shape.path += path;
+    else shapesByFill.set(paint.fill, { ...paint, path });
   }
 
-  const { width, ticks, taktY } = layout;
-  const height = layout.height + 2 * PLOT_BLEED;
+  const { ticks, taktY } = scale;
   return (
-    <Svg width={width} height={height} viewBox={`0 ${-PLOT_BLEED} ${width} ${height}`}>
-      <Path d={ticks.map(({ y }) => `M0 ${y}H${width}`).join('')} stroke={colors.divider} />
+    <Svg {...getPlotViewport(slotWidth, scale.height)}>
+      <Path d={ticks.map(({ y }) => `M0 ${y}H${slotWidth}`).join('')} stroke={colors.divider} />
       {Array.from(shapesByFill.values(), ({ fill, stroke, path }) => (
         <Path key={fill} d={path} fill={fill} stroke={stroke} strokeDasharray="3 2" />
       ))}
       {taktY !== undefined && (
-        <Path d={`M0 ${taktY}H${width}`} stroke={colors.textPrimary} {...TAKT_STROKE} />
+        <Path
+          d={`M0 ${taktY}H${slotWidth}`}
+          stroke={colors.textPrimary}
+          strokeDashoffset={slotX}
+          {...TAKT_STROKE}
+        />
       )}
     </Svg>
   );
-});
+}

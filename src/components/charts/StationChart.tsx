@@ -1,27 +1,30 @@
 import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { StationBar } from '@/domain/line/stationBars';
 import { formatDuration } from '@/domain/numbers/formatDuration';
 import { MS_PER_UNIT } from '@/domain/numbers/units';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { SPACING } from '@/theme/metrics';
+import { TEXT_STYLES } from '@/theme/textStyles';
 import { AppText } from '../AppText';
+import { MiniatureBars } from './MiniatureBars';
 import { ScrollingPlot } from './ScrollingPlot';
-import { PLOT_BLEED, StationBarShapes } from './StationBarShapes';
 import { StationChartCaption } from './StationChartCaption';
 import type { ChartColorMode } from './stationChartColors';
 import { calculateChartColumns } from './stationChartColumns';
-import {
-  calculateChartScale,
-  calculateOverviewLayout,
-  calculateStationChartLayout,
-} from './stationChartLayout';
+import { calculateChartScale } from './stationChartLayout';
 import { StationChartLegend } from './StationChartLegend';
-import { MAX_LABEL_SCALE, StationColumn, type StationPressHandlers } from './StationColumn';
+import {
+  countLabelLines,
+  MAX_LABEL_SCALE,
+  StationColumn,
+  type StationPressHandlers,
+} from './StationColumn';
 
 const LABEL_HEIGHT = 17;
+const OVERVIEW_HEIGHT = 38;
 
 type StationChartProps = StationPressHandlers & {
   /** From `buildStationBars`. At least one. */
@@ -58,52 +61,43 @@ export function StationChart({
     formatDuration(bar.effectiveTimeMs, axisUnit, language);
   const longestBar = maxBy(bars, 'effectiveTimeMs') ?? bars[0];
 
-  const data = useMemo(
-    () => ({ bars, taktMs: taktMs ?? lineCycleMs, msPerUnit: MS_PER_UNIT[axisUnit] }),
-    [bars, taktMs, lineCycleMs, axisUnit],
-  );
-  const { axisWidth, slotWidth, overflow, showsAllValues, numberInterval } = calculateChartColumns({
-    width,
-    barCount: bars.length,
-    tickLength:
-      max(calculateChartScale(data).tickValues.map((tick) => formatValue(tick).length)) ?? 1,
-    valueLength: formatBarValue(longestBar).length,
-    labelScale,
-    fitsWidth,
-  });
-  const layout = useMemo(
-    () => calculateStationChartLayout(data, { slotWidth, height: plotHeight }),
-    [data, slotWidth, plotHeight],
-  );
+  const data = { bars, taktMs: taktMs ?? lineCycleMs, msPerUnit: MS_PER_UNIT[axisUnit] };
+  const scale = calculateChartScale(data, plotHeight);
+  const { axisWidth, slotWidth, visibleCount, overflow, showsAllValues, numberInterval } =
+    calculateChartColumns({
+      width,
+      barCount: bars.length,
+      tickLength: max(scale.ticks.map(({ value }) => formatValue(value).length)) ?? 1,
+      valueLength: formatBarValue(longestBar).length,
+      labelScale,
+      fitsWidth,
+    });
+  const namesHeight =
+    (max(bars.map(countLabelLines)) ?? 1) * TEXT_STYLES.micro.lineHeight * labelScale;
 
   function getNameLabel(bar: StationBar, stationNumber: number): string {
     if (overflow !== 'number') return bar.name;
     return stationNumber % numberInterval === 0 ? String(stationNumber) : '';
   }
 
-  const plot = (
-    <View style={styles.row}>
-      <View aria-hidden style={[styles.shapes, { top: labelHeight - PLOT_BLEED }]}>
-        <StationBarShapes layout={layout} colorMode={colorMode} />
-      </View>
-      {layout.bars.map((barLayout, barIndex) => (
-        <StationColumn
-          key={barLayout.bar.key}
-          layout={layout}
-          barLayout={barLayout}
-          labelHeight={labelHeight}
-          valueLabel={
-            showsAllValues || barLayout.bar.isBottleneck ? formatBarValue(barLayout.bar) : ''
-          }
-          nameLabel={getNameLabel(barLayout.bar, barIndex + 1)}
-          isNarrow={overflow === 'number'}
-          {...pressHandlers}
-        />
-      ))}
-    </View>
-  );
+  function renderColumn(bar: StationBar, barIndex: number): ReactElement {
+    return (
+      <StationColumn
+        key={bar.key}
+        bar={bar}
+        barIndex={barIndex}
+        scale={scale}
+        slotWidth={slotWidth}
+        colorMode={colorMode}
+        labelHeight={labelHeight}
+        valueLabel={showsAllValues || bar.isBottleneck ? formatBarValue(bar) : ''}
+        nameLabel={getNameLabel(bar, barIndex + 1)}
+        isNarrow={overflow === 'number'}
+        {...pressHandlers}
+      />
+    );
+  }
 
-  const plotWidth = width - axisWidth;
   return (
     <View style={[styles.chart, { width }]}>
       <StationChartCaption
@@ -116,11 +110,11 @@ export function StationChart({
         lineLabel={t(taktMs === undefined ? 'lines.chart.lineCycle' : 'lines.chart.takt', {
           time: formatTime(data.taktMs),
         })}
-        isLineOffScale={layout.taktY === undefined}
+        isLineOffScale={scale.taktY === undefined}
       />
       <View style={styles.row}>
         <View aria-hidden style={{ width: axisWidth }}>
-          {layout.ticks.map(({ value, y }) => (
+          {scale.ticks.map(({ value, y }) => (
             <AppText
               key={value}
               preset="figureMicro"
@@ -134,20 +128,24 @@ export function StationChart({
         </View>
         {overflow === 'scroll' ? (
           <ScrollingPlot
-            width={plotWidth}
-            contentWidth={layout.width}
-            initialCenterX={(bars.indexOf(longestBar) + 0.5) * slotWidth}
+            // A scroll offset is valid for one slot width only.
+            key={slotWidth}
+            bars={bars}
+            slotWidth={slotWidth}
+            visibleCount={visibleCount}
+            minHeight={labelHeight + plotHeight + SPACING.sm + namesHeight}
+            initialCenterIndex={bars.indexOf(longestBar)}
+            renderColumn={renderColumn}
             overview={
-              <StationBarShapes
-                layout={calculateOverviewLayout(data, plotWidth)}
-                colorMode="step"
+              <MiniatureBars
+                bars={bars}
+                scale={calculateChartScale(data, OVERVIEW_HEIGHT)}
+                width={width - axisWidth}
               />
             }
-          >
-            {plot}
-          </ScrollingPlot>
+          />
         ) : (
-          plot
+          bars.map(renderColumn)
         )}
       </View>
       <StationChartLegend bars={bars} colorMode={colorMode} />
@@ -158,6 +156,5 @@ export function StationChart({
 const styles = StyleSheet.create({
   chart: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  shapes: { position: 'absolute', left: 0 },
   tick: { position: 'absolute', right: SPACING.xs },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StationBar } from '@/domain/line/stationBars';
+import type { ValueClassKey } from '@/domain/study/analysis/standardTime';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
@@ -20,48 +21,49 @@ export function Swatch({ fill, stroke }: SegmentPaint): ReactNode {
   return <View style={[styles.swatch, { backgroundColor: fill }, strokeStyle]} />;
 }
 
+type LegendItem = { label: string; paint: SegmentPaint; isUsedBy: (bar: StationBar) => boolean };
+
+function hasValueClass({ segments }: StationBar, expectedClass: ValueClassKey): boolean {
+  return segments.some(
+    ({ kind, valueClass = 'unclassified' }) => kind !== 'stops' && valueClass === expectedClass,
+  );
+}
+
 type StationChartLegendProps = { bars: readonly StationBar[]; colorMode: ChartColorMode };
 
 /** Lists only the colours that occur in `bars`. */
 export function StationChartLegend({ bars, colorMode }: StationChartLegendProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const segmentClasses = new Set(
-    bars.flatMap(({ segments }) =>
-      segments.map(({ kind, valueClass = 'unclassified' }) =>
-        kind === 'stops' ? kind : valueClass,
-      ),
-    ),
-  );
 
-  const stepItems = [
+  const stepItems: LegendItem[] = [
     {
       label: t('lines.chart.work'),
       paint: getWorkPaint(false, colors),
-      isUsed: bars.some((bar) => !bar.isBottleneck),
+      isUsedBy: (bar) => !bar.isBottleneck,
     },
     {
       label: t('lines.view.bottleneck'),
       paint: getWorkPaint(true, colors),
-      isUsed: bars.some((bar) => bar.isBottleneck),
+      isUsedBy: (bar) => bar.isBottleneck,
     },
   ];
-  const valueClassItems = VALUE_CLASSES.map((valueClass) => ({
+  const valueClassItems = VALUE_CLASSES.map((valueClass): LegendItem => ({
     label: t(`lines.chart.valueClasses.${valueClass}`),
     paint: getValueClassPaint(valueClass, colors),
-    isUsed: segmentClasses.has(valueClass),
+    isUsedBy: (bar) => hasValueClass(bar, valueClass),
   }));
-  const stopItem = {
+  const stopItem: LegendItem = {
     label: t('lines.chart.stopShare'),
     paint: getStopPaint(colors),
-    isUsed: segmentClasses.has('stops'),
+    isUsedBy: (bar) => bar.segments.at(-1)?.kind === 'stops',
   };
   const items = [...(colorMode === 'step' ? stepItems : valueClassItems), stopItem];
 
   return (
     <View style={styles.legend}>
       {items
-        .filter(({ isUsed }) => isUsed)
+        .filter(({ isUsedBy }) => bars.some(isUsedBy))
         .map(({ label, paint }) => (
           <View key={label} style={styles.item}>
             <Swatch {...paint} />

@@ -6,7 +6,9 @@ import { applyAlpha } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from '../AppText';
-import type { BarLayout, StationChartLayout } from './stationChartLayout';
+import { PLOT_BLEED, StationBarShapes } from './StationBarShapes';
+import type { ChartColorMode } from './stationChartColors';
+import { calculateBarLayout, type ChartScale } from './stationChartLayout';
 
 /** Chart labels grow with the system's text size up to this factor. */
 export const MAX_LABEL_SCALE = 1.3;
@@ -16,6 +18,11 @@ export function countNameLines(name: string): number {
   return /[\s-]/.test(name) ? 2 : 1;
 }
 
+/** The lines of text under the bar. */
+export function countLabelLines({ name, parallelCount }: StationBar): number {
+  return countNameLines(name) + (parallelCount > 1 ? 1 : 0);
+}
+
 export type StationPressHandlers = {
   onPressBar?: (bar: StationBar) => void;
   /** Makes each step a control of its own. The rest of the column still calls `onPressBar`. */
@@ -23,8 +30,11 @@ export type StationPressHandlers = {
 };
 
 type StationColumnProps = StationPressHandlers & {
-  layout: StationChartLayout;
-  barLayout: BarLayout;
+  bar: StationBar;
+  barIndex: number;
+  scale: ChartScale;
+  slotWidth: number;
+  colorMode: ChartColorMode;
   /** The space above the plot, which fits one value label. */
   labelHeight: number;
   /** Each is left out when empty. */
@@ -33,10 +43,13 @@ type StationColumnProps = StationPressHandlers & {
   isNarrow: boolean;
 };
 
-/** The labels and touch areas of one bar. */
+/** One bar with its labels and touch areas. */
 export function StationColumn({
-  layout,
-  barLayout,
+  bar,
+  barIndex,
+  scale,
+  slotWidth,
+  colorMode,
   labelHeight,
   valueLabel,
   nameLabel,
@@ -46,15 +59,26 @@ export function StationColumn({
 }: StationColumnProps): ReactNode {
   const { t, formatTime } = useLineFormat();
   const styles = useStyles();
-  const { bar, y, segments } = barLayout;
-  const { taktY = Infinity, slotWidth } = layout;
+  const barLayout = calculateBarLayout(bar, scale, slotWidth);
+  const { y, segments } = barLayout;
+  const { taktY = Infinity } = scale;
   const color = bar.isBottleneck ? 'accentText' : 'textSecondary';
   const isLabelOnTaktLine = taktY < y - 2 && taktY > y - labelHeight;
   const labelStyle = [styles.label, isNarrow && styles.overflowingLabel];
   const labelProps = { color, align: 'center', maxFontSizeMultiplier: MAX_LABEL_SCALE } as const;
 
   return (
-    <View style={{ width: slotWidth }}>
+    <View style={[{ width: slotWidth }, bar.isBottleneck && styles.raised]}>
+      <View aria-hidden style={[styles.shapes, { top: labelHeight - PLOT_BLEED }]}>
+        <StationBarShapes
+          bar={bar}
+          barLayout={barLayout}
+          scale={scale}
+          slotX={barIndex * slotWidth}
+          slotWidth={slotWidth}
+          colorMode={colorMode}
+        />
+      </View>
       <Pressable
         role={onPressBar ? 'button' : undefined}
         aria-label={t(bar.isBottleneck ? 'lines.chart.bottleneckBar' : 'lines.chart.bar', {
@@ -64,7 +88,7 @@ export function StationColumn({
         onPress={onPressBar && (() => onPressBar(bar))}
         style={({ pressed }) => [styles.column, pressed && onPressBar && styles.pressed]}
       >
-        <View style={{ height: labelHeight + layout.height + SPACING.sm, paddingTop: y }}>
+        <View style={{ height: labelHeight + scale.height + SPACING.sm, paddingTop: y }}>
           <View style={labelStyle}>
             <AppText
               {...labelProps}
@@ -118,6 +142,9 @@ export function StationColumn({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  // The bottleneck's value can overlap its neighbours' parts of the takt line.
+  raised: { zIndex: 1 },
+  shapes: { position: 'absolute', left: 0 },
   column: { flexGrow: 1, borderRadius: RADIUS.small },
   pressed: { backgroundColor: colors.fill },
   label: { alignItems: 'center' },

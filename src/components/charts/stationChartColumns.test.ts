@@ -13,6 +13,12 @@ describe('calculateChartColumns', () => {
     expect(slotWidth).toBeGreaterThanOrEqual(48);
   });
 
+  it.each([254, 324, 614])('shows only whole bars of a scrolling chart %d wide', (width) => {
+    const { axisWidth, slotWidth } = calculateChartColumns({ ...PHONE_CHART, width, barCount: 40 });
+    const slotCount = (width - axisWidth) / slotWidth;
+    expect(slotCount).toBeCloseTo(Math.round(slotCount));
+  });
+
   it('numbers 40 stations that must fit the width', () => {
     const columns = calculateChartColumns({ ...PHONE_CHART, barCount: 40, fitsWidth: true });
     expect(columns).toMatchObject({ overflow: 'number', showsAllValues: false });

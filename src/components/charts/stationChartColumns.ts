@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 const DIGIT_WIDTH = 6.7;
 const LABEL_MARGIN = 6;
 const MIN_NAMED_SLOT_WIDTH = 46;
@@ -17,6 +19,8 @@ type ColumnInput = {
 type ChartColumns = {
   axisWidth: number;
   slotWidth: number;
+  /** These slots fill the plot exactly, so that a scrolled chart can rest without a cut label. */
+  visibleCount: number;
   /** How the chart copes with more bars than fit with their names. */
   overflow: 'none' | 'scroll' | 'number';
   showsAllValues: boolean;
@@ -29,14 +33,20 @@ export function calculateChartColumns(input: ColumnInput): ChartColumns {
   const getLabelWidth = (length: number): number =>
     length * DIGIT_WIDTH * labelScale + LABEL_MARGIN;
   const axisWidth = getLabelWidth(tickLength);
-  const fittingWidth = (width - axisWidth) / barCount;
+  const plotWidth = width - axisWidth;
   const namedWidth = Math.max(MIN_NAMED_SLOT_WIDTH * labelScale, getLabelWidth(valueLength));
   const crowdedOverflow = fitsWidth ? 'number' : 'scroll';
-  const overflow = fittingWidth < namedWidth ? crowdedOverflow : 'none';
-  const slotWidth = overflow === 'scroll' ? namedWidth + SCROLLING_EXTRA_WIDTH : fittingWidth;
+  const maxNamedCount = Math.max(1, Math.floor(plotWidth / namedWidth));
+  const overflow = barCount > maxNamedCount ? crowdedOverflow : 'none';
+  const visibleCount =
+    overflow === 'scroll'
+      ? clamp(Math.round(plotWidth / (namedWidth + SCROLLING_EXTRA_WIDTH)), 1, maxNamedCount)
+      : barCount;
+  const slotWidth = plotWidth / visibleCount;
   return {
     axisWidth,
     slotWidth,
+    visibleCount,
     overflow,
     showsAllValues: slotWidth >= getLabelWidth(valueLength),
     numberInterval: slotWidth < getLabelWidth(2) ? 5 : 1,

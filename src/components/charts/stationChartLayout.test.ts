@@ -1,4 +1,4 @@
-import { calculateStationChartLayout } from './stationChartLayout';
+import { calculateBarLayout, calculateChartScale } from './stationChartLayout';
 
 function buildBar(...durationsS) {
   const segments = durationsS.map((durationS) => ({ kind: 'step', durationMs: durationS * 1000 }));
@@ -7,11 +7,11 @@ function buildBar(...durationsS) {
 }
 
 function calculateLayout(bars, taktS, msPerUnit = 1000) {
-  const size = { slotWidth: 50, height: 200 };
-  return calculateStationChartLayout({ bars, taktMs: taktS * 1000, msPerUnit }, size);
+  const scale = calculateChartScale({ bars, taktMs: taktS * 1000, msPerUnit }, 200);
+  return { ...scale, bars: bars.map((bar) => calculateBarLayout(bar, scale, 50)) };
 }
 
-describe('calculateStationChartLayout', () => {
+describe('the layout of a station chart', () => {
   it('makes bar heights proportional to the effective time, with the takt at the top', () => {
     const layout = calculateLayout([buildBar(10, 15), buildBar(40)], 50);
     expect(layout.bars.map(({ height }) => height)).toEqual([100, 160]);

@@ -3,32 +3,34 @@ import range from 'lodash/range';
 import type { BarSegment, StationBar } from '@/domain/line/stationBars';
 
 const MAX_BAR_WIDTH = 72;
-const BAR_WIDTH_RATIO = 0.76;
+export const BAR_WIDTH_RATIO = 0.76;
 const SEGMENT_GAP = 2;
-const OVERVIEW_HEIGHT = 38;
 const MAX_TICK_INTERVAL_COUNT = 5;
 /** A takt beyond this multiple of the tallest bar would flatten the bars, so it is off scale. */
 const MAX_TAKT_RATIO = 2.5;
 
 export type Rectangle = { x: number; y: number; width: number; height: number };
 
-export type SegmentLayout = Rectangle & { segment: BarSegment; segmentIndex: number };
+type SegmentLayout = Rectangle & { segment: BarSegment; segmentIndex: number };
 
-export type BarLayout = Rectangle & { bar: StationBar; segments: SegmentLayout[] };
+/** `x` is relative to the bar's own slot. */
+export type BarLayout = Rectangle & { segments: SegmentLayout[] };
 
-/** Coordinates are relative to the plot area, whose baseline is at `y = height`. */
-export type StationChartLayout = {
-  width: number;
+/** Each `y` is relative to the plot area, whose baseline is at `y = height`. */
+export type ChartScale = {
   height: number;
-  slotWidth: number;
-  bars: BarLayout[];
+  pixelsPerMs: number;
   /** `value` is in the display unit. */
   ticks: { value: number; y: number }[];
   /** Undefined if the takt is off scale. */
   taktY: number | undefined;
 };
 
-type ChartData = { bars: readonly StationBar[]; taktMs: number; msPerUnit: number };
+type ChartData = {
+  bars: readonly Pick<StationBar, 'effectiveTimeMs'>[];
+  taktMs: number;
+  msPerUnit: number;
+};
 
 /** The smallest of 1, 2 or 5 times a power of ten that needs few enough ticks. */
 export function chooseTickInterval(maxValue: number): number {
@@ -48,50 +50,31 @@ function stackSegments(segments: readonly BarSegment[], bar: Rectangle, pixelsPe
   });
 }
 
-export function calculateChartScale({ bars, taktMs, msPerUnit }: ChartData): {
-  maxMs: number;
-  tickValues: number[];
-} {
+export function calculateChartScale(
+  { bars, taktMs, msPerUnit }: ChartData,
+  height: number,
+): ChartScale {
   const tallestBarMs = maxBy(bars, 'effectiveTimeMs')?.effectiveTimeMs || taktMs;
   const isTaktOnScale = taktMs <= tallestBarMs * MAX_TAKT_RATIO;
   const maxMs = isTaktOnScale ? Math.max(taktMs, tallestBarMs) : tallestBarMs;
-  const tickInterval = chooseTickInterval(maxMs / msPerUnit);
-  const tickCount = Math.floor(maxMs / (tickInterval * msPerUnit)) + 1;
-  return { maxMs, tickValues: range(tickCount).map((tickIndex) => tickIndex * tickInterval) };
-}
-
-export function calculateStationChartLayout(
-  data: ChartData,
-  { slotWidth, height }: { slotWidth: number; height: number },
-): StationChartLayout {
-  const { bars, taktMs, msPerUnit } = data;
-  const { maxMs, tickValues } = calculateChartScale(data);
   const pixelsPerMs = height / maxMs;
   const getY = (timeMs: number): number => height - timeMs * pixelsPerMs;
-  const ticks = tickValues.map((value) => ({ value, y: getY(value * msPerUnit) }));
-
-  const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_RATIO);
-  const barLayouts = bars.map((bar, barIndex): BarLayout => {
-    const y = getY(bar.effectiveTimeMs);
-    const bounds = {
-      x: barIndex * slotWidth + (slotWidth - barWidth) / 2,
-      y,
-      width: barWidth,
-      height: height - y,
-    };
-    return { ...bounds, bar, segments: stackSegments(bar.segments, bounds, pixelsPerMs) };
+  const tickInterval = chooseTickInterval(maxMs / msPerUnit);
+  const tickCount = Math.floor(maxMs / (tickInterval * msPerUnit)) + 1;
+  const ticks = range(tickCount).map((tickIndex) => {
+    const value = tickIndex * tickInterval;
+    return { value, y: getY(value * msPerUnit) };
   });
-
-  const taktY = taktMs <= maxMs ? getY(taktMs) : undefined;
-  return { width: slotWidth * bars.length, height, slotWidth, bars: barLayouts, ticks, taktY };
+  return { height, pixelsPerMs, ticks, taktY: isTaktOnScale ? getY(taktMs) : undefined };
 }
 
-/** All bars at a small scale, without their steps and without ticks. */
-export function calculateOverviewLayout(data: ChartData, width: number): StationChartLayout {
-  const bars = data.bars.map((bar): StationBar => {
-    const { key, name, effectiveTimeMs } = bar;
-    return { ...bar, segments: [{ key, kind: 'cycle', name, durationMs: effectiveTimeMs }] };
-  });
-  const size = { slotWidth: width / bars.length, height: OVERVIEW_HEIGHT };
-  return { ...calculateStationChartLayout({ ...data, bars }, size), ticks: [] };
+export function calculateBarLayout(
+  bar: StationBar,
+  scale: ChartScale,
+  slotWidth: number,
+): BarLayout {
+  const width = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_RATIO);
+  const height = bar.effectiveTimeMs * scale.pixelsPerMs;
+  const bounds = { x: (slotWidth - width) / 2, y: scale.height - height, width, height };
+  return { ...bounds, segments: stackSegments(bar.segments, bounds, scale.pixelsPerMs) };
 }
