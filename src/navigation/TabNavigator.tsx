@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useStationTimePreload } from '@/hooks/useStationTimePreload';
 import { LinesScreen } from '@/screens/Lines/LinesScreen';
 import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { StudiesScreen } from '@/screens/Studies/StudiesScreen';
@@ -9,6 +10,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactNode {
+  useStationTimePreload();
   return (
     <Tab.Navigator
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}

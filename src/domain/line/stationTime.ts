@@ -2,8 +2,9 @@ import type { Table } from '../database';
 import { roundHalfUp } from '../numbers/rounding';
 import { MS_PER_SECOND } from '../numbers/units';
 import type { Settings } from '../settings';
+import { memoizeByRevision } from '../study/analysis/memoizeByRevision';
 import type { Revision, Study, ValueClass } from '../study/schema';
-import { summarizeRevision } from '../study/summarizeRevision';
+import { summarizeRevision, type SummaryOptions } from '../study/summarizeRevision';
 import { LINE_RANGES } from './ranges';
 import type { Line, Station } from './schema';
 
@@ -54,6 +55,40 @@ function resolveKnownTime({ id, knownCycleS, plannedSteps = [] }: TimeSource): S
   return { time: { cycleMs: convertSecondsToMs(knownCycleS), steps } };
 }
 
+const getRevisionTime = memoizeByRevision(
+  (
+    revision,
+    stationId: string,
+    timeBasis: Line['timeBasis'],
+    options: SummaryOptions,
+  ): StationTimeResult => {
+    const summary = summarizeRevision(revision, options);
+    const { realCycleMs, standardTime } = summary;
+    if (realCycleMs === null || standardTime === null) return { problem: 'noCompleteCycle' };
+
+    const isStandard = timeBasis === 'standard';
+    const perPartMs = isStandard
+      ? standardTime.timePerUnitMs
+      : realCycleMs / revision.partsPerCycle;
+    const cycleMs = roundHalfUp(perPartMs);
+    const { min: minCycleS, max: maxCycleS } = LINE_RANGES.cycleS;
+    if (cycleMs < convertSecondsToMs(minCycleS) || cycleMs > convertSecondsToMs(maxCycleS)) {
+      return { problem: 'cycleOutOfRange' };
+    }
+
+    const scaleRatio = perPartMs / (isStandard ? standardTime.basicTimeMs : realCycleMs);
+    const steps = summary.steps.map(({ step, basicTimeMs, contributionMs }) =>
+      createStationStep(
+        stationId,
+        step.key,
+        step,
+        (isStandard ? basicTimeMs : contributionMs) * scaleRatio,
+      ),
+    );
+    return { time: { cycleMs, steps } };
+  },
+);
+
 /** Reads the newest revision that has a complete cycle. `stationId` prefixes the step keys. */
 export function resolveStudyTime(
   stationId: string,
@@ -66,29 +101,10 @@ export function resolveStudyTime(
     (candidate) => summarizeRevision(candidate, options).completeCycleCount > 0,
   );
   if (!revision) return { problem: 'noCompleteCycle' };
-  const summary = summarizeRevision(revision, options);
-  const { realCycleMs, standardTime } = summary;
-  if (realCycleMs === null || standardTime === null) return { problem: 'noCompleteCycle' };
-
-  const isStandard = timeBasis === 'standard';
-  const perPartMs = isStandard ? standardTime.timePerUnitMs : realCycleMs / revision.partsPerCycle;
-  const cycleMs = roundHalfUp(perPartMs);
-  const { min: minCycleS, max: maxCycleS } = LINE_RANGES.cycleS;
-  if (cycleMs < convertSecondsToMs(minCycleS) || cycleMs > convertSecondsToMs(maxCycleS)) {
-    return { problem: 'cycleOutOfRange' };
-  }
-
-  const scaleRatio = perPartMs / (isStandard ? standardTime.basicTimeMs : realCycleMs);
-  const steps = summary.steps.map(({ step, basicTimeMs, contributionMs }) =>
-    createStationStep(
-      stationId,
-      step.key,
-      step,
-      (isStandard ? basicTimeMs : contributionMs) * scaleRatio,
-    ),
-  );
+  const result = getRevisionTime(revision, stationId, timeBasis, options);
+  if (!result.time) return result;
   const isCurrentRevision = revision.id === study.currentRevisionId;
-  return { time: { cycleMs, steps, source: { study, revision, isCurrentRevision } } };
+  return { time: { ...result.time, source: { study, revision, isCurrentRevision } } };
 }
 
 export function resolveStationTime(
