@@ -1,10 +1,12 @@
 import { buildDatabase } from '../../test/builders';
+import { launchStores } from '../../test/launchStores';
 import { buildLine } from '../../test/lineBuilders';
 import { getDatabase, updateDatabase } from './databaseStore';
 import { deleteLine } from './lineActions';
 
 describe('deleteLine', () => {
-  it("deletes the line's simulation runs and no others", () => {
+  it("deletes the line's simulation runs and no others", async () => {
+    await launchStores();
     const lines = [buildLine(), buildLine()];
     const simRuns = lines.map((line, index) => ({ id: `run-${index}`, lineId: line.id }));
     updateDatabase(() => buildDatabase({ lines, simRuns }));
