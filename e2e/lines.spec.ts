@@ -27,6 +27,16 @@ test('a dragged station keeps its new position after a restart', async ({ app, p
   await expect(handles.nth(1)).toHaveAccessibleName('Reorder Press');
 });
 
+test('the editor scrolls to an element added to a long line', async ({ app, page }) => {
+  const elements = Array.from({ length: 15 }, () => buildStation());
+  await app.launch(buildDatabase({ lines: [buildLine({ elements })] }));
+  await openEditor(app);
+  await app.pressControl('Add element');
+  await app.pressControl('Buffer', 'radio');
+  await app.pressControl('Add buffer');
+  await expect(page.getByRole('button', { name: 'Reorder Buffer' })).toBeInViewport();
+});
+
 test("a tap on a long chart's overview scrolls to those stations", async ({ app, page }) => {
   const elements = Array.from({ length: 40 }, (_, index) =>
     buildStation({ name: `Cell ${index + 1}`, knownCycleS: 20 + index }),

@@ -30,10 +30,12 @@ type ElementSheetProps = {
   line: Line;
   /** Absent for a new element. */
   element?: LineElement;
+  /** Called once a new element is stored. */
+  onAdd: () => void;
   onClose: () => void;
 };
 
-export function ElementSheet({ line, element, onClose }: ElementSheetProps): ReactNode {
+export function ElementSheet({ line, element, onAdd, onClose }: ElementSheetProps): ReactNode {
   const format = useLineFormat();
   const { t } = format;
   const studies = useDatabase((database) => database.studies);
@@ -50,8 +52,8 @@ export function ElementSheet({ line, element, onClose }: ElementSheetProps): Rea
 
   const { control, handleSubmit, formState } = useForm<ElementFormValues, unknown, LineElement>({
     resolver: (values, ...resolverArguments) => {
-      const identity = { id, defaultName: getDefaultName(values) };
-      const schema = createElementFormSchema(values, identity, format);
+      const context = { id, defaultName: getDefaultName(values), studies };
+      const schema = createElementFormSchema(values, context, format);
       return zodResolver(schema)(values, ...resolverArguments);
     },
     defaultValues: element
@@ -65,9 +67,13 @@ export function ElementSheet({ line, element, onClose }: ElementSheetProps): Rea
   });
   const isDirectTransfer = isDirectTransferForm({ type, capacity }, format);
 
-  const submitForm = handleSubmit(async (savedElement) => {
-    if (await runAction(() => saveLineElement(line.id, savedElement))) onClose();
-  });
+  function saveElement(savedElement: LineElement): void {
+    saveLineElement(line.id, savedElement);
+    if (!element) onAdd();
+    onClose();
+  }
+
+  const submitForm = handleSubmit((savedElement) => runAction(() => saveElement(savedElement)));
 
   function removeElement(removedElement: LineElement): void {
     onClose();

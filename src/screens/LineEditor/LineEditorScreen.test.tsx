@@ -43,6 +43,13 @@ describe('a station', () => {
     expect(screen.getByText('Choose a study, or enter a known cycle time.')).toBeVisible();
   });
 
+  test('whose study no longer exists needs another one', async () => {
+    await renderEditor(buildLine({ elements: [buildStation({ studyId: 'damaged' })] }));
+    await pressControl(/^Its study no longer exists/);
+    await pressControl('Save');
+    expect(screen.getByText('Choose a study, or enter a known cycle time.')).toBeVisible();
+  });
+
   test('finds a study by search, with its cycle time', async () => {
     await startElement('Station', { studies });
     await pressControl('Choose a study');

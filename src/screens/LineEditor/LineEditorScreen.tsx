@@ -1,5 +1,5 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -12,7 +12,7 @@ import { listContentStyles, Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { assertWithinLimit } from '@/domain/limits';
 import { getStationNumber } from '@/domain/line/lineEdits';
-import type { Line } from '@/domain/line/schema';
+import type { Line, LineElement } from '@/domain/line/schema';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { useLineResolution } from '@/hooks/useLineResolution';
 import { describeShift, joinFacts } from '@/locales/lineFormat';
@@ -37,6 +37,8 @@ function LineEditor({
   const resolution = useLineResolution(line);
   const analysis = resolution.status === 'ready' ? resolution.analysis : undefined;
   const [openSheet, setOpenSheet] = useState<OpenSheet>(route.params.initialSheet);
+  const listRef = useRef<FlatList<LineElement>>(null);
+  const hasAddedElementRef = useRef(false);
   const editedElement = line.elements.find(
     ({ id }) => typeof openSheet === 'object' && id === openSheet.elementId,
   );
@@ -46,6 +48,11 @@ function LineEditor({
     (fromIndex: number, toIndex: number) => moveLineElement(lineId, fromIndex, toIndex),
     [lineId],
   );
+
+  function scrollToAddedElement(_contentWidth: number, contentHeight: number): void {
+    if (hasAddedElementRef.current) listRef.current?.scrollToOffset({ offset: contentHeight });
+    hasAddedElementRef.current = false;
+  }
 
   function startNewElement(): void {
     assertWithinLimit('elementsPerLine', line.elements.length + 1);
@@ -98,7 +105,9 @@ function LineEditor({
       }
     >
       <ReorderableList
+        ref={listRef}
         data={line.elements}
+        onContentSizeChange={scrollToAddedElement}
         keyExtractor={(element) => element.id}
         onReorder={({ from, to }) => moveElement(from, to)}
         renderItem={({ item, index }) => (
@@ -120,10 +129,17 @@ function LineEditor({
             message={t('lines.editor.emptyMessage')}
           />
         }
+        // The default window keeps a dragged row mounted; small batches fill it without a stall.
+        maxToRenderPerBatch={4}
         contentContainerStyle={listContentStyles.regular}
       />
       {(openSheet === 'newElement' || editedElement) && (
-        <ElementSheet line={line} element={editedElement} onClose={closeSheet} />
+        <ElementSheet
+          line={line}
+          element={editedElement}
+          onAdd={() => (hasAddedElementRef.current = true)}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'settings' && (
         <LineSettingsSheet

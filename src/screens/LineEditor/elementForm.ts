@@ -1,5 +1,6 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+import type { Table } from '@/domain/database';
 import { LINE_RANGES, scaleRange, type NumberRange } from '@/domain/line/ranges';
 import type { LineElement, PlannedStop } from '@/domain/line/schema';
 import { convertSecondsToMs } from '@/domain/line/stationTime';
@@ -8,6 +9,7 @@ import { formatDuration } from '@/domain/numbers/formatDuration';
 import { formatTrimmedNumber } from '@/domain/numbers/formatNumber';
 import { parseNumber } from '@/domain/numbers/parseNumber';
 import { MS_PER_SECOND, MS_PER_UNIT } from '@/domain/numbers/units';
+import type { Study } from '@/domain/study/schema';
 import { createFieldSchemas } from '@/locales/fieldSchemas';
 import type { LineFormat } from '@/locales/lineFormat';
 
@@ -87,7 +89,11 @@ export function isDirectTransferForm(
   return type === 'buffer' && result.ok && result.value === 0;
 }
 
-function createTypeFields(values: ElementFormValues, format: LineFormat): z.ZodRawShape {
+function createTypeFields(
+  values: ElementFormValues,
+  studies: Table<Study>,
+  format: LineFormat,
+): z.ZodRawShape {
   const { t, unit, language } = format;
   const schemas = createFieldSchemas(language);
   const createSecondsSchema = (rangeS: NumberRange) =>
@@ -116,21 +122,22 @@ function createTypeFields(values: ElementFormValues, format: LineFormat): z.ZodR
     };
   }
   const parallel = schemas.integer(LINE_RANGES.parallel);
+  const isStudyId = (studyId: string): boolean => Object.hasOwn(studies, studyId);
   return values.source === 'study'
-    ? { parallel, studyId: z.string().min(1, t('lines.element.studyRequired')) }
+    ? { parallel, studyId: z.string().refine(isStudyId, t('lines.element.studyRequired')) }
     : { parallel, knownCycleS: createSecondsSchema(LINE_RANGES.cycleS) };
 }
 
 /** Validates only the fields that the type and the source in `values` use. */
 export function createElementFormSchema(
   values: ElementFormValues,
-  { id, defaultName }: { id: string; defaultName: string },
+  { id, defaultName, studies }: { id: string; defaultName: string; studies: Table<Study> },
   format: LineFormat,
 ): z.ZodType<LineElement, ElementFormValues> {
   const schema: z.ZodType = z
     .object({
       name: createFieldSchemas(format.language).optionalText(LIMITS.nameLength),
-      ...createTypeFields(values, format),
+      ...createTypeFields(values, studies, format),
     })
     .transform(({ name = defaultName, ...fields }) => ({
       id,
