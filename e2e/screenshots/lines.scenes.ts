@@ -1,3 +1,4 @@
+import { SAMPLE_TEXTS } from '@/locales/sampleTexts';
 import { buildDatabase, buildStudy } from '@test/builders';
 import {
   buildBuffer,
@@ -7,6 +8,7 @@ import {
   buildStation,
   buildStop,
 } from '@test/lineBuilders';
+import { buildSampleDatabase } from '@test/sampleDatabase';
 import { test } from './scene';
 
 const LINE_NAME = 'Gear motor line';
@@ -103,8 +105,8 @@ function buildLinesDatabase() {
   });
 }
 
-async function openLine(app, t, lineName) {
-  await app.launch(buildLinesDatabase());
+async function openLine(app, t, lineName, database = buildLinesDatabase()) {
+  await app.launch(database);
   await app.pressControl(t('common.tabs.lines'), 'tab');
   await app.pressRow(lineName);
 }
@@ -170,6 +172,31 @@ test('40 stations', async ({ app, page, t, capture }) => {
   await capture('view-40-chart');
   await scrollToText(page, t('lines.view.flow'));
   await capture('view-40-flow');
+});
+
+test('200 steps', async ({ app, page, t, capture }) => {
+  const stepNames = Array.from({ length: 200 }, (_, index) => `Motion ${index + 1}`);
+  const study = buildStudy({ stepNames, cyclesMs: [stepNames.map((_, index) => 100 + index)] });
+  const elements = [1, 2].map((parallel) =>
+    buildStation({ name: `Cell ${parallel}`, studyId: study.id, parallel }),
+  );
+  const database = buildDatabase({ studies: [study], lines: [buildLine({ elements })] });
+  await openLine(app, t, LINE_NAME, database);
+  await scrollToText(page, t('lines.chart.title'));
+  await capture('view-200-steps');
+  await page.getByRole('button', { name: /^Cell 2, / }).click();
+  await capture('station-200-steps');
+});
+
+test('sample line', async ({ app, page, t, language, capture }) => {
+  await openLine(app, t, SAMPLE_TEXTS[language].lineName, buildSampleDatabase(language));
+  await capture('view-sample');
+  await scrollToText(page, t('lines.chart.title'));
+  await capture('view-sample-chart');
+  await scrollToText(page, t('lines.view.flow'));
+  await capture('view-sample-flow');
+  await app.pressControl(t('lines.editLine'));
+  await capture('editor-sample');
 });
 
 test('slow conveyor', async ({ app, t, capture }) => {

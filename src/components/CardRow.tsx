@@ -4,15 +4,25 @@ import { RADIUS } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { Divider } from './Divider';
 
-type CardRowProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
+type CardRowProps = {
+  isFirst: boolean;
+  isLast: boolean;
+  hasDivider?: boolean;
+  children: ReactNode;
+};
 
 /** One slice of a card, so that the rows of a virtualised list look like a single card. */
-export function CardRow({ isFirst, isLast, children }: CardRowProps): ReactNode {
+export function CardRow({
+  isFirst,
+  isLast,
+  hasDivider = !isLast,
+  children,
+}: CardRowProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       {children}
-      {!isLast && <Divider />}
+      {hasDivider && <Divider />}
     </View>
   );
 }

@@ -1,9 +1,11 @@
 import mapValues from 'lodash/mapValues';
 import type { Database, Table } from '../database';
 import { MS_PER_SECOND } from '../numbers/units';
+import type { Settings } from '../settings';
+import type { Study } from '../study/schema';
 import { scalePlannedSteps } from './lineEdits';
 import type { Line, LineElement, Station } from './schema';
-import { resolveStationTime } from './stationTime';
+import { resolveStationTime, resolveStudyTime } from './stationTime';
 
 function isLinkedTo(element: LineElement, studyId: string): element is Station {
   return element.type === 'station' && element.studyId === studyId;
@@ -15,6 +17,13 @@ function usesStudy(line: Line, studyId: string): boolean {
 
 export function findLinesUsingStudy(lines: Table<Line>, studyId: string): Line[] {
   return Object.values(lines).filter((line) => usesStudy(line, studyId));
+}
+
+/** False if deleting `study` would leave a station of one of `lines` without a cycle time. */
+export function hasTimeForLines(study: Study, lines: readonly Line[], settings: Settings): boolean {
+  return lines.every(
+    ({ timeBasis }) => resolveStudyTime(study.id, study, timeBasis, settings).time,
+  );
 }
 
 function convertToKnownCycle(station: Station, line: Line, database: Database): Station {

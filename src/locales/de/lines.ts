@@ -30,7 +30,9 @@ export const lines: typeof english = {
   },
   studyInUse: {
     title: { one: 'In 1 Linie verwendet', other: 'In %{count} Linien verwendet' },
-    message:
+    needsTime:
+      '%{names}. Diese Studie hat keine verwendbare Zykluszeit. Die verknüpften Stationen brauchen danach eine andere Studie oder eine bekannte Zykluszeit.',
+    keepsTime:
       '%{names}. Die verknüpften Stationen behalten ihren letzten Wert als bekannte Zykluszeit.',
   },
   notFound: {
@@ -149,8 +151,11 @@ export const lines: typeof english = {
     taktJustMissed: 'Kundentakt knapp verfehlt',
     taktMissed: 'Kundentakt um %{time} verfehlt',
     pace: 'Gibt das Tempo vor: ein Teil alle %{time}',
-    olderRevision:
-      '„%{name}“ nutzt Revision %{number}, weil die aktuelle Revision noch keinen vollständigen Zyklus hat.',
+    olderRevision: {
+      one: '„%{name}“ nutzt Revision %{number}, weil die aktuelle Revision noch keinen vollständigen Zyklus hat.',
+      other:
+        '%{count} Stationen nutzen eine frühere Revision, weil die aktuelle noch keinen vollständigen Zyklus hat: %{names}',
+    },
     enterDemand: 'Bedarf eingeben',
     flow: 'Materialfluss',
     rebalance: 'Austakten',
@@ -163,7 +168,7 @@ export const lines: typeof english = {
     balance: 'Wirkungsgrad',
     leadTime: 'Durchlaufzeit',
     takt: 'Kundentakt',
-    minimumStations: 'Stationen mindestens',
+    minimumStations: 'Mindeststationszahl',
     currentCount: '(jetzt %{number})',
   },
   chart: {
@@ -234,6 +239,7 @@ export const lines: typeof english = {
       description:
         'Der Arbeitsinhalt eines Teils geteilt durch den Kundentakt, aufgerundet. Stillstände zählen nicht. Jede parallele Maschine zählt als Station.',
       work: 'Arbeitsinhalt je Teil',
+      roundedUp: 'Aufgerundet',
     },
   },
 };

@@ -27,7 +27,9 @@ export const lines = {
   },
   studyInUse: {
     title: { one: 'Used in 1 line', other: 'Used in %{count} lines' },
-    message: '%{names}. The linked stations keep their last value as a known cycle time.',
+    needsTime:
+      '%{names}. This study has no usable cycle time, so the linked stations will need another study or a known cycle time.',
+    keepsTime: '%{names}. The linked stations keep their last value as a known cycle time.',
   },
   notFound: { title: 'This line no longer exists', message: 'Go back and choose another line.' },
   problems: {
@@ -127,8 +129,11 @@ export const lines = {
     taktJustMissed: 'Just misses the takt',
     taktMissed: 'Misses the takt by %{time}',
     pace: 'Sets the pace: one part every %{time}',
-    olderRevision:
-      '“%{name}” uses revision %{number}, because its current revision has no complete cycle yet.',
+    olderRevision: {
+      one: '“%{name}” uses revision %{number}, because its current revision has no complete cycle yet.',
+      other:
+        '%{count} stations use an earlier revision, because their current one has no complete cycle yet: %{names}',
+    },
     enterDemand: 'Enter the demand',
     flow: 'Flow',
     rebalance: 'Rebalance',
@@ -211,6 +216,7 @@ export const lines = {
       description:
         'The work on one part divided by the takt, rounded up. Stops are left out. Each parallel machine counts as a station.',
       work: 'Work on one part',
+      roundedUp: 'Rounded up',
     },
   },
 };

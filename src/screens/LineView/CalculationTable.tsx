@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Swatch } from '@/components/charts/StationChartLegend';
 import type { SegmentPaint } from '@/components/charts/stationChartColors';
@@ -15,47 +15,79 @@ export type CalculationRow = {
   paint?: SegmentPaint;
 };
 
-/** A calculation written downwards, as on paper. */
-export function CalculationTable({ rows }: { rows: readonly CalculationRow[] }): ReactNode {
+function CalculationRowView({ label, value, operator, note, paint }: CalculationRow): ReactNode {
   const styles = useStyles();
+  const isResult = operator === '=';
   return (
-    <View style={styles.table}>
-      {rows.map(({ label, value, operator, note, paint }, rowIndex) => {
-        const isResult = operator === '=';
-        return (
-          <View key={rowIndex} accessible style={[styles.row, isResult && styles.result]}>
-            <AppText preset="figure" color="textMuted" style={styles.operator}>
-              {operator}
-            </AppText>
-            {paint && <Swatch {...paint} />}
-            <View style={styles.label}>
-              <AppText
-                preset={isResult ? 'bodyStrong' : 'body'}
-                color={isResult ? 'textPrimary' : 'textSecondary'}
-                numberOfLines={2}
-              >
-                {label}
-              </AppText>
-              {note ? (
-                <AppText preset="caption" color="textMuted">
-                  {note}
-                </AppText>
-              ) : null}
-            </View>
-            <AppText preset="figure">{value}</AppText>
-          </View>
-        );
-      })}
+    <View accessible style={[styles.row, isResult && styles.result]}>
+      <AppText preset="figure" color="textMuted" style={styles.operator}>
+        {operator}
+      </AppText>
+      {paint && <Swatch {...paint} />}
+      <View style={styles.label}>
+        <AppText
+          preset={isResult ? 'bodyStrong' : 'body'}
+          color={isResult ? 'textPrimary' : 'textSecondary'}
+          numberOfLines={2}
+        >
+          {label}
+        </AppText>
+        {note ? (
+          <AppText preset="caption" color="textMuted">
+            {note}
+          </AppText>
+        ) : null}
+      </View>
+      <AppText preset="figure">{value}</AppText>
     </View>
   );
 }
 
+/** Fills a sheet of full height on a phone. */
+const INITIAL_ROW_COUNT = 16;
+
+type CalculationTableProps = { header: ReactElement; rows: readonly CalculationRow[] };
+
+/** A calculation written downwards, as on paper. It is the content of a 'fixed' sheet. */
+export function CalculationTable({ header, rows }: CalculationTableProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <FlatList
+      data={rows}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.cell,
+            index === 0 && styles.first,
+            index === rows.length - 1 && styles.last,
+          ]}
+        >
+          <CalculationRowView {...item} />
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
 const useStyles = createStylesHook(({ colors }) => ({
-  table: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.inset,
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  header: { gap: SPACING.md },
+  cell: { paddingHorizontal: SPACING.md, backgroundColor: colors.inset },
+  first: {
+    marginTop: SPACING.md,
+    paddingTop: SPACING.xs,
+    borderTopLeftRadius: RADIUS.control,
+    borderTopRightRadius: RADIUS.control,
+  },
+  last: {
+    paddingBottom: SPACING.xs,
+    borderBottomLeftRadius: RADIUS.control,
+    borderBottomRightRadius: RADIUS.control,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
   result: { borderTopWidth: 1, borderColor: colors.divider },

@@ -91,8 +91,8 @@ export function ElementDetailSheet({
     </View>
   );
 
-  return (
-    <Sheet title={element.name} onClose={onClose} footer={footer}>
+  const header = (
+    <>
       <AppText preset="caption" color="textSecondary">
         {joinFacts([
           source && t('lines.facts.study', { name: shortenName(source.study.name) }),
@@ -101,20 +101,18 @@ export function ElementDetailSheet({
           ...listElementFacts(element, format),
         ])}
       </AppText>
-      {isInFlow ? (
-        <CalculationTable
-          rows={[
-            ...listTerms(),
-            {
-              operator: '=',
-              label: t('lines.detail.effectiveTime'),
-              value: formatTime(effectiveTimeMs),
-            },
-          ]}
-        />
-      ) : (
-        <Notice message={t('lines.detail.outsideFlow')} />
-      )}
+      {!isInFlow && <Notice message={t('lines.detail.outsideFlow')} />}
+    </>
+  );
+  const resultRow: CalculationRow = {
+    operator: '=',
+    label: t('lines.detail.effectiveTime'),
+    value: formatTime(effectiveTimeMs),
+  };
+
+  return (
+    <Sheet title={element.name} layout="fixed" onClose={onClose} footer={footer}>
+      <CalculationTable header={header} rows={isInFlow ? [...listTerms(), resultRow] : []} />
     </Sheet>
   );
 }

@@ -1,21 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ChartColorMode } from '@/components/charts/stationChartColors';
 import { LineSettingsSheet } from '@/components/LineSettingsSheet';
 import { ListRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
 import { RowGroup } from '@/components/RowGroup';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
 import { useLineFormat } from '@/hooks/useLineFormat';
-import { describeShift, shortenName } from '@/locales/lineFormat';
+import { describeShift } from '@/locales/lineFormat';
 import { updateLineSettings } from '@/store/lineActions';
+import { SPACING } from '@/theme/metrics';
 import { ElementDetailSheet } from './ElementDetailSheet';
-import { FlowDiagram } from './FlowDiagram';
+import { FlowList } from './FlowList';
 import { LineFigures } from './LineFigures';
+import { OlderRevisionNotice } from './OlderRevisionNotice';
 import { StationChartCard } from './StationChartCard';
 
+type LineAnalysisViewProps = { resolvedLine: ResolvedLine; badge: ReactNode };
+
 /** The content of Line View for a line whose stations all have a time. */
-export function LineAnalysisView({ resolvedLine }: { resolvedLine: ResolvedLine }): ReactNode {
+export function LineAnalysisView({ resolvedLine, badge }: LineAnalysisViewProps): ReactNode {
   const format = useLineFormat();
   const { t } = format;
   const navigation = useNavigation();
@@ -25,19 +29,11 @@ export function LineAnalysisView({ resolvedLine }: { resolvedLine: ResolvedLine 
   const [isEditingSettings, setIsEditingSettings] = useState(false);
   const selectedIndex = line.elements.findIndex(({ id }) => id === selectedElementId);
 
-  const olderRevisionNotes = stations.flatMap(({ station, source }) =>
-    source?.isCurrentRevision === false
-      ? t('lines.view.olderRevision', {
-          name: shortenName(station.name),
-          number: source.revision.number,
-        })
-      : [],
-  );
-
-  return (
-    <>
+  const header = (
+    <View style={styles.header}>
+      {badge}
       <LineFigures resolvedLine={resolvedLine} />
-      {olderRevisionNotes.length > 0 && <Notice message={olderRevisionNotes.join('\n')} />}
+      <OlderRevisionNotice stations={stations} />
       <StationChartCard
         resolvedLine={resolvedLine}
         colorMode={colorMode}
@@ -61,7 +57,16 @@ export function LineAnalysisView({ resolvedLine }: { resolvedLine: ResolvedLine 
           onPress={() => setIsEditingSettings(true)}
         />
       </RowGroup>
-      <FlowDiagram resolvedLine={resolvedLine} onSelectElement={setSelectedElementId} />
+    </View>
+  );
+
+  return (
+    <>
+      <FlowList
+        resolvedLine={resolvedLine}
+        header={header}
+        onSelectElement={setSelectedElementId}
+      />
       {selectedIndex >= 0 && (
         <ElementDetailSheet
           resolvedLine={resolvedLine}
@@ -83,3 +88,5 @@ export function LineAnalysisView({ resolvedLine }: { resolvedLine: ResolvedLine 
     </>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.md } });

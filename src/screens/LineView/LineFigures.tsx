@@ -82,12 +82,17 @@ export function LineFigures({ resolvedLine }: { resolvedLine: ResolvedLine }): R
         />
       )}
       {explanation && (
-        <Sheet title={explanation.title} onClose={() => setExplanation(undefined)}>
-          <AppText color="textSecondary">{explanation.description}</AppText>
+        <Sheet title={explanation.title} layout="fixed" onClose={() => setExplanation(undefined)}>
           <CalculationTable
+            header={<AppText color="textSecondary">{explanation.description}</AppText>}
             rows={[
               ...explanation.terms,
-              { operator: '=', label: explanation.title, value: explanation.result },
+              {
+                operator: '=',
+                label: explanation.title,
+                value: explanation.result,
+                note: explanation.resultNote,
+              },
             ]}
           />
         </Sheet>

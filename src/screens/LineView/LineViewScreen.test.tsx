@@ -24,7 +24,7 @@ describe('the calculation', () => {
   test.each([
     [/^Output/, ['3600.00 s', '40.00 s', '90']],
     [/^Balance/, ['22.50 s', '92.50 s', '3 stations × 40.00 s', '120.00 s', '77.1 %']],
-    [/^Lead time/, ['115.00 s', '20 places × 40.00 s', '800.00 s', '915.00 s']],
+    [/^Lead time/, ['115.00 s', '20 places × 40.00 s', '800.00 s', '915.00 s', '15.3 min']],
     [/^Takt/, ['28800.00 s', '640', '45.00 s']],
     [/^Minimum stations/, ['115.00 s', '45.00 s', '3']],
   ])("of %s shows this line's numbers", async (figureName, expectedTexts) => {
@@ -99,11 +99,22 @@ describe('a linked station', () => {
     expect(screen.getByLabelText('Line cycle: 20.00 s')).toBeVisible();
   });
 
+  const emptyRevision = { ...buildStudy().revisions[0], number: 2 };
+  const revisedStudy = {
+    ...study,
+    revisions: [...study.revisions, emptyRevision],
+    currentRevisionId: emptyRevision.id,
+  };
+
   test('says when it uses an older revision', async () => {
-    const revision = { ...buildStudy().revisions[0], number: 2 };
-    const revisions = [...study.revisions, revision];
-    await renderLinkedLine({ ...study, revisions, currentRevisionId: revision.id });
+    await renderLinkedLine(revisedStudy);
     expect(screen.getByText(/“Press” uses revision 1/)).toBeVisible();
+  });
+
+  test('shares one sentence with the others that use an older revision', async () => {
+    const elements = ['Press', 'Weld'].map((name) => buildStation({ name, studyId: study.id }));
+    await renderLineView(buildLine({ elements }), { studies: [revisedStudy] });
+    expect(screen.getByText(/^2 stations use .*: Press \(Rev. 1\), Weld/)).toBeVisible();
   });
 
   test('without a complete cycle is named instead of the figures', async () => {
@@ -111,6 +122,15 @@ describe('a linked station', () => {
     expect(screen.getByRole('button', { name: 'Press' })).toHaveTextContent(/no complete cycle/);
     expect(screen.queryByLabelText(/^Output/)).toBeNull();
   });
+});
+
+test('the chart of 100 stations mounts the bars around its bottleneck only', async () => {
+  const elements = Array.from({ length: 100 }, (_, index) =>
+    buildStation({ name: `Cell ${index + 1}`, knownCycleS: index === 59 ? 40 : 30 }),
+  );
+  await renderLineView(buildLine({ elements }));
+  expect(screen.getByLabelText('Cell 60, 40.00 s, bottleneck')).toBeVisible();
+  expect(screen.queryByLabelText('Cell 100, 30.00 s')).toBeNull();
 });
 
 test('the value class legend lists only classes that occur', async () => {

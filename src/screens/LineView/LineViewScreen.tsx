@@ -19,11 +19,13 @@ function LineView({ line }: { line: Line }): ReactNode {
   const lineId = line.id;
   const resolution = useLineResolution(line);
   const isReady = resolution.status === 'ready';
+  const badge = line.isSample && <Badge label={t('common.sample')} />;
 
   return (
     <Screen
       title={line.name}
       isTitleUserText
+      layout={isReady ? 'fixed' : 'scroll'}
       actions={
         <>
           <LineExportButton resolution={resolution} />
@@ -45,11 +47,13 @@ function LineView({ line }: { line: Line }): ReactNode {
         )
       }
     >
-      {line.isSample && <Badge label={t('common.sample')} />}
       {isReady ? (
-        <LineAnalysisView resolvedLine={resolution} />
+        <LineAnalysisView resolvedLine={resolution} badge={badge} />
       ) : (
-        <LineProblemState lineId={lineId} problem={resolution} />
+        <>
+          {badge}
+          <LineProblemState lineId={lineId} problem={resolution} />
+        </>
       )}
     </Screen>
   );

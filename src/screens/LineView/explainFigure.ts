@@ -3,7 +3,7 @@ import type { TaktAnalysis } from '@/domain/line/takt';
 import { calculateWorkingTimeMs } from '@/domain/line/workingTime';
 import { formatPercent } from '@/domain/numbers/formatNumber';
 import { MS_PER_HOUR } from '@/domain/numbers/units';
-import { shortenName, type LineFormat } from '@/locales/lineFormat';
+import { formatLongLeadTime, shortenName, type LineFormat } from '@/locales/lineFormat';
 import type { CalculationRow } from './CalculationTable';
 import { listEffectiveTimeTerms } from './elementCalculation';
 
@@ -13,6 +13,7 @@ export type Explanation = {
   description: string;
   terms: CalculationRow[];
   result: string;
+  resultNote?: string;
 };
 
 export function explainLineCycle(resolvedLine: ResolvedLine, format: LineFormat): Explanation {
@@ -94,8 +95,9 @@ function listQueueRows(
 }
 
 export function explainLeadTime(resolvedLine: ResolvedLine, format: LineFormat): Explanation {
-  const { t, formatTime } = format;
+  const { t, language, formatTime } = format;
   const { leadTimeTerms, leadTimeMs } = resolvedLine.analysis;
+  const longLeadTime = formatLongLeadTime(leadTimeMs, language);
   const { stationMs, handlingMs, transportMs } = leadTimeTerms;
   const transferRows = [
     { label: t('lines.explanations.leadTime.handling'), timeMs: handlingMs },
@@ -116,6 +118,7 @@ export function explainLeadTime(resolvedLine: ResolvedLine, format: LineFormat):
       ...listQueueRows(resolvedLine, format),
     ],
     result: formatTime(leadTimeMs),
+    resultNote: longLeadTime && `${longLeadTime.value}\u00A0${longLeadTime.unit}`,
   };
 }
 
@@ -154,5 +157,6 @@ export function explainMinimumStations(
       { operator: '÷', label: t('lines.figures.takt'), value: formatTime(taktMs) },
     ],
     result: String(minimumStationCount),
+    resultNote: t('lines.explanations.minimumStations.roundedUp'),
   };
 }

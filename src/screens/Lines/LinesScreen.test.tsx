@@ -67,8 +67,8 @@ test.each([
 });
 
 describe('deleting a linked study', () => {
-  async function requestStudyDeletion() {
-    const study = buildStudy({ cyclesMs: [[10_000, 20_000, 6_000]] });
+  async function requestStudyDeletion(cyclesMs = [[10_000, 20_000, 6_000]]) {
+    const study = buildStudy({ cyclesMs });
     const line = buildLine({ elements: [buildStation({ studyId: study.id })] });
     const app = await renderApp({ database: buildDatabase({ studies: [study], lines: [line] }) });
     await pressControl('More for Press bearing');
@@ -79,6 +79,11 @@ describe('deleting a linked study', () => {
   test('names the line', async () => {
     await requestStudyDeletion();
     expect(screen.getByText(/^Gear motor line\. The linked stations keep/)).toBeVisible();
+  });
+
+  test('without a complete cycle promises no last value', async () => {
+    await requestStudyDeletion([[10_000, null, null]]);
+    expect(screen.getByText(/^Gear motor line\. This study has no usable/)).toBeVisible();
   });
 
   test('keeps the last value, also after a restart', async () => {

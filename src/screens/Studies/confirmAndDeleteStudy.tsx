@@ -3,20 +3,24 @@ import { requestConfirmation } from '@/components/confirmation';
 import { Notice } from '@/components/Notice';
 import { runAction } from '@/components/runAction';
 import { showToast } from '@/components/toast';
-import { findLinesUsingStudy } from '@/domain/line/studyLinks';
+import { findLinesUsingStudy, hasTimeForLines } from '@/domain/line/studyLinks';
 import type { Study } from '@/domain/study/schema';
+import { shortenName } from '@/locales/lineFormat';
 import type { Translate } from '@/locales/translate';
 import { getDatabase } from '@/store/databaseStore';
 import { deleteStudy } from '@/store/studyActions';
 
 function createLineUsageNotice(study: Study, t: Translate): ReactNode {
-  const lines = findLinesUsingStudy(getDatabase().lines, study.id);
+  const database = getDatabase();
+  const lines = findLinesUsingStudy(database.lines, study.id);
   if (lines.length === 0) return undefined;
+  const outcome = hasTimeForLines(study, lines, database.settings) ? 'keepsTime' : 'needsTime';
+  const names = lines.map(({ name }) => shortenName(name)).join(', ');
   return (
     <Notice
       tone="warning"
       title={t('lines.studyInUse.title', { count: lines.length })}
-      message={t('lines.studyInUse.message', { names: lines.map(({ name }) => name).join(', ') })}
+      message={t(`lines.studyInUse.${outcome}`, { names })}
     />
   );
 }
