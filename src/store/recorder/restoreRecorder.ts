@@ -26,9 +26,14 @@ export type InitialScreen = { name: 'Recorder' | 'StudyDetail'; studyId: string 
 let subscriptions: { remove: () => void }[] = [];
 let releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
+/** Input waits in the journal until the next `restoreRecorder`. */
+export function unsubscribeFromInput(): void {
+  subscriptions.forEach((subscription) => subscription.remove());
+  subscriptions = [];
+}
+
 function subscribeToInput(): void {
   const { device, recorderInput } = getServices();
-  subscriptions.forEach((subscription) => subscription.remove());
   subscriptions = [
     recorderInput.addListener('onJournalAppend', () => {
       syncJournal({ isLive: true }).catch(reportInputFailure);
