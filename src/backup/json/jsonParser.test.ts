@@ -25,6 +25,11 @@ test('any object parses as with JSON.parse, however its text is split', () => {
   );
 });
 
+test.each([1, 2, 3, 4, 5])('escapes survive pieces of %i characters', (pieceLength) => {
+  const value = { rows: ['\\', '"', '\\"]', '\\\\', '"",', ''] };
+  expect(parseInPieces(JSON.stringify(value), pieceLength)).toEqual(value);
+});
+
 test.each(['', '[]', '7', '{"a":[1,2', '{"a":[1}}', '{"a":[1 2]}', '{"a":[1]}x', '{"a":["]}'])(
   'the text %j throws',
   (text) => {

@@ -32,17 +32,30 @@ export function createJsonParser(): JsonParser {
     items.forEach((item) => array.push(item));
   }
 
+  /** Returns the index of the closing quote, or `text.length` if the string continues after it. */
+  function skipString(text: string, startIndex: number): number {
+    let fromIndex = isEscaped ? startIndex + 1 : startIndex;
+    for (;;) {
+      const quoteIndex = text.indexOf('"', fromIndex);
+      const endIndex = quoteIndex < 0 ? text.length : quoteIndex;
+      isEscaped = false;
+      for (let index = endIndex - 1; index >= fromIndex && text[index] === '\\'; index -= 1) {
+        isEscaped = !isEscaped;
+      }
+      isInString = quoteIndex < 0;
+      if (isInString || !isEscaped) return endIndex;
+      fromIndex = quoteIndex + 1;
+    }
+  }
+
   function pushText(text: string): void {
+    if (text === '') return;
     let startIndex = 0;
     let lastSeparatorIndex = -1;
-    for (let index = 0; index < text.length; index += 1) {
+    for (let index = isInString ? skipString(text, 0) + 1 : 0; index < text.length; index += 1) {
       const character = text[index];
-      if (isInString) {
-        if (isEscaped) isEscaped = false;
-        else if (character === '"') isInString = false;
-        else if (character === '\\') isEscaped = true;
-      } else if (character === '"') {
-        isInString = true;
+      if (character === '"') {
+        index = skipString(text, index + 1);
       } else if (character === ',') {
         if (depth === MEMBER_DEPTH) lastSeparatorIndex = index;
       } else if (character === '{' || character === '[') {
