@@ -18,7 +18,7 @@ import {
 import { ensureSpaceFor } from './freeSpace';
 import { createRecordContext, getServices } from './services';
 import { updateSettings } from './settingsActions';
-import { isFileUsed, lockVideoFiles } from './videoFiles';
+import { getFileName, isFileUsed, lockVideoFiles } from './videoFiles';
 
 export type SpaceUsage = { recordBytes: number; videoBytes: number; exportBytes: number };
 
@@ -40,7 +40,7 @@ async function listVideoSources(generation: Generation): Promise<VideoSource[]> 
     .map(({ path, sizeBytes }) => ({
       path,
       sizeBytes,
-      fileName: path.slice(path.lastIndexOf('/') + 1),
+      fileName: getFileName(path),
       openReader: () => files.openReader(path),
     }));
   const currentFirst = sortBy(

@@ -127,6 +127,14 @@ test('a damaged study comes back as damaged records, with its video', async () =
   expect(await restoreOnOtherDevice(services.sharing.sharedFiles[0].bytes)).toEqual(expectedData);
 });
 
+test("a restore on the same device keeps one copy of a damaged record's video", async () => {
+  const damagedRecords = [{ key: 'revisions/a/b', text: `{"video":{"fileName":"${VIDEO_NAME}"` }];
+  const videos = { [VIDEO_NAME]: strToU8('frames') };
+  const { archive } = await createBackup({ damagedRecords, videos });
+  await restoreArchive(archive);
+  expect(Object.keys((await readStoredData()).videos)).toEqual([VIDEO_NAME]);
+});
+
 describe('a backup that was unzipped and zipped again', () => {
   const renameEntries = (archive, rename) => mapKeys(unzipSync(archive), (_, path) => rename(path));
   const editText = (edit) => (archive) =>

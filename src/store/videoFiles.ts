@@ -13,11 +13,15 @@ import { getServices } from './services';
 let lockCount = 0;
 let unsubscribe: (() => void) | undefined;
 
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
 export function isFileUsed(
   path: string,
   { generationId, database, damagedRecords }: Generation,
 ): boolean {
-  const fileName = path.slice(path.lastIndexOf('/') + 1);
+  const fileName = getFileName(path);
   return (
     damagedRecords.some(({ text }) => text.includes(fileName)) ||
     (path === getVideoPath(generationId, fileName) &&
@@ -29,8 +33,13 @@ export function isFileUsed(
 function listUnusedPaths(paths: readonly string[], generation: Generation): string[] {
   const pathsByDirectory = groupBy(paths, (path) => path.split('/', 2).join('/'));
   return Object.entries(pathsByDirectory).flatMap(([directory, filePaths]) => {
-    const unusedPaths = filePaths.filter((path) => !isFileUsed(path, generation));
     const isObsolete = directory !== getVideoDirectory(generation.generationId);
+    // A restore gives the video of a damaged record a new copy, which replaces the old one.
+    const isReplaced = (path: string): boolean =>
+      isObsolete && paths.includes(getVideoPath(generation.generationId, getFileName(path)));
+    const unusedPaths = filePaths.filter(
+      (path) => isReplaced(path) || !isFileUsed(path, generation),
+    );
     return isObsolete && unusedPaths.length === filePaths.length ? [directory] : unusedPaths;
   });
 }

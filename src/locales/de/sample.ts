@@ -5,7 +5,6 @@ export const sample: typeof english = {
   load: 'Beispiellinie laden',
   loadHint: 'Eine Getriebemotor-Montage mit fünf Studien zum Ausprobieren',
   open: 'Beispiellinie öffnen',
-  loaded: 'Beispiellinie und Studien hinzugefügt',
   delete: 'Beispieldaten löschen',
   deleteTitle: 'Beispieldaten löschen?',
   deleteMessage:

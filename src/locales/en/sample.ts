@@ -3,7 +3,6 @@ export const sample = {
   load: 'Load sample line',
   loadHint: 'A gear motor assembly line with five studies to explore',
   open: 'Open sample line',
-  loaded: 'Sample line and studies added',
   delete: 'Delete sample data',
   deleteTitle: 'Delete the sample data?',
   deleteMessage:

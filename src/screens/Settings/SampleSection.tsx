@@ -19,11 +19,9 @@ export function SampleSection(): ReactNode {
   const isComplete = useDatabase(isSampleComplete);
 
   async function openSample(): Promise<void> {
-    if (!isComplete) {
-      if (!(await runAction(loadSample))) return;
-      showToast({ message: t('sample.loaded'), tone: 'success' });
+    if (isComplete || (await runAction(loadSample))) {
+      navigation.navigate('LineView', { lineId: SAMPLE_LINE_ID });
     }
-    navigation.navigate('LineView', { lineId: SAMPLE_LINE_ID });
   }
 
   async function confirmAndDeleteSample(): Promise<void> {

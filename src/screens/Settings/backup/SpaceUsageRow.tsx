@@ -40,7 +40,7 @@ export function SpaceUsageRow(): ReactNode {
     <ListRow
       icon="hard-drive"
       title={t('backup.space.title')}
-      subtitle={parts.length > 1 ? parts.join(' · ') : undefined}
+      subtitle={parts.length > 1 ? parts.join('\n') : undefined}
       trailing={
         <Figure value={usage ? formatByteSize(sum(Object.values(usage)), language) : null} />
       }
