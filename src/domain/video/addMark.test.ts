@@ -112,4 +112,14 @@ describe('after an edit in Study Detail', () => {
     const revision = addMarks(applyStepDrafts(marked, drafts, createTestId), 3000);
     expect(describeTimes(revision)).toEqual(['1 A 1000', '1 C 2000']);
   });
+
+  test.each([
+    ['B', [0, 1000], ['1 C 500']],
+    ['C', [0, 1000, 2000], ['1 B 1000', '2 A 500']],
+  ])('the time of a removed running step %s fills no earlier gap', (stepName, marks, expected) => {
+    const edited = editEntry(buildVideoRevision({ marks }), 0, { deleted: true });
+    const drafts = createStepDrafts(edited).filter(({ name }) => name !== stepName);
+    const revision = addMarks(applyStepDrafts(edited, drafts, createTestId), marks.at(-1) + 500);
+    expect(describeTimes(revision)).toEqual(expected);
+  });
 });

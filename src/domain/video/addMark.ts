@@ -46,13 +46,18 @@ export function addMark(source: Revision, command: MarkCommand, createId: () => 
     (result, { cycleIndex: index, ...entry }) => appendTime(result, index, entry, createId),
     revision,
   );
+  // Naming ends on reaching a step that was added in Edit Steps, which Undo must not remove.
+  const { namingCycleIndex } = source.video?.cursor ?? {};
+  const endsNaming =
+    cycleIndex === namingCycleIndex && currentStepIndex > progress.currentStepIndex;
+  const keptNamingCycleIndex = endsNaming ? undefined : namingCycleIndex;
   return updateVideo(markedRevision, {
     cursor: {
       stepId: stepIds[currentStepIndex],
       cycleIndex,
       startMs: stepStartedAtMs,
       interruptedAtMs: phase === 'interrupted' ? atMs : undefined,
-      namingCycleIndex: newStepName ? cycleIndex : source.video?.cursor?.namingCycleIndex,
+      namingCycleIndex: newStepName ? cycleIndex : keptNamingCycleIndex,
     },
   });
 }

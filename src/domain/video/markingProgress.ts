@@ -6,7 +6,7 @@ import type { Progress } from '../recorder/schema';
 import { memoizeByRevision } from '../study/analysis/memoizeByRevision';
 import { findCycle, getNextCycleIndex } from '../study/appendTime';
 import type { Revision, Step } from '../study/schema';
-import { isMarkedEntry, listMarkedEntries } from './marks';
+import { isMarkedEntry, listMarkedEntries, type MarkedEntry } from './marks';
 import type { Cursor } from './schema';
 
 export type Marking = {
@@ -16,6 +16,17 @@ export type Marking = {
   /** True if the next mark of a step has to name the step that follows it, or close the cycle. */
   needsStepName: boolean;
 };
+
+/** If the cursor's step is gone, the step after the cycle's finished ones. Undefined if none is. */
+function findRunningStep(
+  steps: readonly Step[],
+  cursor: Cursor,
+  cycleEntries: readonly MarkedEntry[],
+): Step | undefined {
+  const isFinished = ({ id }: Step): boolean =>
+    cycleEntries.some(({ stepId, endMs }) => stepId === id && endMs <= cursor.startMs);
+  return steps.find(({ id }) => id === cursor.stepId) ?? steps[steps.findLastIndex(isFinished) + 1];
+}
 
 /**
  * The step and the cycle of the next time. Edits since the last mark can have removed the cursor's
@@ -30,12 +41,13 @@ function resolveCell(
   const entries = cycle
     ? getAllItems(revision.timeEntries).filter(({ cycleId }) => cycleId === cycle.id)
     : [];
-  const isCellFree = (step: Step): boolean =>
-    !entries.some(
-      ({ stepId, kind, deleted }) => stepId === step.id && kind !== 'special' && !deleted,
-    );
-  const step = steps.find(({ id }) => id === cursor.stepId) ?? steps.find(isCellFree) ?? steps[0];
-  const continuesCycle = !cycle?.deleted && entries.some(isMarkedEntry) && isCellFree(step);
+  const markedEntries = entries.filter(isMarkedEntry);
+  const step = findRunningStep(steps, cursor, markedEntries);
+  if (!step) return { currentStepIndex: 0, cycleIndex: getNextCycleIndex(revision) };
+  const isCellFilled = entries.some(
+    ({ stepId, kind, deleted }) => stepId === step.id && kind !== 'special' && !deleted,
+  );
+  const continuesCycle = !cycle?.deleted && markedEntries.length > 0 && !isCellFilled;
   return {
     currentStepIndex: steps.indexOf(step),
     cycleIndex: continuesCycle ? cursor.cycleIndex : getNextCycleIndex(revision),

@@ -1,5 +1,6 @@
 import { createTestId } from '@test/builders';
 import { addMarks, buildVideoRevision, describeTimes, interruptAt } from '@test/videoBuilders';
+import { applyStepDrafts, createStepDrafts } from '../steps/stepEdits';
 import { addTypedCycle } from '../times/timeEdits';
 import { undoMark } from './undoMark';
 
@@ -33,4 +34,11 @@ test('a time that was typed after the last mark stays', () => {
   const times = [{ stepId: marked.steps[0].id, durationMs: 777 }];
   const revision = undoMark(addTypedCycle(marked, 'video', times, createTestId));
   expect(describeTimes(revision)).toEqual(['1 A 1000', '3 A 777']);
+});
+
+test('a step that was added in Edit Steps during the naming stays', () => {
+  const named = buildVideoRevision({ stepNames: [], marks: [nameStep(0, 'Clamp')] });
+  const drafts = [...createStepDrafts(named), { name: 'Test' }];
+  const { steps } = undoMark(addMarks(applyStepDrafts(named, drafts, createTestId), 1000));
+  expect(steps.map(({ name }) => name)).toEqual(['Clamp', 'Test']);
 });
