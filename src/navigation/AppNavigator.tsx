@@ -67,7 +67,12 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
           <Stack.Screen name="Rebalance" component={RebalanceScreen} />
           <Stack.Screen name="Simulation" component={SimulationScreen} />
           <Stack.Screen name="StudyDetail" component={StudyDetailScreen} />
-          <Stack.Screen name="VideoMarker" component={VideoMarkerScreen} />
+          <Stack.Screen
+            name="VideoMarker"
+            component={VideoMarkerScreen}
+            // From iOS 26, a swipe anywhere goes back, which competes with the scrubber.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="EditSteps" component={EditStepsScreen} />
           <Stack.Screen name="Interruptions" component={InterruptionsScreen} />
           <Stack.Screen

@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import {
   getDisplayedPositionMs,
   getFrameIndex,
@@ -25,19 +26,23 @@ test('10,000 frame steps forward and back at 29.97 fps return to the same frame'
   expect(stepRepeatedly(farthestMs, -1, 10_000)).toBe(startMs);
 });
 
-test.each([23.976, 25, 29.97, 59.94, 240, 480])(
-  'at %d fps a seek lands in its own frame even if the player truncates it to milliseconds',
-  (frameRate) => {
-    const grid = { frameRate, durationMs: 3_600_000 };
-    const missedPositionsMs = Array.from({ length: 20_000 }, (_, index) =>
-      getFramePositionMs(index, grid),
-    ).filter((positionMs) => {
-      const truncatedTimeS = Math.trunc(getSeekTimeS(positionMs, frameRate) * 1000) / 1000;
-      return getDisplayedPositionMs(truncatedTimeS, grid) !== positionMs;
-    });
-    expect(missedPositionsMs).toEqual([]);
-  },
-);
+describe.each([
+  ['containingFrame', Math.floor],
+  ['nextFrame', Math.ceil],
+])('in a player that shows the %s', (rounding, roundFrameIndex) => {
+  test.each([23.976, 25, 29.97, 59.94, 240, 480])(
+    'a seek at %d fps shows its own frame even if it is truncated to milliseconds',
+    (frameRate) => {
+      const grid = { frameRate, durationMs: 3_600_000 };
+      const missedFrameIndices = range(20_000).filter((frameIndex) => {
+        const seekTimeS = getSeekTimeS(getFramePositionMs(frameIndex, grid), frameRate, rounding);
+        const truncatedTimeS = Math.trunc(seekTimeS * 1000) / 1000;
+        return roundFrameIndex(truncatedTimeS * frameRate) !== frameIndex;
+      });
+      expect(missedFrameIndices).toEqual([]);
+    },
+  );
+});
 
 test('stepping stops at the first and the last frame', () => {
   const grid = { frameRate: 25, durationMs: 10_000 };

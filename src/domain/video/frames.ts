@@ -33,9 +33,17 @@ export function offsetPosition(positionMs: number, frameCount: number, grid: Fra
   return getFramePositionMs(getFrameIndex(positionMs, grid.frameRate) + frameCount, grid);
 }
 
-/** The middle of the frame, which a player's own rounding cannot move into a neighbouring frame. */
-export function getSeekTimeS(positionMs: number, frameRate: number): number {
-  return (getFrameIndex(positionMs, frameRate) + 0.5) / frameRate;
+/** The frame that a player shows after a seek: the one at that time, or the first from it on. */
+export type SeekRounding = 'containingFrame' | 'nextFrame';
+
+/** Half a frame from either boundary, so that a player's own rounding reaches no other frame. */
+export function getSeekTimeS(
+  positionMs: number,
+  frameRate: number,
+  rounding: SeekRounding,
+): number {
+  const offsetFrameCount = rounding === 'nextFrame' ? -0.5 : 0.5;
+  return Math.max(0, getFrameIndex(positionMs, frameRate) + offsetFrameCount) / frameRate;
 }
 
 /** The position of the frame that a player shows at `playbackTimeS`. */

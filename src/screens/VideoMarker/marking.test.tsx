@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { getVideoPlayer } from '@test/fakes/videoPlayer';
 import { enterText, getCurrentRoute, navigateTo, pressControl } from '@test/renderApp';
 import { describeTimes } from '@test/videoBuilders';
@@ -108,7 +109,7 @@ test('after a restart, marking continues at the last mark', async () => {
   await navigateTo('VideoMarker', { studyId: study.id });
   await loadVideo();
   expectFrame(50);
-  expect(getVideoPlayer().currentTime).toBeCloseTo(2.02);
+  expect(getVideoPlayer().currentTime).toBeCloseTo(Platform.select({ android: 1.98, ios: 2.02 }));
   expect(screen.getByText('Cycle 1 · Step 2 of 3')).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { getVideoPlayer } from '@test/fakes/videoPlayer';
 import { installFakeTimers } from '@test/recorderControls';
 import { enterText, navigateTo, pressControl, runAndSettle } from '@test/renderApp';
@@ -39,6 +40,17 @@ test('changing the frame rate alters no stored time', async () => {
   await openMarker({ marks: [40, 2080, 5120] });
   await enterFrameRate('60');
   expect(describeTimes(readRevision())).toEqual(['1 A 2040', '1 B 3040']);
+});
+
+test('a seek aims before the frame on Android and into it on iOS', async () => {
+  await openMarker({ marks: [1000] });
+  expect(getVideoPlayer().currentTime).toBe(Platform.select({ android: 0.98, ios: 1.02 }));
+});
+
+test('the scrubber moves in thousandths of the video', async () => {
+  await openMarker();
+  fireEvent(screen.getByLabelText('Position in the video'), 'valueChange', 502);
+  expect(screen.getByText('00:30.120 · frame 753')).toBeVisible();
 });
 
 test('a speed applies at once during playback', async () => {

@@ -1,4 +1,5 @@
 import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
+import { Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { MS_PER_SECOND } from '@/domain/numbers/units';
 import {
@@ -8,9 +9,12 @@ import {
   normalizeFrameRate,
   offsetPosition,
   type FrameGrid,
+  type SeekRounding,
 } from '@/domain/video/frames';
 
 const TIME_UPDATE_INTERVAL_S = 0.1;
+/** ExoPlayer decodes, but does not render, every frame that starts before the seek time. */
+const SEEK_ROUNDING: SeekRounding = Platform.OS === 'android' ? 'nextFrame' : 'containingFrame';
 
 export type PlaybackState = FrameGrid & {
   status: 'loading' | 'ready' | 'error';
@@ -62,7 +66,7 @@ export function createPlayback(player: VideoPlayer, initialPositionMs: number): 
       player.pause();
       player.timeUpdateEventInterval = 0;
     }
-    player.currentTime = getSeekTimeS(positionMs, frameRate);
+    player.currentTime = getSeekTimeS(positionMs, frameRate, SEEK_ROUNDING);
   }
 
   function pause(): void {
