@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { buildDatabase, buildStudy } from '@test/builders';
 import { buildVideoStudy, interruptAt } from '@test/videoBuilders';
 import { chooseFile, LANDSCAPE_VIDEO, PORTRAIT_VIDEO } from '../videoControls';
@@ -57,6 +58,21 @@ test('naming the steps of a portrait video', async ({ app, page, t, capture }) =
   await capture('portrait-enlarged');
   await app.pressControl(t('video.markStep'));
   await capture('naming');
+});
+
+test('a slow copy', async ({ app, page, t, capture }) => {
+  await openStudy({ app }, buildStudy({ name: 'Leak test', mode: 'video', stepNames }));
+  // The first chunk outlasts a time slice, and the second is never written.
+  await page.evaluate(() => {
+    let writeCount = 0;
+    FileSystemWritableFileStream.prototype.write = () =>
+      new Promise((resolve) => writeCount++ === 0 && setTimeout(resolve, 50));
+  });
+  const buffer = Buffer.concat([readFileSync(LANDSCAPE_VIDEO), Buffer.alloc(5_000_000)]);
+  const openMarker = () => app.pressControl(t('studyDetail.actions.startMarking'));
+  await chooseFile(page, openMarker, { name: 'long.mp4', mimeType: 'video/mp4', buffer });
+  await page.getByRole('progressbar', { name: t('video.import.copying') }).waitFor();
+  await capture('copying');
 });
 
 test('import states', async ({ app, page, t, capture }) => {

@@ -1,7 +1,7 @@
 import { rejectWrite } from '@test/fakes/memoryStorage';
 import { buildVideoStudy } from '@test/videoBuilders';
 import { createServicesWithVideos, listStoredVideos } from '@test/videoStorage';
-import { flushDatabase } from './databaseStore';
+import { flushDatabase, getDatabase } from './databaseStore';
 import { launchApp } from './launch';
 import { deleteRevision, startRevision } from './revisionActions';
 import { deleteStudy } from './studyActions';
@@ -74,6 +74,19 @@ describe('at launch', () => {
     await launchApp(services);
     expect(await listStoredVideos(services)).toEqual(['clip.mp4']);
     expect(await services.files.listFiles('videos/previous')).toEqual([]);
+  });
+
+  test('the video of a study with an unreadable header is kept', async () => {
+    const study = buildVideoStudy();
+    const { services } = await createServicesWithVideos([study]);
+    const { values } = services.storage;
+    values.set(
+      [...values.keys()].find((key) => key.endsWith(`/studies/${study.id}`)),
+      '{',
+    );
+    await launchApp(services);
+    expect(getDatabase().studies).toEqual({});
+    expect(await listStoredVideos(services)).toEqual(['clip.mp4']);
   });
 
   test('a video that a damaged record names is kept', async () => {

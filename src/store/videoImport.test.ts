@@ -7,8 +7,8 @@ import { launchApp } from './launch';
 import { getVideoUri } from './videoActions';
 import { importVideo } from './videoImport';
 
-async function launchWithMarkedVideo() {
-  const study = buildVideoStudy({ marks: [0, 30_000] });
+async function launchWithVideo(options) {
+  const study = buildVideoStudy({ marks: [0, 30_000], ...options });
   const { services } = await createServicesWithVideos([study]);
   await launchApp(services);
   return {
@@ -26,7 +26,7 @@ async function expectNoChange(app) {
 }
 
 test('the stored copy of a video of several chunks equals the picked file', async () => {
-  const app = await launchWithMarkedVideo();
+  const app = await launchWithVideo();
   const bytes = randomBytes(5_000_001);
   app.videoPicker.selectVideo({ bytes });
   expect(await app.startImport()).toBe('imported');
@@ -35,7 +35,7 @@ test('the stored copy of a video of several chunks equals the picked file', asyn
 });
 
 test('the replaced video and the picker’s copy are removed', async () => {
-  const app = await launchWithMarkedVideo();
+  const app = await launchWithVideo();
   app.videoPicker.selectVideo();
   await app.startImport();
   expect(await listStoredVideos(app)).toEqual([app.readRevision().video.fileName]);
@@ -43,7 +43,7 @@ test('the replaced video and the picker’s copy are removed', async () => {
 });
 
 test('times and the running step survive a replacement', async () => {
-  const app = await launchWithMarkedVideo();
+  const app = await launchWithVideo();
   app.videoPicker.selectVideo();
   await app.startImport();
   expect(describeTimes(app.readRevision())).toEqual(['1 A 30000']);
@@ -51,18 +51,39 @@ test('times and the running step survive a replacement', async () => {
 });
 
 test.each([
+  [50, [0, 30_000]],
+  [undefined, []],
+])(
+  'after a replacement the entered frame rate is %p if the marks are %j',
+  async (expectedRate, marks) => {
+    const app = await launchWithVideo({ marks, video: { frameRate: 50 } });
+    app.videoPicker.selectVideo();
+    await app.startImport();
+    expect(app.readRevision().video.frameRate).toBe(expectedRate);
+  },
+);
+
+test('kept exports make room for a video', async () => {
+  const app = await launchWithVideo();
+  app.files.setBytes(`exports/${Date.now()}_1/backup.zip`, new Uint8Array(1_000));
+  app.videoPicker.selectVideo({ bytes: new Uint8Array(500) });
+  app.files.freeSpaceBytes = 20_000_000;
+  expect(await app.startImport()).toBe('imported');
+});
+
+test.each([
   ['unplayable', { durationMs: 0 }],
   ['unplayable', { width: 0, height: 0 }],
   ['tooShort', { durationMs: 29_000 }],
 ])('the outcome is %s for %j, and nothing changes', async (expectedOutcome, fields) => {
-  const app = await launchWithMarkedVideo();
+  const app = await launchWithVideo();
   app.videoPicker.selectVideo(fields);
   expect(await app.startImport()).toBe(expectedOutcome);
   await expectNoChange(app);
 });
 
 test('a video that would fill the disk is refused', async () => {
-  const app = await launchWithMarkedVideo();
+  const app = await launchWithVideo();
   app.videoPicker.selectVideo();
   app.files.freeSpaceBytes = 1_000_000;
   expect(await app.startImport()).toBe('noSpace');
@@ -70,7 +91,7 @@ test('a video that would fill the disk is refused', async () => {
 });
 
 test('a disk that fills up during the copy leaves no partial file', async () => {
-  const app = await launchWithMarkedVideo();
+  const app = await launchWithVideo();
   app.videoPicker.selectVideo({ bytes: new Uint8Array(5_000_000) });
   const { openWriter } = app.files;
   app.files.openWriter = (path) => {
@@ -82,7 +103,7 @@ test('a disk that fills up during the copy leaves no partial file', async () => 
 });
 
 test('a cancelled copy leaves no partial file', async () => {
-  const app = await launchWithMarkedVideo();
+  const app = await launchWithVideo();
   app.videoPicker.selectVideo();
   await expect(app.startImport({ signal: AbortSignal.abort() })).rejects.toThrow(
     TaskCancelledError,

@@ -5,7 +5,7 @@ import { getVideoPath } from '@/domain/video/paths';
 import type { FileReader } from '@/services/files';
 import type { PickedVideo, VideoPickResult } from '@/services/videoPicker';
 import { getDatabase, useDatabaseStore } from './databaseStore';
-import { hasSpaceFor } from './freeSpace';
+import { ensureSpaceFor, hasSpaceFor, InsufficientSpaceError } from './freeSpace';
 import { getServices } from './services';
 import { updateRevision } from './studyUpdates';
 import type { RevisionAddress } from './timeActions';
@@ -43,14 +43,15 @@ async function storeVideo(
   const path = getVideoPath(useDatabaseStore.getState().generationId, fileName);
   const reader = await files.openPickedReader(uri);
   try {
-    if (!(await hasSpaceFor(reader.sizeBytes))) return 'noSpace';
+    await ensureSpaceFor(reader.sizeBytes);
     await copyFile(reader, path, options);
   } finally {
     await reader.close();
   }
+  // Without marks this can be another recording, to which the entered frame rate does not apply.
   updateRevision(studyId, revisionId, (revision) => ({
     ...revision,
-    video: { ...revision.video, fileName, aspectRatio: width / height },
+    video: { ...(marksMs.length > 0 && revision.video), fileName, aspectRatio: width / height },
   }));
   return 'imported';
 }
@@ -66,6 +67,7 @@ async function pickAndStoreVideo(
     if (result.status !== 'picked') return result.status;
     return await storeVideo(address, result.video, options);
   } catch (error) {
+    if (error instanceof InsufficientSpaceError) return 'noSpace';
     // The picker's own copy can fill the disk too, and no platform has an error code for that.
     if (error instanceof TaskCancelledError || (await hasSpaceFor(0))) throw error;
     return 'noSpace';

@@ -32,3 +32,14 @@ test('a file without video metadata is unplayable', async () => {
   launchImageLibraryAsync.mockRejectedValue({ code: 'ERR_FAILED_TO_EXTRACT_VIDEO_METADATA' });
   expect(await expoVideoPicker.pickVideo()).toEqual({ status: 'unplayable' });
 });
+
+test('a file that Android cannot parse is unplayable', async () => {
+  const message = 'java.lang.RuntimeException: setDataSource failed: status = 0x80000000';
+  launchImageLibraryAsync.mockRejectedValue(new Error(message));
+  expect(await expoVideoPicker.pickVideo()).toEqual({ status: 'unplayable' });
+});
+
+test('any other failure is passed on', async () => {
+  launchImageLibraryAsync.mockRejectedValue(new Error('No activity'));
+  await expect(expoVideoPicker.pickVideo()).rejects.toThrow('No activity');
+});

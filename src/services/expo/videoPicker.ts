@@ -13,6 +13,14 @@ const UNPLAYABLE_ERROR_CODES: readonly unknown[] = [
   'ERR_FAILED_TO_READ_VIDEO_SIZE',
 ];
 
+/** For a file that is no media at all, Android passes on `MediaMetadataRetriever`'s uncoded error. */
+function isUnplayableError(error: unknown): boolean {
+  return (
+    UNPLAYABLE_ERROR_CODES.includes(get(error, 'code')) ||
+    String(error).includes('setDataSource failed')
+  );
+}
+
 /** The iOS picker runs outside the app and needs none. Android 13 and later grant it unasked. */
 async function requestPermission(): Promise<boolean> {
   return Platform.OS !== 'android' || (await requestMediaLibraryPermissionsAsync()).granted;
@@ -36,7 +44,7 @@ export const expoVideoPicker: VideoPicker = {
     try {
       return await launchPicker();
     } catch (error) {
-      if (UNPLAYABLE_ERROR_CODES.includes(get(error, 'code'))) return { status: 'unplayable' };
+      if (isUnplayableError(error)) return { status: 'unplayable' };
       throw error;
     }
   },
