@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createTestId } from '@test/builders';
 import { addMarks, buildVideoRevision, editEntry, interruptAt } from '@test/videoBuilders';
 import { getAllItems } from '../pagedList';
