@@ -25,6 +25,7 @@ test('study', async ({ app, page, t, capture }) => {
     FileSystemFileHandle.prototype.createWritable = () => Promise.reject(new Error('ENOSPC'));
     navigator.storage.estimate = async () => ({ quota: 0, usage: 0 });
   });
+  await app.pressControl(t('reports.sheet.exportStudy'));
   await app.pressControl(t('reports.sheet.formats.csv'));
   await capture('no-space');
 });

@@ -10,6 +10,8 @@ export const LIMITS = {
   failuresPerRun: 100,
   parallelMachines: 100,
   capacity: 10_000,
+  /** Keeps a report's HTML under 15 MiB, above which Android's web view does not load it. */
+  pagesPerReport: 1_000,
 } as const;
 
 export type LimitName = keyof typeof LIMITS;

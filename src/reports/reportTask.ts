@@ -1,7 +1,9 @@
 import { createTaskScheduler, type TaskOptions } from '@/domain/task';
 
 export type ReportTask = {
-  /** Maps in time slices. Each item advances the progress by `workPerItem`. */
+  /** The next `totalWork` moves the progress from where it stands to `endRatio`. */
+  startPhase: (totalWork: number, endRatio: number) => void;
+  /** Maps in time slices. Each item completes `workPerItem` of the phase. */
   mapItems: <Item, Result>(
     items: readonly Item[],
     mapItem: (item: Item, index: number) => Result,
@@ -11,24 +13,27 @@ export type ReportTask = {
   yieldToEventLoop: () => Promise<void>;
 };
 
-/** Building the rows is this share of an export; packing or printing them is the rest. */
-const BUILD_PROGRESS_RATIO = 0.8;
-
-/** Work is counted in times: `totalWork` is the number of times in the export. */
-export function createReportTask(totalWork: number, options?: TaskOptions): ReportTask {
+export function createReportTask(options?: TaskOptions): ReportTask {
   const scheduler = createTaskScheduler(options);
-  let completedWork = 0;
-  const yieldToEventLoop = (): Promise<void> =>
-    scheduler.yieldToEventLoop(
-      BUILD_PROGRESS_RATIO * Math.min(1, completedWork / Math.max(1, totalWork)),
-    );
+  let phase = { startRatio: 0, endRatio: 0, totalWork: 0, completedWork: 0 };
+
+  function getProgressRatio(): number {
+    const { startRatio, endRatio, totalWork, completedWork } = phase;
+    const phaseRatio = Math.min(1, completedWork / Math.max(1, totalWork));
+    return startRatio + (endRatio - startRatio) * phaseRatio;
+  }
+
+  const yieldToEventLoop = (): Promise<void> => scheduler.yieldToEventLoop(getProgressRatio());
   return {
     yieldToEventLoop,
+    startPhase(totalWork, endRatio) {
+      phase = { startRatio: getProgressRatio(), endRatio, totalWork, completedWork: 0 };
+    },
     async mapItems(items, mapItem, workPerItem) {
       const results = [];
       for (let index = 0; index < items.length; index += 1) {
         results.push(mapItem(items[index], index));
-        completedWork += workPerItem;
+        phase.completedWork += workPerItem;
         if (scheduler.shouldYield()) await yieldToEventLoop();
       }
       return results;

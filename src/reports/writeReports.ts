@@ -11,7 +11,7 @@ import type { ReportContext } from './model/reportContext';
 import { buildStudyReport } from './model/studyReport';
 import { buildLineHtml, buildStudyHtml } from './pdf/documents';
 import type { ChartImage } from './pdf/lineChapter';
-import { createReportTask } from './reportTask';
+import { createReportTask, type ReportTask } from './reportTask';
 import { buildLineWorkbook, buildStudyWorkbook } from './workbook/workbooks';
 
 export type StudyFormat = 'pdf' | 'xlsx' | 'csv';
@@ -23,6 +23,20 @@ type ReportJob = TaskOptions & {
   context: ReportContext;
   services: Pick<Services, 'files' | 'printing'>;
 };
+
+/** The share of an export that reads the times. Writing the cells or printing is the rest. */
+const BUILD_PROGRESS_RATIOS: Record<StudyFormat, number> = { pdf: 0.8, xlsx: 0.15, csv: 0.95 };
+
+async function startTask(
+  timeCount: number,
+  format: StudyFormat,
+  options: TaskOptions,
+): Promise<ReportTask> {
+  const task = createReportTask(options);
+  task.startPhase(timeCount, BUILD_PROGRESS_RATIOS[format]);
+  await task.yieldToEventLoop();
+  return task;
+}
 
 async function writeChunks(
   chunks: readonly Uint8Array[],
@@ -45,8 +59,7 @@ export async function writeStudyReport(
 ): Promise<void> {
   const { path, context } = job;
   const { files, printing } = job.services;
-  const task = createReportTask(revision.timeEntries.itemCount, job);
-  await task.yieldToEventLoop();
+  const task = await startTask(revision.timeEntries.itemCount, format, job);
   const report = buildStudyReport(study, revision, context);
   if (format === 'pdf') {
     const html = await buildStudyHtml(report, await printing.loadFonts(), context, task);
@@ -56,11 +69,13 @@ export async function writeStudyReport(
     const buildFile = format === 'csv' ? buildStudyCsv : buildStudyWorkbook;
     await writeChunks(await buildFile(report, context, task), path, files);
   }
+  // Throws if the export was cancelled during its last, indivisible step.
+  await task.yieldToEventLoop();
 }
 
 export async function writeLineReport(
   resolvedLine: ResolvedLine,
-  latestRun: SimRun | undefined,
+  run: SimRun | undefined,
   format: LineFormat,
   job: ReportJob,
 ): Promise<void> {
@@ -70,9 +85,8 @@ export async function writeLineReport(
     listLinkedRevisions(resolvedLine),
     ({ revision }) => revision.timeEntries.itemCount,
   );
-  const task = createReportTask(timeCount, job);
-  await task.yieldToEventLoop();
-  const report = await buildLineReport(resolvedLine, latestRun, context, task);
+  const task = await startTask(timeCount, format.extension, job);
+  const report = await buildLineReport(resolvedLine, run, context, task);
   if (format.extension === 'pdf') {
     const assets = { fonts: await printing.loadFonts(), chartImage: format.chartImage };
     const html = await buildLineHtml(report, assets, context, task);
@@ -81,4 +95,6 @@ export async function writeLineReport(
   } else {
     await writeChunks(await buildLineWorkbook(report, context, task), path, files);
   }
+  // Throws if the export was cancelled during its last, indivisible step.
+  await task.yieldToEventLoop();
 }

@@ -3,6 +3,7 @@ import { buildDatabase, buildStudy } from '@test/builders';
 import { buildBufferedLine, buildLine } from '@test/lineBuilders';
 import { pressControl, renderApp, runAndSettle } from '@test/renderApp';
 import { waitForSharedFile } from '@test/sharedFiles';
+import { buildSimRun } from '@test/simulationBuilders';
 
 async function openStudySheet() {
   const study = buildStudy({ cyclesMs: [[1_000, 2_000, 3_000]] });
@@ -12,9 +13,9 @@ async function openStudySheet() {
   return services;
 }
 
-function openSimulation(line) {
+function openSimulation(line, simRuns = []) {
   return renderApp({
-    database: buildDatabase({ lines: [line] }),
+    database: buildDatabase({ lines: [line], simRuns }),
     route: ['Simulation', { lineId: line.id }],
   });
 }
@@ -58,7 +59,25 @@ test.each(['Cancel', 'Close'])('after %s nothing is shared', async (label) => {
   const finishPrinting = await startPendingExport(services);
   await pressControl(label);
   await finishPrinting();
+  await waitFor(() => expect(services.device.keepAwakeCount).toBe(0));
   expect(services.sharing.sharedFiles).toEqual([]);
+});
+
+test('an export that is cancelled at the printer leaves no file', async () => {
+  const services = await openStudySheet();
+  const finishPrinting = await startPendingExport(services);
+  await pressControl('Cancel');
+  await finishPrinting();
+  await waitFor(async () => expect(await services.files.listFiles('exports')).toEqual([]));
+});
+
+test('the screen stays on for as long as an export runs', async () => {
+  const services = await openStudySheet();
+  const finishPrinting = await startPendingExport(services);
+  expect(services.device.keepAwakeCount).toBe(1);
+  await finishPrinting();
+  await waitForSharedFile(services);
+  expect(services.device.keepAwakeCount).toBe(0);
 });
 
 test('without a share sheet the file stays and a toast says so', async () => {
@@ -93,6 +112,20 @@ test('the line report from the Simulation screen holds the run', async () => {
   await pressControl('Export line');
   await pressControl('PDF report');
   expect((await waitForSharedFile(services)).text).toMatch(/Good parts<\/label><div[^>]*>718</);
+});
+
+test('the line report holds an older run while that one is on screen', async () => {
+  const line = buildBufferedLine();
+  const simRuns = [
+    await buildSimRun(line, { periodH: 8, createdAt: '2027-01-02T09:00:00.000Z' }),
+    await buildSimRun(line, { periodH: 24, createdAt: '2027-01-03T09:00:00.000Z' }),
+  ];
+  const { services } = await openSimulation(line, simRuns);
+  await pressControl('2 saved runs');
+  await pressControl(/^718 good parts/);
+  await pressControl('Export line');
+  await pressControl('PDF report');
+  expect((await waitForSharedFile(services)).text).toContain('A period of 8 h');
 });
 
 test('a line without figures offers no export', async () => {

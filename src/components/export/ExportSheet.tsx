@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TaskOptions } from '@/domain/task';
+import { TaskCancelledError, type TaskOptions } from '@/domain/task';
 import { useTranslation } from '@/hooks/useTranslation';
 import { DiskFullError, type ExportFile } from '@/store/exportFiles';
+import { getServices } from '@/store/services';
 import { SPACING } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
@@ -11,6 +12,7 @@ import { Notice } from '../Notice';
 import { describeError } from '../runAction';
 import { Sheet } from '../Sheet';
 import { TaskProgress } from '../TaskProgress';
+import { useCancellableTask } from '../useCancellableTask';
 import { shareExport } from './shareExport';
 
 export type ExportOption = {
@@ -31,7 +33,10 @@ type ExportSheetProps = {
 
 const ICONS = { pdf: 'file-text', xlsx: 'grid', csv: 'list' } satisfies Record<string, IconName>;
 
-/** Offers the formats, shows the progress of the chosen one and hands the file to the share sheet. */
+/**
+ * Offers the formats, shows the progress of the chosen one and hands the file to the share sheet.
+ * Unmounting cancels the export, so Cancel responds at once even while the system prints a PDF.
+ */
 export function ExportSheet({
   title,
   subject,
@@ -40,38 +45,23 @@ export function ExportSheet({
   children,
 }: ExportSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [progressRatio, setProgressRatio] = useState<number>();
+  const { progressRatio, startTask } = useCancellableTask();
   const [errorMessage, setErrorMessage] = useState<string>();
-  const controllerRef = useRef<AbortController>(undefined);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  function cancelExport(): void {
-    controllerRef.current?.abort();
-    setProgressRatio(undefined);
-  }
-
-  async function startExport({ createFile }: ExportOption): Promise<void> {
-    controllerRef.current?.abort();
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
+  async function runExport({ createFile }: ExportOption, taskOptions: TaskOptions): Promise<void> {
+    // Timers stop while the phone is locked, and the time slices with them.
+    const allowScreenSleep = getServices().device.keepScreenAwake();
     setErrorMessage(undefined);
-    setProgressRatio(0);
+    taskOptions.onProgress?.(0);
     try {
-      const onProgress = (ratio: number): void => {
-        if (!signal.aborted) setProgressRatio(ratio);
-      };
-      const file = await createFile({ signal, onProgress });
-      // The system's PDF printer cannot be interrupted, so a cancelled export may still finish.
-      if (signal.aborted) return;
+      const file = await createFile(taskOptions).finally(allowScreenSleep);
       onClose();
       await shareExport(file, t);
     } catch (error) {
-      if (signal.aborted) return;
+      if (error instanceof TaskCancelledError) return;
       setErrorMessage(
         error instanceof DiskFullError ? t('reports.sheet.noSpace') : describeError(error, t),
       );
-      setProgressRatio(undefined);
     }
   }
 
@@ -93,7 +83,7 @@ export function ExportSheet({
               subtitle={option.description}
               icon={ICONS[option.extension]}
               hasChevron
-              onPress={() => void startExport(option)}
+              onPress={() => startTask((taskOptions) => runExport(option, taskOptions))}
             />
           ))}
         </View>
@@ -101,7 +91,7 @@ export function ExportSheet({
         <TaskProgress
           label={t('reports.sheet.preparing')}
           ratio={progressRatio}
-          onCancel={cancelExport}
+          onCancel={onClose}
         />
       )}
       {children}

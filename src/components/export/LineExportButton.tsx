@@ -1,14 +1,15 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { LineResolution, ResolvedLine } from '@/domain/line/resolveLine';
+import type { SimRun } from '@/domain/simulation/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { exportLine } from '@/store/reportActions';
 import { IconButton } from '../IconButton';
 import { ExportSheet, type ExportOption } from './ExportSheet';
 import { PrintChart, type PrintChartHandle } from './PrintChart';
 
-type LineExportSheetProps = { resolvedLine: ResolvedLine; onClose: () => void };
+type LineExportSheetProps = { resolvedLine: ResolvedLine; run?: SimRun; onClose: () => void };
 
-function LineExportSheet({ resolvedLine, onClose }: LineExportSheetProps): ReactNode {
+function LineExportSheet({ resolvedLine, run, onClose }: LineExportSheetProps): ReactNode {
   const { t } = useTranslation();
   const chartRef = useRef<PrintChartHandle>(null);
   const options: ExportOption[] = [
@@ -18,13 +19,14 @@ function LineExportSheet({ resolvedLine, onClose }: LineExportSheetProps): React
       async createFile(taskOptions) {
         if (!chartRef.current) throw new Error('PrintChart is not mounted');
         const chartImage = await chartRef.current.captureImage();
-        return exportLine(resolvedLine, { extension: 'pdf', chartImage }, taskOptions);
+        return exportLine(resolvedLine, run, { extension: 'pdf', chartImage }, taskOptions);
       },
     },
     {
       extension: 'xlsx',
       description: t('reports.sheet.lineDescriptions.xlsx'),
-      createFile: (taskOptions) => exportLine(resolvedLine, { extension: 'xlsx' }, taskOptions),
+      createFile: (taskOptions) =>
+        exportLine(resolvedLine, run, { extension: 'xlsx' }, taskOptions),
     },
   ];
   return (
@@ -39,7 +41,13 @@ function LineExportSheet({ resolvedLine, onClose }: LineExportSheetProps): React
   );
 }
 
-export function LineExportButton({ resolution }: { resolution: LineResolution }): ReactNode {
+type LineExportButtonProps = {
+  resolution: LineResolution;
+  /** The simulation on screen. The default is the line's latest. */
+  run?: SimRun;
+};
+
+export function LineExportButton({ resolution, run }: LineExportButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   // Without its figures a line has nothing to report, and the screen says what is missing.
@@ -51,7 +59,9 @@ export function LineExportButton({ resolution }: { resolution: LineResolution })
         icon="share"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <LineExportSheet resolvedLine={resolution} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <LineExportSheet resolvedLine={resolution} run={run} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

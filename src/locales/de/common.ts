@@ -86,6 +86,8 @@ export const common: typeof english = {
     failuresPerRun: 'Eine Simulation darf höchstens %{limit} Störungen haben.',
     parallelMachines: 'Eine Station darf höchstens %{limit} parallele Maschinen haben.',
     capacity: 'Ein Puffer oder eine Förderstrecke darf höchstens %{limit} Plätze haben.',
+    pagesPerReport:
+      'Ein PDF-Bericht darf höchstens %{limit} Seiten haben. Für die Excel-Arbeitsmappe gilt diese Grenze nicht.',
   },
   errors: {
     recordingActive: 'Diese Studie wird gerade aufgenommen. Beenden Sie zuerst die Aufnahme.',

@@ -11,7 +11,7 @@ export const reports: typeof english = {
       csv: 'Eine Zeile je Zeit, für andere Programme',
     },
     lineDescriptions: {
-      pdf: 'Linienanalyse, letzte Simulation und alle Studien',
+      pdf: 'Linienanalyse, Simulation und alle Studien',
       xlsx: 'Rechnende Formeln, mit einem Blatt je Studie',
     },
     preparing: 'Datei wird erstellt …',
@@ -92,7 +92,8 @@ export const reports: typeof english = {
     occurrenceCount: 'Kommt …-mal vor',
     frequencyCycleCount: '… in so vielen Zyklen',
     explanation:
-      'Die Werte umfassen alle nicht gelöschten Zeiten. Die Streuung ist die Standardabweichung der Stichprobe. Ausreißer liegen mehr als %{factor} × IQR außerhalb der Quartile.',
+      'Die Werte umfassen alle nicht gelöschten Zeiten. Die Streuung ist die Standardabweichung der Stichprobe. Ausreißer liegen mehr als %{factor} × IQR außerhalb der Quartile. Epsilon ist der 95-%-Vertrauensbereich des Mittelwerts der Zeiten, die die Methode behält.',
+    cycleOutlier: 'Ausreißer unter den Zyklussummen',
     cycleChart: 'Zykluszeiten',
   },
   standardTime: {
@@ -105,6 +106,7 @@ export const reports: typeof english = {
     recovery: 'Erholungszeit',
     partsPerCycle: 'Teile je Zyklus',
     timePerUnit: 'Zeit je Einheit',
+    dividedTimePerUnit: 'Zeit je Einheit (Summe ÷ %{partsPerCycle} Teile)',
     partsPerHour: 'Teile je Stunde',
   },
   times: {
@@ -204,7 +206,7 @@ export const reports: typeof english = {
   trigger: { everyHours: 'Stunden', everyParts: 'Teile' },
   simulation: {
     title: 'Simulation',
-    summary: 'Letzter Lauf: %{hours} h, simuliert am %{date}.',
+    summary: 'Zeitraum von %{hours} h, simuliert am %{date}.',
     outdated: 'Die Linie wurde seit diesem Lauf geändert.',
     noFailures: 'Es wurden keine Störungen simuliert.',
     goodParts: 'Gutteile',
@@ -213,7 +215,5 @@ export const reports: typeof english = {
     negativeSaved:
       'Der Wert ist negativ, weil Handhabung, Transport und Stillstände mehr Teile kosten, als Puffer und Förderstrecken retten.',
     failure: 'Störung',
-    startHours: 'Beginn (h)',
-    durationMinutes: 'Dauer (min)',
   },
 };

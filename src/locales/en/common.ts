@@ -72,6 +72,8 @@ export const common = {
     failuresPerRun: 'A simulation can have at most %{limit} failures.',
     parallelMachines: 'A station can have at most %{limit} parallel machines.',
     capacity: 'A buffer or conveyor can have at most %{limit} places.',
+    pagesPerReport:
+      'A PDF report can have at most %{limit} pages. The Excel workbook has no such limit.',
   },
   errors: {
     recordingActive: 'This study is being recorded. Stop the recording first.',

@@ -9,7 +9,7 @@ export const reports = {
       csv: 'One row per time, for other programs',
     },
     lineDescriptions: {
-      pdf: 'Line analysis, latest simulation and every study',
+      pdf: 'Line analysis, simulation and every study',
       xlsx: 'Live formulas, with one sheet per study',
     },
     preparing: 'Preparing the file…',
@@ -86,7 +86,8 @@ export const reports = {
     occurrenceCount: 'Occurs … times',
     frequencyCycleCount: '… in this many cycles',
     explanation:
-      'Figures cover all times that are not deleted. Spread is the sample standard deviation. Outliers lie more than %{factor} × IQR outside the quartiles.',
+      'Figures cover all times that are not deleted. Spread is the sample standard deviation. Outliers lie more than %{factor} × IQR outside the quartiles. Epsilon is the 95 % confidence interval of the mean, over the times that the method keeps.',
+    cycleOutlier: 'Outlier among the cycle sums',
     cycleChart: 'Cycle times',
   },
   standardTime: {
@@ -99,6 +100,7 @@ export const reports = {
     recovery: 'Recovery',
     partsPerCycle: 'Parts per cycle',
     timePerUnit: 'Time per unit',
+    dividedTimePerUnit: 'Time per unit (sum ÷ %{partsPerCycle} parts)',
     partsPerHour: 'Parts per hour',
   },
   times: {
@@ -196,7 +198,7 @@ export const reports = {
   trigger: { everyHours: 'Hours', everyParts: 'Parts' },
   simulation: {
     title: 'Simulation',
-    summary: 'Latest run: %{hours} h, simulated on %{date}.',
+    summary: 'A period of %{hours} h, simulated on %{date}.',
     outdated: 'The line has changed since this run.',
     noFailures: 'No failures were simulated.',
     goodParts: 'Good parts',
@@ -205,7 +207,5 @@ export const reports = {
     negativeSaved:
       'The saving is negative because handling, transport and stops cost more parts than the buffers and conveyors save.',
     failure: 'Failure',
-    startHours: 'Start (h)',
-    durationMinutes: 'Duration (min)',
   },
 };

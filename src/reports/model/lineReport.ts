@@ -12,7 +12,7 @@ export type LineReport = ResolvedLine & {
   unit: Unit;
   /** Each linked study once, in flow order, at the revision that the line reads. */
   studyReports: StudyReport[];
-  latestRun?: SimRun;
+  run?: SimRun;
   isRunOutdated: boolean;
 };
 
@@ -25,7 +25,7 @@ export function listLinkedRevisions({
 
 export async function buildLineReport(
   resolvedLine: ResolvedLine,
-  latestRun: SimRun | undefined,
+  run: SimRun | undefined,
   context: ReportContext,
   task: ReportTask,
 ): Promise<LineReport> {
@@ -34,7 +34,7 @@ export async function buildLineReport(
     ({ study, revision }) => buildStudyReport(study, revision, context),
     0,
   );
-  const isRunOutdated = latestRun !== undefined && hasLineChanged(latestRun, resolvedLine);
+  const isRunOutdated = run !== undefined && hasLineChanged(run, resolvedLine);
   const unit = context.settings.defaultUnit;
-  return { ...resolvedLine, unit, studyReports, latestRun, isRunOutdated };
+  return { ...resolvedLine, unit, studyReports, run, isRunOutdated };
 }

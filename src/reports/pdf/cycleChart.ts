@@ -1,8 +1,9 @@
+import { isOutlier } from '@/domain/statistics/calculateStatistics';
 import { downsampleSeries } from '@/domain/statistics/downsampleSeries';
 import type { CycleTimes } from '@/domain/study/analysis/collectTimes';
 import type { StudyReport } from '../model/studyReport';
 import { PRINT_COLORS } from '../printColors';
-import { createHeading } from './blocks';
+import { createHeading, createLegend } from './blocks';
 import { CONTENT } from './pageGeometry';
 import type { Block } from './paginate';
 import type { SectionContext } from './sectionContext';
@@ -17,7 +18,7 @@ const MAX_DOT_COUNT = 80;
 
 /** The sums of the complete cycles in their order, between lines at their minimum and maximum. */
 export function createCycleChart({ analysis }: StudyReport, context: SectionContext): Block[] {
-  const { cycles, cycleStatistics, outlierEntryIds } = analysis;
+  const { cycles, cycleStatistics } = analysis;
   if (!cycleStatistics || cycleStatistics.sampleCount < MIN_CYCLE_COUNT) return [];
   const { minMs, maxMs } = cycleStatistics;
   if (minMs === maxMs) return [];
@@ -35,15 +36,19 @@ export function createCycleChart({ analysis }: StudyReport, context: SectionCont
       1,
     );
 
-  function formatDot({ cycle, sumMs, entries }: CycleTimes): string {
-    const hasOutlier = entries.some(({ id }) => outlierEntryIds.has(id));
-    const paint = hasOutlier
+  const formatDot = ({ cycle, sumMs }: CycleTimes): string => {
+    const paint = isOutlier(sumMs, cycleStatistics)
       ? `r="4" fill="${PRINT_COLORS.warningFill}" stroke="${PRINT_COLORS.warning}" stroke-width="1.5"`
       : `r="2.5" fill="${PRINT_COLORS.series}"`;
     return `<circle cx="${getX(cycle.index)}" cy="${getY(sumMs)}" ${paint}/>`;
-  }
+  };
 
   const points = downsampleSeries(completeCycles, ({ sumMs }) => sumMs, MAX_POINT_COUNT);
+  const hasDots = points.length <= MAX_DOT_COUNT;
+  const outlierItem = {
+    markHtml: '<i class="outlier"></i>',
+    label: context.t('reports.statistics.cycleOutlier'),
+  };
   const gridLines = [minMs, (minMs + maxMs) / 2, maxMs].map((timeMs) => {
     const y = getY(timeMs);
     return `<path d="M${leftPx} ${y}H${PLOT.rightPx}" stroke="${PRINT_COLORS.rule}"/><text x="${leftPx - LABEL_GAP_PX}" y="${y}" dy="3" text-anchor="end">${context.formatTime(timeMs)}</text>`;
@@ -55,13 +60,14 @@ export function createCycleChart({ analysis }: StudyReport, context: SectionCont
     `<svg width="${CONTENT.widthPx}" height="${HEIGHT_PX}">`,
     ...gridLines,
     `<polyline points="${path}" fill="none" stroke="${PRINT_COLORS.series}" stroke-width="1.5" stroke-linejoin="round"/>`,
-    ...(points.length <= MAX_DOT_COUNT ? points.map(formatDot) : []),
+    ...(hasDots ? points.map(formatDot) : []),
     formatCycleLabel(firstIndex, 'start'),
     formatCycleLabel(lastIndex, 'end'),
     '</svg>',
   ].join('');
   return [
     createHeading(context.t('reports.statistics.cycleChart'), context.unitNote),
+    ...(hasDots && cycleStatistics.outlierCount > 0 ? [createLegend([outlierItem])] : []),
     { head: { html, heightPx: HEIGHT_PX }, spaceBeforePx: 8 },
   ];
 }

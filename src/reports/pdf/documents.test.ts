@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+import { LIMITS } from '@/domain/limits';
 import { addRevision } from '@/domain/revisions/revisionEdits';
 import { buildStudy, TEST_CONTEXT } from '@test/builders';
 import { buildBufferedLine } from '@test/lineBuilders';
@@ -65,6 +66,25 @@ test('34.2 s at 105 % with an allowance of 12 % gives a time per unit of 40.22 s
   expect(text).toContain('Time per unit 40.22 s');
 });
 
+test('the standard time table ends with its result', async () => {
+  const edits = { allowancePercent: 10, partsPerCycle: 2 };
+  const text = await renderText(editRevision(buildOneStepStudy({ cyclesMs: [[40_000]] }), edits));
+  expect(text).toContain('4.00 + Recovery 0 % 0.00 Time per unit (sum ÷ 2 parts) 22.00');
+});
+
+test('the cycle chart marks the outliers that the statistics count for the cycles', async () => {
+  // No step has an outlier, but the last cycle is slow in both.
+  const cyclesMs = [
+    [10_000, 14_000],
+    [11_000, 13_000],
+    [13_000, 11_000],
+    [14_000, 10_000],
+    [15_000, 15_000],
+  ];
+  const html = await renderStudyFile(buildStudy({ stepNames: ['A', 'B'], cyclesMs }), 'pdf');
+  expect(html.toString().match(/<circle[^>]* r="4"/g)).toHaveLength(1);
+});
+
 test('a wide table continues in blocks that hold every time once', async () => {
   const timesMs = range(20).map((index) => 101_000 + index * 1_000);
   const text = await renderText(
@@ -124,4 +144,32 @@ test("none of the user's text becomes markup", async () => {
   const html = (await renderLineFile({ line, studies: [study] }, 'pdf')).toString();
   expect(html).toContain('&lt;mark&gt;A&amp;B');
   expect(html).not.toContain('<mark>');
+});
+
+test('a failure starts at the time that the Simulation screen shows', async () => {
+  const example = await buildSimulatedExample();
+  const run = { ...example.run, failures: [{ ...example.run.failures[0], startH: 1.875 }] };
+  expect(getText(await renderLineFile({ ...example, run }, 'pdf'))).toContain('1:53 h 30 min');
+});
+
+describe('past the limit of pages', () => {
+  /** Each interruption's note fills more than half a page. */
+  function buildStudyOfPages(pageCount) {
+    const note = 'W'.repeat(LIMITS.noteLength);
+    const addedEntries = range(pageCount).map(() => ({ kind: 'special', durationMs: 1_000, note }));
+    return editRevision(buildOneStepStudy(), { addedEntries });
+  }
+
+  test('a study report is refused', async () => {
+    await expect(
+      renderStudyFile(buildStudyOfPages(LIMITS.pagesPerReport + 1), 'pdf'),
+    ).rejects.toMatchObject({ limitName: 'pagesPerReport' });
+  });
+
+  test('a line report is refused although each study is within it', async () => {
+    const studies = range(2).map(() => buildStudyOfPages(LIMITS.pagesPerReport / 2 + 1));
+    await expect(
+      renderLineFile({ line: buildLineOfStudies(studies), studies }, 'pdf'),
+    ).rejects.toMatchObject({ limitName: 'pagesPerReport' });
+  });
 });

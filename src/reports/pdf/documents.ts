@@ -1,4 +1,5 @@
 import escape from 'lodash/escape';
+import { assertWithinLimit } from '@/domain/limits';
 import { formatDate } from '@/locales/formatDate';
 import { joinFacts } from '@/locales/lineFormat';
 import type { PrintFonts } from '@/services/printing';
@@ -23,6 +24,8 @@ type PrintDocument = {
   pages: readonly Page[];
 };
 
+const FIRST_STUDY_CHAPTER_NUMBER = 2;
+
 async function formatDocument(
   { title, runningTitle, coverHtml, pages }: PrintDocument,
   fonts: PrintFonts,
@@ -31,6 +34,7 @@ async function formatDocument(
 ): Promise<string> {
   const coverPageCount = coverHtml ? 1 : 0;
   const pageCount = coverPageCount + pages.length;
+  assertWithinLimit('pagesPerReport', pageCount);
   const imprint = `<b>${t('common.appName')}</b>&emsp;${formatDate(createdAt, language)}`;
   const formatPage = ({ chapterTitle, html }: Page, index: number): string => {
     const pageLabel = t('reports.document.pageOf', {
@@ -72,18 +76,20 @@ export async function buildLineHtml(
   task: ReportTask,
 ): Promise<string> {
   const lineContext = createSectionContext(context, report.unit, task);
-  const chapters = [await createLineChapter(report, chartImage, lineContext)];
-  for (const studyReport of report.studyReports) {
-    const number = String(chapters.length + 1);
+  const { pages, entries } = paginate(await createLineChapter(report, chartImage, lineContext));
+  for (const [studyIndex, studyReport] of report.studyReports.entries()) {
+    const number = String(FIRST_STUDY_CHAPTER_NUMBER + studyIndex);
     const entry = {
       anchorId: `chapter-${number}`,
       number,
       title: studyReport.study.name,
       isChapter: true,
     };
-    chapters.push(await createStudyChapter(studyReport, context, task, entry));
+    entries.push({ ...entry, pageIndex: pages.length });
+    pages.push(...paginate(await createStudyChapter(studyReport, context, task, entry)).pages);
+    // Refuses before the remaining studies are laid out.
+    assertWithinLimit('pagesPerReport', pages.length);
   }
-  const { pages, entries } = paginate(chapters.flat());
   const printDocument = {
     title: report.line.name,
     runningTitle: joinFacts([context.t('reports.document.lineReport'), report.line.name]),

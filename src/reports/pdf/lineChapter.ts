@@ -148,7 +148,7 @@ export async function createLineChapter(
   context: SectionContext,
 ): Promise<Block[]> {
   const { t, unitNote } = context;
-  const { latestRun } = report;
+  const { run } = report;
   const sections: Section[] = [
     { title: t('reports.line.keyFigures'), blocks: createSummaryBlocks(report, context) },
     {
@@ -166,9 +166,7 @@ export async function createLineChapter(
     },
     {
       title: t('reports.simulation.title'),
-      blocks: latestRun
-        ? await createSimulationBlocks(latestRun, report.isRunOutdated, context)
-        : [],
+      blocks: run ? await createSimulationBlocks(run, report.isRunOutdated, context) : [],
     },
   ];
   const sectionBlocks = sections

@@ -1,3 +1,5 @@
+import { MS_PER_HOUR } from '@/domain/numbers/units';
+import { formatClockHours, formatMinutes } from '@/domain/simulation/formatTimes';
 import type { SimRun } from '@/domain/simulation/schema';
 import { getStateRatio, STATION_STATES, type StationState } from '@/domain/simulation/simRun';
 import { formatDateTime } from '@/locales/formatDate';
@@ -19,15 +21,19 @@ function createFailureTable(
   { failures, lineSnapshot }: SimRun,
   context: SectionContext,
 ): Promise<Block> {
-  const { t, formatInput } = context;
+  const { t, language } = context;
   const nameById = new Map(lineSnapshot.elements.map(({ id, name }) => [id, name]));
   const rows = failures.map(({ elementId, startH, durationMin }) => ({
-    cells: [nameById.get(elementId) ?? '', formatInput(startH), formatInput(durationMin)],
+    cells: [
+      nameById.get(elementId) ?? '',
+      formatClockHours(startH * MS_PER_HOUR),
+      formatMinutes(durationMin, language),
+    ],
   }));
   const columns: Column[] = [
     { title: t('reports.simulation.failure'), kind: 'text' },
-    { title: t('reports.simulation.startHours') },
-    { title: t('reports.simulation.durationMinutes') },
+    { title: t('simulation.failure.start') },
+    { title: t('reports.times.duration') },
   ];
   return createTable(columns, rows, context.task);
 }

@@ -27,6 +27,11 @@ export async function createStandardTimeSection(
     cells: [`+ ${label} ${formatPercentInput(percent)}`, '', '', '', formatTime(durationMs)],
   });
   const basicTimeLabel = t('reports.standardTime.basicTime');
+  const { partsPerCycle } = revision;
+  const totalLabel =
+    partsPerCycle > 1
+      ? t('reports.standardTime.dividedTimePerUnit', { partsPerCycle })
+      : t('reports.standardTime.timePerUnit');
   const rows: TableRow[] = [
     ...stepRows,
     {
@@ -49,6 +54,10 @@ export async function createStandardTimeSection(
       revision.recoveryPercent,
       standardTime.recoveryMs,
     ),
+    {
+      cells: [totalLabel, '', '', '', formatTime(standardTime.timePerUnitMs)],
+      className: 'total',
+    },
   ];
   const columns: Column[] = [
     createStepColumn(context),
@@ -62,7 +71,7 @@ export async function createStandardTimeSection(
     {
       ...createKeyFigures([
         context.createTimeFigure(t('reports.standardTime.timePerUnit'), standardTime.timePerUnitMs),
-        { label: t('reports.standardTime.partsPerCycle'), value: String(revision.partsPerCycle) },
+        { label: t('reports.standardTime.partsPerCycle'), value: String(partsPerCycle) },
         {
           label: t('reports.standardTime.partsPerHour'),
           value: context.formatDecimal(standardTime.partsPerHour),

@@ -9,8 +9,9 @@ const FAMILIES = {
   figure: 'ReportFigure, monospace',
 };
 
+/** The web view prints without waiting for fonts, and `swap` never leaves text invisible. */
 function formatFontFace(family: string, weight: number, base64: string): string {
-  return `@font-face { font-family: ${family}; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}); }`;
+  return `@font-face { font-family: ${family}; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${base64}); }`;
 }
 
 function formatFont(
@@ -67,6 +68,7 @@ h2 small, .caption { color: ${COLORS.textMuted}; ${formatFont(TEXT_STYLES.captio
 .legend { display: flex; white-space: nowrap; }
 .legend span { margin-right: 12px; }
 .legend i { display: inline-block; width: 8px; height: 8px; margin-right: 5px; border-radius: 2px; }
+.legend i.outlier { border: 1.5px solid ${COLORS.warning}; border-radius: 50%; background: ${COLORS.warningFill}; }
 .legend tt { margin-right: 3px; padding: 0 2px; color: ${COLORS.text}; font-family: ${FAMILIES.figure}; }
 .entry { display: flex; align-items: center; color: ${COLORS.text}; text-decoration: none; ${formatFont(TEXT_STYLES.contents)} }
 .entry b, .entry span { flex: none; width: 50px; font-family: ${FAMILIES.figure}; font-weight: 400; }

@@ -18,6 +18,7 @@ import {
   type OverviewRowKey,
 } from './overviewLayout';
 import {
+  calculateColumnWidth,
   createDurationCells,
   createFormulaCell,
   createInputCell,
@@ -33,7 +34,8 @@ import {
   type Sheet,
 } from './sheet';
 
-const COLUMN_WIDTHS = [30, 24, 28, ...new Array<number>(10).fill(12)];
+/** Of the columns after the two that hold names. */
+const FIXED_COLUMN_WIDTHS = [32, ...new Array<number>(10).fill(14)];
 
 type KeyFigure =
   'bottleneck' | 'bottleneckPosition' | 'lineCycle' | 'output' | 'balance' | 'leadTime' | 'takt';
@@ -139,10 +141,16 @@ export function buildOverviewSheet(
   context: ReportContext,
 ): Sheet {
   const summaryRows = buildSummaryRows(report, context);
-  const lastIndex = report.line.elements.length - 1;
+  const names = report.line.elements.map((element) => element.name);
+  const lastIndex = names.length - 1;
   return {
     name,
-    columnWidths: COLUMN_WIDTHS,
+    // Column B shows the name of whichever element is the bottleneck.
+    columnWidths: [
+      calculateColumnWidth(names, 28),
+      calculateColumnWidth(names, 24),
+      ...FIXED_COLUMN_WIDTHS,
+    ],
     rows: [
       ...OVERVIEW_ROW_KEYS.map((rowKey) => summaryRows[rowKey]),
       ...buildElementRows(report, sheetNameByStudyId, context),

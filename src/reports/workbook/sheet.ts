@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+import max from 'lodash/max';
 import { utils } from 'xlsx';
 import { DECIMAL_COUNT_BY_UNIT, MS_PER_HOUR, MS_PER_UNIT } from '@/domain/numbers/units';
 import type { Unit } from '@/domain/study/schema';
@@ -20,6 +22,7 @@ export type Sheet = {
   /** In characters. */
   columnWidths: number[];
   rows: Row[];
+  mergedRanges?: string[];
   /** Conditional formats. `condition` is written for the first cell of `range`. */
   highlights: { range: string; condition: string; name: HighlightName }[];
 };
@@ -34,6 +37,11 @@ export const NUMBER_FORMATS = {
 export const NO_VALUE_LITERAL = `"${NO_VALUE}"`;
 
 const MAX_SHEET_NAME_LENGTH = 31;
+const MAX_TEXT_COLUMN_WIDTH = 60;
+const LINE_HEIGHT_PT = 13;
+/** Excel's rows are at most 409 pt high. */
+const MAX_LINE_COUNT = 31;
+const HEADER = { lineLength: 13, minLineCount: 2, maxLineCount: 6 };
 
 /** A spreadsheet holds a clock time as a fraction of a day. */
 function getMsPerCellUnit(unit: Unit): number {
@@ -51,11 +59,21 @@ export function quoteSheetName(sheetName: string): string {
 /** The leading `sheetNumber` makes the name unique whatever its case, and never a reserved one. */
 export function createSheetName(sheetNumber: number, name: string): string {
   // Besides what Excel forbids, '_' goes, because '_x0041_' would be read as an escape sequence.
-  const safeName = name.replace(/[\\/?*[\]:_\s\p{Cc}]+/gu, ' ').trim();
+  const safeName = name.replace(/[\\/?*[\]:_\s\p{Cc}\p{Cs}\uFFFE\uFFFF]+/gu, ' ').trim();
   return `${sheetNumber} ${safeName}`
     .slice(0, MAX_SHEET_NAME_LENGTH)
     .replace(/[\uD800-\uDBFF]$/, '')
     .replace(/[' ]+$/, '');
+}
+
+/** In characters. Text beyond the widest column is cut off on screen only. */
+export function calculateColumnWidth(texts: readonly string[], minWidth: number): number {
+  const longestLength = max(texts.map(({ length }) => length)) ?? 0;
+  return clamp(longestLength + 3, minWidth, MAX_TEXT_COLUMN_WIDTH);
+}
+
+function calculateRowHeightPt(lineCount: number): number {
+  return Math.min(MAX_LINE_COUNT, lineCount) * LINE_HEIGHT_PT + 5;
 }
 
 export function createTextCell(value: string, style: CellStyleName = 'label'): Cell {
@@ -103,6 +121,13 @@ export function createNoteRow(note: string): Row {
   return { cells: [createTextCell(note, 'note')] };
 }
 
+/** For a merged range that is `width` characters wide: no spreadsheet fits such a row's height. */
+export function createWrappedNoteRow(note: string, width: number): Row {
+  const text = note.replace(/\s+/g, ' ');
+  const heightPt = calculateRowHeightPt(Math.max(1, Math.ceil(text.length / width)));
+  return { cells: [createTextCell(text, 'wrappedNote')], heightPt };
+}
+
 export function createSectionRow(title: string): Row {
   return { cells: [createTextCell(title, 'section')], heightPt: 36 };
 }
@@ -112,7 +137,9 @@ export function createHeaderRow(titles: readonly string[], textColumnCount = 1):
   const cells = titles.map((title, index) =>
     createTextCell(title, index < textColumnCount ? 'textHeader' : 'figureHeader'),
   );
-  return { cells, heightPt: 32 };
+  const lineCount = max(titles.map(({ length }) => Math.ceil(length / HEADER.lineLength))) ?? 0;
+  const heightPt = calculateRowHeightPt(clamp(lineCount, HEADER.minLineCount, HEADER.maxLineCount));
+  return { cells, heightPt };
 }
 
 export function createLabelledRow(label: string, ...cells: (Cell | undefined)[]): Row {

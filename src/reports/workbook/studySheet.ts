@@ -14,6 +14,8 @@ import {
   createSectionRow,
   createTextCell,
   createTitleRow,
+  createWrappedNoteRow,
+  getColumnName,
   NO_VALUE_LITERAL,
   NUMBER_FORMATS,
   type Cell,
@@ -35,8 +37,9 @@ import { buildCycleSection, buildRareStepSection, buildSpecialTimeRows } from '.
 /** In a line workbook, a study sheet links to the overview and takes the IQR factor from it. */
 type OverviewLink = { sheetName: string; iqrFactorAddress: string };
 
-const COLUMN_WIDTHS = { label: 32, value: 15 };
-const MIN_COLUMN_COUNT = 6;
+const COLUMN_WIDTHS = { label: 32, value: 17 };
+const MIN_COLUMN_COUNT = 5;
+const DETAILS_WIDTH = COLUMN_WIDTHS.label + MIN_COLUMN_COUNT * COLUMN_WIDTHS.value;
 
 const LABEL_KEYS = {
   realCycle: 'reports.study.realCycle',
@@ -138,8 +141,9 @@ function buildHeadingRows(
   return {
     title: createTitleRow(study.name),
     subtitle: createNoteRow(joinFacts([subtitle, unitText])),
-    details: createNoteRow(
+    details: createWrappedNoteRow(
       joinFacts([...details, ...notes].map(({ label, text }) => `${label}: ${text}`)),
+      DETAILS_WIDTH,
     ),
     hint: hintRow,
     resultSection: createSectionRow(t('reports.study.result')),
@@ -190,6 +194,7 @@ export async function buildStudySheet(
     name,
     columnWidths: [COLUMN_WIDTHS.label, ...new Array(valueColumnCount).fill(COLUMN_WIDTHS.value)],
     rows: [...summaryRows, ...timeRows, ...specialRows],
+    mergedRanges: [`A${STUDY_ROW.details}:${getColumnName(MIN_COLUMN_COUNT)}${STUDY_ROW.details}`],
     highlights: stepColumns.map(({ column, range, span }) => ({
       name: 'outlier',
       range,

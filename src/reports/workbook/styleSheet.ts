@@ -15,12 +15,13 @@ type CellStyle = {
 
 const { text, textMuted, paper, panel, rule, graphite, input } = PRINT_COLORS;
 const LEFT = 'horizontal="left" vertical="center" indent="1"';
-const RIGHT = 'horizontal="right" vertical="center"';
+const RIGHT = 'horizontal="right" vertical="center" indent="1"';
 const HEADER = { color: paper, fill: graphite, isBold: true };
 
 const CELL_STYLES = {
   title: { sizePt: 18, isBold: true, alignment: 'vertical="center"' },
   note: { color: textMuted },
+  wrappedNote: { color: textMuted, alignment: 'vertical="top" wrapText="1"' },
   section: { sizePt: 12, isBold: true, color: PRINT_COLORS.accentText },
   link: { color: input, isUnderlined: true, isRuled: true, alignment: LEFT },
   textHeader: { ...HEADER, alignment: `${LEFT} wrapText="1"` },

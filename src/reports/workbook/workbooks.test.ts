@@ -59,6 +59,8 @@ test.each([
   ['[x]\\y', '7 x y'],
   ["'quoted'", "7 'quoted"],
   ['???', '7'],
+  ['History', '7 History'],
+  ['a\uFFFFb\u0001c', '7 a b c'],
   ['x'.repeat(200), `7 ${'x'.repeat(29)}`],
   [`${'x'.repeat(28)}😀`, `7 ${'x'.repeat(28)}`],
 ])('the study name %s gives a valid sheet name', (name, expectedName) => {

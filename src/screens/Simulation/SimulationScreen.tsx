@@ -47,7 +47,7 @@ function LineSimulation({ line }: { line: Line }): ReactNode {
     <Screen
       title={t('simulation.title')}
       layout="fixed"
-      actions={<LineExportButton resolution={resolution} />}
+      actions={<LineExportButton resolution={resolution} run={run} />}
       footer={
         isReady && (
           <RunButton
