@@ -1,3 +1,5 @@
+import range from 'lodash/range';
+import { LIMITS } from '@/domain/limits';
 import { resolveLine } from '@/domain/line/resolveLine';
 import { createLineSnapshot, createSimulationInput } from '@/domain/simulation/simRun';
 import { simulateLine } from '@/domain/simulation/simulateLine';
@@ -145,4 +147,22 @@ export async function buildSimulatedExample() {
     studies,
     run: { ...setup, createdAt: TEST_CONTEXT.createdAt, lineSnapshot, results },
   };
+}
+
+/** The most elements, the most stops on the first, and a study of the most steps. */
+export function buildLargestLine() {
+  const stepNames = range(LIMITS.stepsPerRevision).map((index) => `Task ${index + 1}`);
+  const cyclesMs = buildCyclesMs(
+    5,
+    stepNames.map(() => 300),
+  );
+  const study = buildStudy({ method: 'iqr', stepNames, cyclesMs });
+  const stops = range(LIMITS.stopsPerElement).map(() => buildStop());
+  const otherElements = range(1, LIMITS.elementsPerLine).map((index) =>
+    index % 4 === 2
+      ? buildBuffer({ capacity: LIMITS.capacity })
+      : buildStation({ name: `Cell ${index}`, knownCycleS: 30 + ((index * 7) % 50) }),
+  );
+  const elements = [buildStation({ studyId: study.id, stops }), ...otherElements];
+  return { line: buildLine({ elements }), studies: [study] };
 }

@@ -9,7 +9,7 @@ import {
   renderLineFile,
   renderStudyFile,
 } from '@test/reportBuilders';
-import { buildRichStudy, buildSimulatedExample } from '@test/reportExample';
+import { buildLargestLine, buildRichStudy, buildSimulatedExample } from '@test/reportExample';
 import { createChromiumPrinting, readPdfInfo, readPdfPages, saveFile } from './tools';
 
 const LINE_SECTION_COUNT = { example: 5, plain: 3 };
@@ -147,6 +147,7 @@ for (const language of ['en', 'de']) {
   for (const [name, buildExample] of Object.entries({
     example: buildSimulatedExample,
     awkward: buildAwkwardLine,
+    largest: buildLargestLine,
   })) {
     test(`no text of the ${name} line is cut off in '${language}'`, async ({ page }) => {
       await printLine(page, `line-${name}-${language}.pdf`, await buildExample(), language);

@@ -17,7 +17,7 @@ import {
   renderLineFile,
   renderStudyFile,
 } from '@test/reportBuilders';
-import { buildExampleLine, buildRichStudy } from '@test/reportExample';
+import { buildExampleLine, buildLargestLine, buildRichStudy } from '@test/reportExample';
 import { findCell, listFormulaCells } from '@test/workbookReader';
 import { recalculateWorkbooks, saveFile } from './tools';
 
@@ -142,6 +142,9 @@ test('LibreOffice reproduces slow conveyors, ties, direct transfers and elements
     elementLists.map((elements) => renderLineFile({ line: buildLine({ elements }) }, 'xlsx')),
   );
 });
+
+test('LibreOffice reproduces a line at the limits of elements, stops and steps', () =>
+  expectReproduced([renderLineFile(buildLargestLine(), 'xlsx')]));
 
 test('an edited raw time carries through to the overview, for every method and unit', async () => {
   const msPerCellUnit = { s: 1_000, HM: 600, mmss: 86_400_000, TMU: 36 };

@@ -1,15 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { buildDatabase } from '@test/builders';
-import { buildExampleLine } from '@test/reportExample';
+import { buildExampleLine, buildLargestLine } from '@test/reportExample';
 import { test } from './scene';
 
-function buildExampleDatabase() {
-  const { line, studies } = buildExampleLine();
+function buildExampleDatabase({ line, studies }) {
   return buildDatabase({ lines: [line], studies });
 }
 
 test('study', async ({ app, page, t, capture }) => {
-  await app.launch(buildExampleDatabase());
+  await app.launch(buildExampleDatabase(buildExampleLine()));
   await app.pressRow('Gearbox assembly');
   await app.pressControl(t('reports.sheet.exportStudy'));
   await capture('study');
@@ -30,18 +29,23 @@ test('study', async ({ app, page, t, capture }) => {
   await capture('no-space');
 });
 
-test('line', async ({ app, page, t, capture }) => {
-  await app.launch(buildExampleDatabase());
-  await app.pressControl(t('common.tabs.lines'), 'tab');
-  await app.pressRow('Gear motor line');
-  await app.pressControl(t('reports.sheet.exportLine'));
-  await capture('line');
+for (const [name, buildExample] of Object.entries({
+  line: buildExampleLine,
+  'largest-line': buildLargestLine,
+})) {
+  test(name, async ({ app, page, t, capture }) => {
+    await app.launch(buildExampleDatabase(buildExample()));
+    await app.pressControl(t('common.tabs.lines'), 'tab');
+    await app.pressRow('Gear motor line');
+    await app.pressControl(t('reports.sheet.exportLine'));
+    await capture(name);
 
-  const downloadPromise = page.waitForEvent('download');
-  await app.pressControl(t('reports.sheet.formats.pdf'));
-  const html = readFileSync(await (await downloadPromise).path(), 'utf8');
-  await page.setViewportSize({ width: 793, height: 1112 });
-  await page.setContent(html);
-  await page.locator('.page').nth(2).scrollIntoViewIfNeeded();
-  await capture('line-report-analysis');
-});
+    const downloadPromise = page.waitForEvent('download');
+    await app.pressControl(t('reports.sheet.formats.pdf'));
+    const html = readFileSync(await (await downloadPromise).path(), 'utf8');
+    await page.setViewportSize({ width: 793, height: 1112 });
+    await page.setContent(html);
+    await page.locator('.page').nth(2).scrollIntoViewIfNeeded();
+    await capture(`${name}-report-analysis`);
+  });
+}

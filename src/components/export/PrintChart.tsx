@@ -14,6 +14,8 @@ type PrintChartProps = { resolvedLine: ResolvedLine; ref: Ref<PrintChartHandle> 
 
 const WIDTH = 720;
 const PLOT_HEIGHT = 210;
+/** The label of a narrow last bar reaches past the chart, and the capture would cut it off. */
+const LABEL_OVERHANG = 12;
 
 /** The station chart in print colours, laid out beside the screen so that it can be captured. */
 export function PrintChart({ resolvedLine, ref }: PrintChartProps): ReactNode {
@@ -43,7 +45,7 @@ export function PrintChart({ resolvedLine, ref }: PrintChartProps): ReactNode {
           bars={bars}
           taktMs={resolvedLine.takt?.taktMs}
           lineCycleMs={resolvedLine.analysis.lineCycleMs}
-          width={WIDTH}
+          width={WIDTH - LABEL_OVERHANG}
           plotHeight={PLOT_HEIGHT}
           fitsWidth
         />

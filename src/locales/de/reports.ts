@@ -64,7 +64,7 @@ export const reports: typeof english = {
     accuracyMissed:
       'Der angestrebte Vertrauensbereich von %{target} erfordert %{requiredCount} vollständige Zyklen.',
     step: 'Ablaufabschnitt',
-    stepValue: 'Einzelwert',
+    stepValue: 'Abschnittswert',
     frequency: 'Häufigkeit',
     performed: 'Ausgeführt',
     contribution: 'Zeit je Zyklus',

@@ -41,7 +41,7 @@ const MAX_TEXT_COLUMN_WIDTH = 60;
 const LINE_HEIGHT_PT = 13;
 /** Excel's rows are at most 409 pt high. */
 const MAX_LINE_COUNT = 31;
-const HEADER = { lineLength: 13, minLineCount: 2, maxLineCount: 6 };
+const HEADER = { lineLength: 14, minLineCount: 2 };
 
 /** A spreadsheet holds a clock time as a fraction of a day. */
 function getMsPerCellUnit(unit: Unit): number {
@@ -123,9 +123,8 @@ export function createNoteRow(note: string): Row {
 
 /** For a merged range that is `width` characters wide: no spreadsheet fits such a row's height. */
 export function createWrappedNoteRow(note: string, width: number): Row {
-  const text = note.replace(/\s+/g, ' ');
-  const heightPt = calculateRowHeightPt(Math.max(1, Math.ceil(text.length / width)));
-  return { cells: [createTextCell(text, 'wrappedNote')], heightPt };
+  const heightPt = calculateRowHeightPt(Math.max(1, Math.ceil(note.length / width)));
+  return { cells: [createTextCell(note, 'wrappedNote')], heightPt };
 }
 
 export function createSectionRow(title: string): Row {
@@ -138,7 +137,7 @@ export function createHeaderRow(titles: readonly string[], textColumnCount = 1):
     createTextCell(title, index < textColumnCount ? 'textHeader' : 'figureHeader'),
   );
   const lineCount = max(titles.map(({ length }) => Math.ceil(length / HEADER.lineLength))) ?? 0;
-  const heightPt = calculateRowHeightPt(clamp(lineCount, HEADER.minLineCount, HEADER.maxLineCount));
+  const heightPt = calculateRowHeightPt(Math.max(HEADER.minLineCount, lineCount));
   return { cells, heightPt };
 }
 

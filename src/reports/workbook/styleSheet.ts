@@ -15,7 +15,7 @@ type CellStyle = {
 
 const { text, textMuted, paper, panel, rule, graphite, input } = PRINT_COLORS;
 const LEFT = 'horizontal="left" vertical="center" indent="1"';
-const RIGHT = 'horizontal="right" vertical="center" indent="1"';
+const RIGHT = 'horizontal="right" vertical="center"';
 const HEADER = { color: paper, fill: graphite, isBold: true };
 
 const CELL_STYLES = {

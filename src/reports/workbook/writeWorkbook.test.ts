@@ -42,7 +42,8 @@ test("a sheet's elements are in the order of the schema, which Excel enforces", 
 });
 
 test.each([
-  ['a control character', 'a\u0001b', 'a_x0001_b'],
+  ['a control character', 'a\u0001b', 'a b'],
+  ['a line break', 'a\r\nb\n', 'a b'],
   ['an escape sequence', '_x000D_', '_x005F_x000D_'],
   ['half a surrogate pair', 'a\uD83Db😀', 'a\uFFFDb😀'],
   ['a non-character', 'a\uFFFFb', 'a\uFFFDb'],

@@ -1,6 +1,7 @@
 import { strFromU8, strToU8, Zip, ZipDeflate } from 'fflate';
 import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
+import without from 'lodash/without';
 import type { ReportTask } from '../reportTask';
 import type { Sheet } from './sheet';
 import { completeFrame, createFrameSheet } from './sheetFrame';
@@ -61,19 +62,20 @@ export async function writeWorkbook(
   const parts = writeParts(
     sheets.map((sheet) => ({ name: sheet.name, sheet: createFrameSheet(sheet) })),
   );
+  parts[WORKBOOK_PATH] = addWorkbookView(parts[WORKBOOK_PATH]);
+  const sheetPaths = sheets.map((_, sheetIndex) => getSheetPath(sheetIndex));
+  for (const path of without(Object.keys(parts), STYLES_PATH, ...sheetPaths)) {
+    addEntry(archive, path).push(parts[path], true);
+  }
   const registry: FormatRegistry = new Map();
   for (const [sheetIndex, sheet] of sheets.entries()) {
-    const path = getSheetPath(sheetIndex);
-    const { head, tail } = completeFrame(parts[path], sheet);
-    const entry = addEntry(archive, path);
+    const { head, tail } = completeFrame(parts[sheetPaths[sheetIndex]], sheet);
+    const entry = addEntry(archive, sheetPaths[sheetIndex]);
     entry.push(head);
     await writeRows(sheet, entry, registry, task);
     entry.push(tail, true);
-    delete parts[path];
   }
-  parts[STYLES_PATH] = strToU8(buildStyleSheet([...registry.values()]));
-  parts[WORKBOOK_PATH] = addWorkbookView(parts[WORKBOOK_PATH]);
-  for (const [path, bytes] of Object.entries(parts)) addEntry(archive, path).push(bytes, true);
+  addEntry(archive, STYLES_PATH).push(strToU8(buildStyleSheet([...registry.values()])), true);
   archive.end();
   return chunks;
 }

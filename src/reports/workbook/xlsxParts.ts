@@ -12,9 +12,17 @@ export type Parts = Record<string, Uint8Array>;
  */
 export type FormatRegistry = Map<string, CellFormat & { placeholder: string }>;
 
-/** A spreadsheet decodes `_x0041_` in text. XML forbids U+FFFE, U+FFFF and lone surrogates. */
-function escapeText(text: string): string {
-  return text.replace(/_(?=x[\dA-F]{4}_)/gi, '_x005F_').replace(/[\uFFFE\uFFFF\p{Cs}]/gu, '\uFFFD');
+/**
+ * xlsx writes a control character as an escape that LibreOffice shows literally, and marks a line
+ * break or an outer space with an attribute that the schema forbids. Excel decodes `_x0041_`.
+ * XML forbids U+FFFE, U+FFFF and lone surrogates.
+ */
+function sanitizeText(text: string): string {
+  return text
+    .replace(/\p{Cc}+/gu, ' ')
+    .trim()
+    .replace(/_(?=x[\dA-F]{4}_)/gi, '_x005F_')
+    .replace(/[\uFFFE\uFFFF\p{Cs}]/gu, '\uFFFD');
 }
 
 function registerFormat({ style, numberFormat }: Cell, registry: FormatRegistry): string {
@@ -29,7 +37,7 @@ function convertCell(cell: Cell, registry: FormatRegistry): CellObject {
   const isText = typeof value === 'string';
   return {
     t: isText ? 's' : 'n',
-    v: isText ? escapeText(value) : value,
+    v: isText ? sanitizeText(value) : value,
     f: formula,
     z: registerFormat(cell, registry),
     l:
