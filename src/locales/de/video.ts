@@ -59,7 +59,7 @@ export const video: typeof english = {
     button: 'Bildrate: %{frameRate} pro Sekunde',
     title: 'Bildrate',
     label: 'Bilder pro Sekunde',
-    hint: 'Meist 25, 29,97, 30 oder 60. Markierte Zeiten bleiben unverändert.',
+    hint: 'Meist 25, 30 oder 60, oft auch 29,97. Markierte Zeiten bleiben unverändert.',
     reportedHint: 'Das Video meldet %{frameRate}. Markierte Zeiten bleiben unverändert.',
   },
 
