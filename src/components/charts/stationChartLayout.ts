@@ -5,6 +5,8 @@ import type { BarSegment, StationBar } from '@/domain/line/stationBars';
 const MAX_BAR_WIDTH = 72;
 export const BAR_WIDTH_RATIO = 0.76;
 const SEGMENT_GAP = 2;
+/** Gaps between thinner segments would only darken the bar. */
+const MIN_HEIGHT_FOR_GAP = 3;
 const MAX_TICK_INTERVAL_COUNT = 5;
 /** A takt beyond this multiple of the tallest bar would flatten the bars, so it is off scale. */
 const MAX_TAKT_RATIO = 2.5;
@@ -44,7 +46,8 @@ function stackSegments(segments: readonly BarSegment[], bar: Rectangle, pixelsPe
   let y = bar.y + bar.height;
   return segments.map((segment, segmentIndex): SegmentLayout => {
     const fullHeight = segment.durationMs * pixelsPerMs;
-    const gap = segmentIndex === 0 ? 0 : Math.min(SEGMENT_GAP, fullHeight / 4);
+    const hasGap = segmentIndex > 0 && fullHeight >= MIN_HEIGHT_FOR_GAP;
+    const gap = hasGap ? Math.min(SEGMENT_GAP, fullHeight / 4) : 0;
     y -= fullHeight;
     return { segment, segmentIndex, x: bar.x, y, width: bar.width, height: fullHeight - gap };
   });

@@ -168,7 +168,7 @@ export const lines: typeof english = {
     balance: 'Wirkungsgrad',
     leadTime: 'Durchlaufzeit',
     takt: 'Kundentakt',
-    minimumStations: 'Mindeststationszahl',
+    minimumStations: 'Minimale Stationszahl',
     currentCount: '(jetzt %{number})',
   },
   chart: {

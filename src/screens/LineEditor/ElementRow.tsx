@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
@@ -18,7 +18,11 @@ import { useDatabase } from '@/store/databaseStore';
 import { SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
+/** In a narrower window, at the system's text size, the name needs the time's column. */
+const MIN_WIDTH_FOR_TIME_COLUMN = 320;
+
 function describeSource(
+  stationName: string,
   { time, problem }: StationTimeResult,
   { t, formatTime }: LineFormat,
 ): string {
@@ -26,7 +30,9 @@ function describeSource(
   if (!time.source) return t('lines.facts.known', { time: formatTime(time.cycleMs) });
   const { study, revision, isCurrentRevision } = time.source;
   return joinFacts([
-    t('lines.facts.study', { name: shortenName(study.name) }),
+    study.name === stationName
+      ? t('lines.element.sources.study')
+      : t('lines.facts.study', { name: shortenName(study.name) }),
     !isCurrentRevision && t('lines.facts.revision', { number: revision.number }),
   ]);
 }
@@ -53,6 +59,8 @@ export const ElementRow = memo(function ElementRow({
   const format = useLineFormat();
   const { t, unit } = format;
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTimeColumn = width / fontScale >= MIN_WIDTH_FOR_TIME_COLUMN;
   const studies = useDatabase((database) => database.studies);
   const settings = useDatabase((database) => database.settings);
   const isStation = element.type === 'station';
@@ -70,6 +78,15 @@ export const ElementRow = memo(function ElementRow({
     <Icon name={ELEMENT_ICONS[element.type]} color={figureColor} />
   );
 
+  const time = showsTime && (
+    <Duration
+      durationMs={calculateEffectiveTimeMs(createElementModel(element, result?.time?.cycleMs))}
+      unit={unit}
+      color={figureColor}
+      style={styles.time}
+    />
+  );
+
   return (
     <View style={[styles.item, !isStation && styles.indented]}>
       <Card
@@ -81,25 +98,14 @@ export const ElementRow = memo(function ElementRow({
           title={element.name}
           subtitle={
             result?.problem
-              ? describeSource(result, format)
+              ? describeSource(element.name, result, format)
               : joinFacts([
-                  result && describeSource(result, format),
+                  result && describeSource(element.name, result, format),
                   ...listElementFacts(element, format),
                 ])
           }
           leading={leading}
-          trailing={
-            showsTime && (
-              <Duration
-                durationMs={calculateEffectiveTimeMs(
-                  createElementModel(element, result?.time?.cycleMs),
-                )}
-                unit={unit}
-                color={figureColor}
-                style={styles.time}
-              />
-            )
-          }
+          trailing={hasTimeColumn && time}
           onPress={() => onEdit(element.id)}
           action={
             <DragHandle
@@ -108,6 +114,7 @@ export const ElementRow = memo(function ElementRow({
             />
           }
         >
+          {!hasTimeColumn && time}
           {isBottleneck && (
             <View style={styles.badge}>
               <Badge label={t('lines.view.bottleneck')} color="accentText" />

@@ -15,7 +15,7 @@ import type { Translate } from '@/locales/translate';
 import { SPACING } from '@/theme/metrics';
 import { LineThumbnail } from './LineThumbnail';
 
-/** In a narrower window the name needs the thumbnail's space. */
+/** In a narrower window the name needs the space of the thumbnail and the station count. */
 const MIN_WIDTH_FOR_THUMBNAIL = 360;
 
 function describeResolution(resolution: LineResolution, t: Translate): string {
@@ -67,9 +67,11 @@ export const LineRow = memo(function LineRow({
                 unit={t('lines.perHour')}
                 preset={isWide ? 'figureMedium' : 'figure'}
               />
-              <AppText preset="caption" color="textMuted">
-                {t('lines.row.stationCount', { count: resolvedLine.stations.length })}
-              </AppText>
+              {isWide && (
+                <AppText preset="caption" color="textMuted">
+                  {t('lines.row.stationCount', { count: resolvedLine.stations.length })}
+                </AppText>
+              )}
             </View>
           )
         }
