@@ -42,7 +42,9 @@ export function calculateChartColumns(input: ColumnInput): ChartColumns {
     overflow === 'scroll'
       ? clamp(Math.round(plotWidth / (namedWidth + SCROLLING_EXTRA_WIDTH)), 1, maxNamedCount)
       : barCount;
-  const slotWidth = plotWidth / visibleCount;
+  // The value of a narrow last bar overhangs its slot, and must stay inside the chart.
+  const overhangWidth = Math.max(0, (getLabelWidth(valueLength) - plotWidth / visibleCount) / 2);
+  const slotWidth = (plotWidth - overhangWidth) / visibleCount;
   return {
     axisWidth,
     slotWidth,
