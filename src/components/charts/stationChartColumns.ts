@@ -42,9 +42,7 @@ export function calculateChartColumns(input: ColumnInput): ChartColumns {
     overflow === 'scroll'
       ? clamp(Math.round(plotWidth / (namedWidth + SCROLLING_EXTRA_WIDTH)), 1, maxNamedCount)
       : barCount;
-  // The value of a narrow last bar overhangs its slot, and must stay inside the chart.
-  const overhangWidth = Math.max(0, (getLabelWidth(valueLength) - plotWidth / visibleCount) / 2);
-  const slotWidth = (plotWidth - overhangWidth) / visibleCount;
+  const slotWidth = plotWidth / visibleCount;
   return {
     axisWidth,
     slotWidth,
