@@ -37,9 +37,20 @@ function isCycle(item: unknown): item is Cycle {
   return z.validate(compiledCycleSchema, item);
 }
 
+/** Numbers repeat if the sample is loaded again over the revisions of a damaged sample study. */
+function assignDistinctNumbers<Header extends Pick<Revision, 'number' | 'createdAt'>>(
+  headers: readonly Header[],
+): Header[] {
+  let number = 0;
+  return sortBy(headers, 'number', 'createdAt').map((header) => {
+    number = Math.max(number + 1, header.number);
+    return { ...header, number };
+  });
+}
+
 function readRevisions(reader: DocumentReader, studyId: string): Revision[] {
   const headers = reader.readChildren(`revisions/${studyId}`, revisionHeaderSchema);
-  return sortBy(headers, 'number').map((header) => {
+  return assignDistinctNumbers(headers).map((header) => {
     const cycles = reader.readPages('cycles', header.id, isCycle);
     const cycleIds = new Set([undefined, ...getAllItems(cycles).map(({ id }) => id)]);
     const stepIds = new Set([undefined, ...header.steps.map(({ id }) => id)]);

@@ -1,5 +1,6 @@
 import { buildDatabase, buildStudy } from '@test/builders';
 import { launchStores } from '@test/launchStores';
+import { buildSampleDatabase } from '@test/sampleDatabase';
 import { resolveLine } from '@/domain/line/resolveLine';
 import { getAllItems } from '@/domain/pagedList';
 import { analyzeRevision, getAnalysisOptions } from '@/domain/study/analyzeRevision';
@@ -98,4 +99,19 @@ test('a copy of the sample line keeps its cycle time when the sample is deleted'
   const expectedCycleMs = resolveStoredLine(id).analysis.lineCycleMs;
   deleteSample();
   expect(resolveStoredLine(id).analysis.lineCycleMs).toBe(expectedCycleMs);
+});
+
+test('a sample that is loaded again over a damaged study has distinct revision numbers', async () => {
+  const services = await launchStores(buildSampleDatabase('en'));
+  const { values } = services.storage;
+  values.set(
+    [...values.keys()].find((key) => key.endsWith('/studies/sample-housing')),
+    '{',
+  );
+  await launchApp(services);
+  loadSample();
+  await flushDatabase();
+  await launchApp(services);
+  const { revisions } = getDatabase().studies['sample-housing'];
+  expect(revisions.map(({ number }) => number)).toEqual([1, 2]);
 });
