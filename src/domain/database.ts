@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import { assertWithinLimit } from './limits';
 import type { Line } from './line/schema';
 import type { RecorderState } from './recorder/schema';
 import { createDefaultSettings, type Language, type Settings } from './settings';
@@ -34,4 +35,10 @@ export function countTimeEntries(studies: Table<Study>): number {
   return sumBy(Object.values(studies), (study) =>
     sumBy(study.revisions, (revision) => revision.timeEntries.itemCount),
   );
+}
+
+/** Keeps one time free for a recording that can continue, because its next press is never dropped. */
+export function assertTotalTimeLimit({ studies, recorder: { recording } }: Database): void {
+  const reservedCount = recording && !recording.reachedLimit ? 1 : 0;
+  assertWithinLimit('timesInTotal', countTimeEntries(studies) + reservedCount);
 }

@@ -1,4 +1,4 @@
-import { countTimeEntries, putRow, type Database } from '@/domain/database';
+import { assertTotalTimeLimit, putRow, type Database } from '@/domain/database';
 import { assertWithinLimit } from '@/domain/limits';
 import { isRecordingActive } from '@/domain/recorder/recording';
 import type { Revision, Study } from '@/domain/study/schema';
@@ -29,8 +29,9 @@ export function updateStudy(studyId: string, update: (study: Study) => Study): v
     const study = update(previousStudy);
     const studies = putRow(database.studies, study);
     if (study.revisions === previousStudy.revisions) return { ...database, studies };
-    assertWithinLimit('timesInTotal', countTimeEntries(studies));
-    return { ...releaseStudyFromRecorder(database, studyId), studies };
+    const updatedDatabase = { ...releaseStudyFromRecorder(database, studyId), studies };
+    assertTotalTimeLimit(updatedDatabase);
+    return updatedDatabase;
   });
 }
 

@@ -1,6 +1,5 @@
 import type { RecordContext } from '../commonSchemas';
-import { countTimeEntries, putRow, type Database } from '../database';
-import { assertWithinLimit } from '../limits';
+import { assertTotalTimeLimit, putRow, type Database } from '../database';
 import { createSampleLine, SAMPLE_LINE_ID } from './createSampleLine';
 import { createSampleStudy, getSampleStudyId } from './createSampleStudy';
 import { SAMPLE_STUDIES } from './sampleStudies';
@@ -26,7 +25,7 @@ export function addSampleRecords(
     ({ key }) => !(getSampleStudyId(key) in database.studies),
   ).map((sampleStudy) => createSampleStudy(sampleStudy, texts, context));
   const studies = missingStudies.reduce(putRow, database.studies);
-  assertWithinLimit('timesInTotal', countTimeEntries(studies));
+  assertTotalTimeLimit({ ...database, studies });
   const line = database.lines[SAMPLE_LINE_ID] ?? createSampleLine(texts, context);
   return { ...database, studies, lines: putRow(database.lines, line) };
 }
