@@ -5,6 +5,6 @@ import type { DocumentPicker } from '@/services/documentPicker';
 export const browserDocumentPicker: DocumentPicker = {
   async pickDocument() {
     const { assets } = await getDocumentAsync({ base64: false });
-    return assets && { importToCache: async () => assets[0].uri };
+    return assets && { copySizeBytes: 0, importToCache: async () => assets[0].uri };
   },
 };

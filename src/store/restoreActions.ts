@@ -85,6 +85,7 @@ export async function restoreBackup(
 ): Promise<boolean> {
   const { files } = getServices();
   assertMayContinue(options);
+  await ensureSpaceFor(document.copySizeBytes);
   const uri = await document.importToCache();
   let file: FileReader | undefined;
   try {

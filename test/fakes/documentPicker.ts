@@ -3,7 +3,10 @@ export function createFakeDocumentPicker(files) {
   let document = null;
   return {
     selectDocument(bytes) {
-      document = { importToCache: async () => files.addPickedFile('document', bytes) };
+      document = {
+        copySizeBytes: bytes.length,
+        importToCache: async () => files.addPickedFile('document', bytes),
+      };
     },
 
     pickDocument: async () => document,
