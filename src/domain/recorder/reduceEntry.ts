@@ -66,10 +66,12 @@ function reduceCommand(
     undoStack: [...undoStack, snapshot].slice(-MAX_UNDO_COUNT),
   };
 
-  let revision: Revision = {
-    ...state.revision,
-    unfinishedMeasurement: transition.unfinishedMeasurement,
-  };
+  // An unchanged revision keeps its reference, and with it its memoised statistics.
+  const { unfinishedMeasurement } = transition;
+  let { revision } = state;
+  if (revision.unfinishedMeasurement !== unfinishedMeasurement) {
+    revision = { ...revision, unfinishedMeasurement };
+  }
   const freeCount = Math.max(1, timeLimit.maxCount - timeEntryCount);
   for (const { cycleIndex, ...entry } of transition.times.slice(-freeCount)) {
     revision = appendTime(revision, cycleIndex, entry, createId);

@@ -16,6 +16,7 @@ import {
   renderApp,
   runAndSettle,
 } from '@test/renderApp';
+import * as analysisModule from '@/domain/study/analyzeRevision';
 
 installFakeTimers();
 
@@ -73,6 +74,22 @@ describe('display', () => {
       .filter(({ props }) => !previousProps.has(props))
       .map(({ children }) => children[0]);
     expect(renderedTexts).toEqual(['00:01', '1.25', ' s']);
+  });
+
+  test('the next step is on the screen before the live statistics are recalculated', async () => {
+    await startRecording();
+    const { analyzeRevision } = analysisModule;
+    const shownStepNames = [];
+    const spy = jest.spyOn(analysisModule, 'analyzeRevision');
+    spy.mockImplementation((revision, options) => {
+      if (revision.timeEntries.itemCount > 0) {
+        shownStepNames.push(screen.getByRole('heading', { name: /^[ABC]$/ }).children[0]);
+      }
+      return analyzeRevision(revision, options);
+    });
+    await pressVolumeKey('volumeUp', { delayMs: 1_000 });
+    spy.mockRestore();
+    expect(shownStepNames[0]).toBe('B');
   });
 
   test('a key event recalculates nothing on the covered Studies screen', async () => {
