@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import omit from 'lodash/omit';
 import range from 'lodash/range';
 import { buildDatabase, buildStudy, createTestId } from '@test/builders';

@@ -1,7 +1,7 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildDatabase, buildStudy } from '@test/builders';
 import { rejectWrite } from '@test/fakes/memoryStorage';
-import { listTimes } from '@test/recordingDriver';
+import { createRecordingDriver, listTimes } from '@test/recordingDriver';
 import { launchStores, waitForPendingWork } from '@test/launchStores';
 import { getAllItems, PAGE_SIZE } from '@/domain/pagedList';
 import { getDatabase, useDatabaseStore } from '../databaseStore';
@@ -55,10 +55,27 @@ const scenarioArbitrary = fc.record({
 
 const indexSetArbitrary = fc.uniqueArray(fc.nat(60), { minLength: 1, maxLength: 6 });
 
-/** Runs the scenario under `faults` and returns what a final launch reads from storage. */
-async function runScenario({ mode, existingCycleCount, events }, faults = {}) {
-  const stepNames = mode === 'simple' ? ['Lap'] : ['A', 'B', 'C'];
-  const study = buildStudy({ mode, stepNames, cyclesMs: Array(existingCycleCount).fill([900]) });
+function describeRevision(revision) {
+  return {
+    times: listTimes(revision),
+    cumulativeTimesMs: getAllItems(revision.timeEntries).map(({ endMs }) => endMs),
+    unfinishedDurationMs: revision.unfinishedMeasurement?.durationMs,
+  };
+}
+
+/** The uninterrupted run: the reducer alone, with no storage and no launch. */
+function reduceEvents(study, events) {
+  const driver = createRecordingDriver(study);
+  let atMs = 0;
+  for (const { delayMs, input } of events) {
+    atMs += delayMs;
+    driver.sendInput(atMs, input);
+  }
+  return driver.getRevision();
+}
+
+/** Records `events` under `faults` and returns the revision that a final launch reads from storage. */
+async function recordWithFaults(study, events, faults) {
   const services = await launchStores(buildDatabase({ studies: [study] }));
   const { storage, recorderInput } = services;
   let writeIndex = -1;
@@ -94,27 +111,26 @@ async function runScenario({ mode, existingCycleCount, events }, faults = {}) {
   }
   isKilled = true;
   await relaunchWhileKilled();
-
-  const [revision] = getDatabase().studies[study.id].revisions;
-  return {
-    times: listTimes(revision),
-    cumulativeTimesMs: getAllItems(revision.timeEntries).map(({ endMs }) => endMs),
-    unfinishedDurationMs: revision.unfinishedMeasurement?.durationMs,
-    damagedRecords: useDatabaseStore.getState().damagedRecords,
-  };
+  return getDatabase().studies[study.id].revisions[0];
 }
 
 function assertSameResult(faultsArbitrary) {
   const property = fc.asyncProperty(
     scenarioArbitrary,
     faultsArbitrary,
-    async (scenario, faults) => {
-      const expectedResult = await runScenario(scenario);
-      expect(expectedResult.times.length).toBeGreaterThan(0);
-      expect(await runScenario(scenario, faults)).toEqual({
-        ...expectedResult,
-        damagedRecords: [],
+    async ({ mode, existingCycleCount, events }, faults) => {
+      const stepNames = mode === 'simple' ? ['Lap'] : ['A', 'B', 'C'];
+      const study = buildStudy({
+        mode,
+        stepNames,
+        cyclesMs: Array(existingCycleCount).fill([900]),
       });
+      const expectedResult = describeRevision(reduceEvents(study, events));
+      expect(expectedResult.times.length).toBeGreaterThan(0);
+      expect(describeRevision(await recordWithFaults(study, events, faults))).toEqual(
+        expectedResult,
+      );
+      expect(useDatabaseStore.getState().damagedRecords).toEqual([]);
     },
   );
   return fc.assert(property, RUN_OPTIONS);
