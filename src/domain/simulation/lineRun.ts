@@ -54,7 +54,7 @@ async function calculateUptimeMs({ senderCursor }: Link, { periodMs, checkpoint 
 
 function calculateStationTimes(
   { elementIndex, failures }: FlowElement,
-  { slotCount, processingMs, waitingMs, remainingProcessedUptimesMs }: Stage,
+  { slotCount, processingMs, waitingMs, remainingProcessedUptimesMs = [] }: Stage,
   { arrivalCount, uptimeMs, periodMs }: Record<'arrivalCount' | 'uptimeMs' | 'periodMs', number>,
 ): StationTimes {
   let workingMs = arrivalCount * processingMs;
@@ -104,7 +104,7 @@ export async function runInDetail(
       const uptimeMs = await calculateUptimeMs(links[stageIndex + 1], context);
       stations.push(calculateStationTimes(element, stage, { arrivalCount, uptimeMs, periodMs }));
     }
-    arrivalCount -= stage.remainingProcessedUptimesMs.length;
+    arrivalCount -= stage.remainingPartCount;
   }
   const fillLevels = fillRecorders.map(({ elementIndex, finish }) => ({
     elementIndex,

@@ -1,10 +1,10 @@
 import {
-  addDowntime,
   createDowntimeCursor,
+  logPartStop,
   skipDowntime,
+  updateUpUntil,
   type DowntimeCursor,
 } from './downtimeCursor';
-import type { Interval } from './intervals';
 import { createStage, type Stage } from './stage';
 
 /**
@@ -48,8 +48,12 @@ export function createLinks(stages: readonly Stage[], periodMs: number): Link[] 
     const link: Link = {
       sender,
       receiver,
-      senderCursor: createDowntimeCursor(sender.scheduledDowntimes, periodMs),
-      receiverCursor: createDowntimeCursor(receiver.scheduledDowntimes, periodMs),
+      senderCursor: createDowntimeCursor(sender.scheduledDowntimes, sender.partStopLog, periodMs),
+      receiverCursor: createDowntimeCursor(
+        receiver.scheduledDowntimes,
+        receiver.partStopLog,
+        periodMs,
+      ),
       previous,
       next: undefined,
       openFromMs: 0,
@@ -72,10 +76,11 @@ export function skipNextDowntime(link: Link): void {
 }
 
 /** Takes the sender of `link` down, for its departures and its arrivals. */
-export function stopSender(link: Link, stop: Interval): void {
+export function stopSender(link: Link, startMs: number, durationMs: number): void {
   const inlet = link.previous!;
-  addDowntime(link.senderCursor, stop);
-  addDowntime(inlet.receiverCursor, stop);
+  logPartStop(link.sender.partStopLog, startMs, durationMs);
+  updateUpUntil(link.senderCursor);
+  updateUpUntil(inlet.receiverCursor);
   readCursors(link);
   readCursors(inlet);
 }

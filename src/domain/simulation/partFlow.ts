@@ -59,7 +59,7 @@ export function advancePartFlow(flow: PartFlow, stepCount: number): boolean {
         sender.waitingMs += departureUptimeMs - processedUptimeMs;
       }
       if (partNumber === sender.nextStopPartNumber) {
-        stopSender(link, { startMs: transferMs, durationMs: takeDueStopsMs(sender, partNumber) });
+        stopSender(link, transferMs, takeDueStopsMs(sender, partNumber));
       }
       nextLink = link.next;
     } else if (transferMs <= periodMs) {
@@ -72,7 +72,8 @@ export function advancePartFlow(flow: PartFlow, stepCount: number): boolean {
       // The part keeps its slot beyond the period, and no later part can overtake it.
       link.openFromMs = periodMs + 1;
       sender.slotFreeUptimesMs[slotIndex] = periodMs + 1;
-      sender.remainingProcessedUptimesMs.push(processedUptimeMs);
+      sender.remainingPartCount += 1;
+      sender.remainingProcessedUptimesMs?.push(processedUptimeMs);
     }
     if (transferMs > arrivalMs) sender.observePart?.(arrivalMs, transferMs);
 

@@ -70,6 +70,33 @@ test('a failure is clipped at the end of the period', async () => {
   expect(result).toMatchObject({ goodPartCount: 90, stations: [{ failureMs: 899_999 }] });
 });
 
+test('buffers that never hold a part save nothing', async () => {
+  const elements = [buildStation(30_000), buildBuffer(5), buildStation(20_000)];
+  const failures = [{ elementIndex: 0, startMs: 60_001, durationMs: MS_PER_MINUTE }];
+
+  expect((await simulateLine(buildInput({ elements, failures }))).savedPartCount).toBe(0);
+});
+
+const createStops = (trigger, interval) => Array(20).fill({ trigger, interval, durationMs: 1 });
+
+test.each([
+  ['the shortest period', { periodMs: 1 }],
+  ['the shortest cycle', { elements: [buildStation(100)] }],
+  ['the longest cycle', { elements: [buildStation(24 * MS_PER_HOUR, { parallelCount: 100 })] }],
+  ['100 elements', { elements: Array(100).fill(buildStation(30_000)) }],
+  ['10,000 places', { elements: [buildStation(1_000), buildBuffer(10_000), buildStation(30_000)] }],
+  [
+    '20 stops every minute',
+    { elements: [buildStation(30_000, { stops: createStops('everyHours', 1 / 60) })] },
+  ],
+  [
+    '100 failures at the end of the period',
+    { failures: Array(100).fill({ elementIndex: 0, startMs: MS_PER_HOUR, durationMs: 1 }) },
+  ],
+])('accepts input at a limit: %s', async (_, fields) => {
+  expect(await simulateLine(buildInput(fields))).toMatchObject({ lostPartCount: 0 });
+});
+
 test('a slow buffer saves a negative number of parts', async () => {
   const buffer = buildBuffer(5, { handlingInMs: 60_000 });
   const elements = [buildStation(30_000), buffer, buildStation(30_000)];

@@ -1,6 +1,6 @@
 import type { ElementModel, StopModel } from '../line/model';
 import { MS_PER_HOUR } from '../numbers/units';
-import type { Downtime } from './downtimeCursor';
+import type { Downtime, PartStopLog } from './downtimeCursor';
 import type { Interval } from './intervals';
 
 /** `departureMs` is past the period for a part that is still in the stage at its end. */
@@ -20,10 +20,13 @@ export type Stage = {
   /** The failures and hourly stops, which are known before the run. */
   readonly scheduledDowntimes: readonly Downtime[];
   readonly partCountStops: readonly StopModel[];
+  readonly partStopLog: PartStopLog;
   /** When each slot can take its next part. Part n takes slot n % slotCount. */
   readonly slotFreeUptimesMs: number[];
-  /** The end of processing of each part that is still in the stage at the period's end. */
-  readonly remainingProcessedUptimesMs: number[];
+  /** The parts that are still in the stage at the period's end. */
+  remainingPartCount: number;
+  /** The end of processing of each of them. Only a station's times need it. */
+  readonly remainingProcessedUptimesMs: number[] | undefined;
   /** Called for each part that spends time in the stage. */
   observePart: PartObserver | undefined;
   /** The part whose departure begins the next part-count stop; 0 without such stops. */
@@ -73,8 +76,10 @@ export function createStage(element: ElementModel, failures: readonly Interval[]
     hasHandling: element.type === 'buffer' && processingMs + handlingOutMs > 0,
     scheduledDowntimes: [...failures, ...getHourlyStops(element)],
     partCountStops,
+    partStopLog: { size: slotCount, startsMs: [], durationsMs: [], stopCount: 0 },
     slotFreeUptimesMs: new Array<number>(slotCount).fill(0),
-    remainingProcessedUptimesMs: [],
+    remainingPartCount: 0,
+    remainingProcessedUptimesMs: element.type === 'station' ? [] : undefined,
     observePart: undefined,
     nextStopPartNumber: findNextStopPartNumber(partCountStops, 0),
     waitingMs: 0,
