@@ -66,6 +66,14 @@ export function hasSetupChanged(run: SimRun, setup: SimulationSetup): boolean {
   return getPeriodMs(run) !== getPeriodMs(setup) || !isEqual(run.failures, setup.failures);
 }
 
+/** True if `setup` has failures that no saved run holds, so that leaving would lose them. */
+export function hasUnsavedFailures(
+  { failures }: SimulationSetup,
+  runs: readonly SimRun[],
+): boolean {
+  return failures.length > 0 && !runs.some((run) => isEqual(run.failures, failures));
+}
+
 export function createSimulationInput(
   { elements }: LineSnapshot,
   setup: SimulationSetup,

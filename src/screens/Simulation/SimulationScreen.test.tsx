@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildDatabase, buildStudy } from '@test/builders';
 import { buildBuffer, buildBufferedLine, buildLine, buildStation } from '@test/lineBuilders';
-import { enterText, navigateTo, pressControl, renderApp, runAndSettle } from '@test/renderApp';
+import {
+  enterText,
+  getCurrentRoute,
+  navigateTo,
+  pressControl,
+  renderApp,
+  runAndSettle,
+} from '@test/renderApp';
 import { buildSimRun } from '@test/simulationBuilders';
 import { getDatabase } from '@/store/databaseStore';
 import { deleteLineElement, saveLineElement } from '@/store/lineActions';
@@ -88,6 +95,21 @@ describe('a failure', () => {
     await addFailure();
     await pressControl('Remove the failure of Press');
     expect(screen.queryByText('Press fails')).toBeNull();
+  });
+
+  test('that has not been run is not left without a question', async () => {
+    await openSimulation();
+    await addFailure();
+    await pressControl('Back');
+    expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+
+  test('that has been run is left without a question', async () => {
+    await openSimulation();
+    await addFailure();
+    await pressControl('Run simulation');
+    await pressControl('Back');
+    expect(getCurrentRoute().name).not.toBe('Simulation');
   });
 
   test('is refused if it starts after the period', async () => {

@@ -4,11 +4,16 @@ import { LineExportButton } from '@/components/export/LineExportButton';
 import { LineGate } from '@/components/LineGate';
 import { LineProblemState } from '@/components/LineProblemState';
 import { Screen } from '@/components/Screen';
+import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 import type { Line } from '@/domain/line/schema';
 import { calculateWorkingTimeMs } from '@/domain/line/workingTime';
 import { MS_PER_HOUR } from '@/domain/numbers/units';
 import type { SimRun } from '@/domain/simulation/schema';
-import { restrictSetupToStations, type SimulationSetup } from '@/domain/simulation/simRun';
+import {
+  hasUnsavedFailures,
+  restrictSetupToStations,
+  type SimulationSetup,
+} from '@/domain/simulation/simRun';
 import { useLineResolution } from '@/hooks/useLineResolution';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -36,6 +41,7 @@ function LineSimulation({ line }: { line: Line }): ReactNode {
     editedSetup ?? run ?? { periodH: shiftH, failures: [] },
     stations,
   );
+  useUnsavedChangesGuard(editedSetup !== undefined && hasUnsavedFailures(setup, runs));
 
   function openSavedRun(savedRun: SimRun): void {
     setEditedSetup(undefined);

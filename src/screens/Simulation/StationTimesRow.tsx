@@ -117,7 +117,7 @@ export const StationTimesRow = memo(function StationTimesRow({
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  columns: { flexDirection: 'row', gap: 0 },
+  columns: { flexDirection: 'row', gap: SPACING.xs },
   cell: { flex: 1, alignItems: 'flex-end' },
   headerCell: { gap: SPACING.xs },
   swatch: { width: SPACING.lg, height: SPACING.xs, borderRadius: RADIUS.pill },
