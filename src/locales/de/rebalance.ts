@@ -38,7 +38,7 @@ export const rebalance: typeof english = {
     addBefore: 'Station davor einfügen',
     addAfter: 'Station danach einfügen',
     remove: 'Station entfernen',
-    removeInto: 'Entfernen, Abschnitte zu %{name}',
+    removeInto: 'Auflösen und %{name} zuordnen',
   },
   step: {
     summary: '%{time} an %{station}',
@@ -56,7 +56,7 @@ export const rebalance: typeof english = {
     search: 'Abschnitte suchen',
     noMatch: 'Kein Abschnitt passt zu Ihrer Suche.',
     useDefault: 'Standard',
-    circularTitle: 'Diese Reihenfolge wäre ein Kreis',
+    circularTitle: 'Zirkelbezug in der Reihenfolge',
     circular: '%{names}. Kein Abschnitt könnte der erste sein.',
     resetAll: 'Reihenfolge und Fixierungen zurücksetzen',
     resetAllDone: 'Reihenfolge und Fixierungen zurückgesetzt',
@@ -77,11 +77,11 @@ export const rebalance: typeof english = {
     cancelHint: 'Abbrechen behält die bisher beste Zuordnung.',
     minCycleTime: 'Kürzeste Zykluszeit',
     minCycleTimeHint: { one: 'Mit dieser Station', other: 'Mit diesen %{count} Stationen' },
-    minStationCount: 'Wenigste Stationen',
+    minStationCount: 'Kleinste Stationszahl',
     minStationCountHint: 'Für den Kundentakt von %{time}. Stationen kommen hinzu oder entfallen.',
     withoutTakt: 'Für den Kundentakt',
     needsDemand:
-      'Für die wenigsten Stationen fehlt der Kundentakt: Geben Sie den Bedarf in den Linieneinstellungen ein.',
+      'Für die kleinste Stationszahl fehlt der Kundentakt: Geben Sie den Bedarf in den Linieneinstellungen ein.',
     rules: 'Reihenfolge, Fixierungen, parallele Maschinen und Stillstände werden beachtet.',
   },
   result: {
@@ -94,7 +94,8 @@ export const rebalance: typeof english = {
     },
     unproven: 'Die Suche hat nicht jede Zuordnung geprüft, es kann also eine bessere geben.',
     unchanged: 'Nichts wurde verschoben.',
-    loosenHint: 'Für mehr lockern Sie die Reihenfolge oder lösen Sie Fixierungen.',
+    loosenHint:
+      'Mehr Spielraum erhalten Sie, wenn Sie die Reihenfolge lockern oder Fixierungen lösen.',
     slowTransfer: '„%{name}“ ist keine Station und bestimmt die Linienzykluszeit.',
     taktNotMetTitle: 'Der Kundentakt von %{time} ist nicht erreichbar',
     fixedElement:

@@ -33,7 +33,7 @@ export const simulation: typeof english = {
     stationNumber: 'Station %{number}',
     start: 'Beginn nach',
     duration: 'Dauer',
-    hint: 'Die Linie startet leer. Bei einer Störung nach 0 h retten Puffer daher nichts.',
+    hint: 'Die Linie startet leer. Bei einer Störung gleich zu Beginn retten Puffer daher nichts.',
     startsTooLate: 'Die Störung muss beginnen, bevor der Zeitraum nach %{period} endet.',
   },
   failureCount: { one: '1 Störung', other: '%{count} Störungen' },
@@ -88,7 +88,7 @@ export const simulation: typeof english = {
   fill: {
     heading: 'Füllstände',
     note: 'Minimum und Maximum',
-    neverUsed: 'Hier lag zu keiner Zeit ein Teil.',
+    neverUsed: 'Hier hat nie ein Teil gewartet.',
     neverEmpty: 'Höchststand %{maxCount}, nie leergelaufen.',
     ranEmpty: 'Höchststand %{maxCount}. Am längsten leer ab %{start}, für %{duration}.',
   },

@@ -81,7 +81,7 @@ export const simulation = {
   fill: {
     heading: 'Fill levels',
     note: 'lowest and highest',
-    neverUsed: 'Held no part for any length of time.',
+    neverUsed: 'No part ever waited here.',
     neverEmpty: 'Held up to %{maxCount} and never ran empty.',
     ranEmpty: 'Held up to %{maxCount}. Empty longest from %{start}, for %{duration}.',
   },
