@@ -73,6 +73,16 @@ describe('balanceLine', () => {
     expect(stationIndexByTask).toEqual([0, 0, 1, 1, 2, 3]);
   });
 
+  it('splits 1,000 unordered tasks evenly between two stations', async () => {
+    const taskTimesMs = Array.from({ length: 1_000 }, (_, task) => 2_000 + (task ** 3 % 28_001));
+    const { stationIndexByTask } = await balanceLine(
+      { taskTimesMs, precedencePairs: [], objective: { type: 'minCycleTime', stationCount: 2 } },
+      TIMEOUT,
+    );
+    const [firstMs, secondMs] = sumLoadsMs(taskTimesMs, stationIndexByTask);
+    expect(Math.abs(firstMs - secondMs)).toBeLessThanOrEqual(1);
+  });
+
   it('assigns nothing when there are no tasks', async () => {
     const result = await balanceLine({ ...HARD_INPUT, taskTimesMs: [] }, TIMEOUT);
     expect(result).toEqual({ stationIndexByTask: [], isProvenOptimal: true });

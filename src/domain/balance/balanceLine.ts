@@ -1,5 +1,10 @@
 import minBy from 'lodash/minBy';
-import { createTaskScheduler, TaskCancelledError, type TaskOptions } from '../task';
+import {
+  createTaskScheduler,
+  TaskCancelledError,
+  type TaskOptions,
+  type TaskScheduler,
+} from '../task';
 import {
   calculateCost,
   compactStations,
@@ -30,10 +35,10 @@ export class NoAssignmentError extends Error {
 /** Runs `search` in time slices. Returns its result, or null after a timeout or an abort. */
 async function runSearch<Result>(
   search: Generator<void, Result>,
-  { timeoutMs, ...taskOptions }: BalanceOptions,
+  scheduler: TaskScheduler,
+  timeoutMs: number,
 ): Promise<Result | null> {
   const startMs = performance.now();
-  const scheduler = createTaskScheduler(taskOptions);
   for (let step = search.next(); ; step = search.next()) {
     if (step.done) return step.value;
     const elapsedMs = performance.now() - startMs;
@@ -63,8 +68,11 @@ async function reduceMoves(
   optimized: Assignment,
   original: Assignment,
 ): Promise<Assignment> {
+  // This scheduler has no signal: the result of an aborted search needs the same treatment.
+  const scheduler = createTaskScheduler();
+  await scheduler.yieldToEventLoop(1);
   const search = repartitionSequence(problem, optimized, original);
-  const repartitioned = await runSearch(search, { timeoutMs: Infinity });
+  const repartitioned = await runSearch(search, scheduler, Infinity);
   return restoreTasks(problem, repartitioned ?? optimized, original);
 }
 
@@ -78,6 +86,7 @@ export async function balanceLine(
   input: BalanceInput,
   options: BalanceOptions,
 ): Promise<BalanceResult> {
+  const scheduler = createTaskScheduler(options);
   const problem = createProblem(input);
   const given = input.initialStationIndexByTask;
   if (problem.taskTimesMs.length === 0) return { stationIndexByTask: [], isProvenOptimal: true };
@@ -88,7 +97,7 @@ export async function balanceLine(
   const search = improveAssignment(problem, best, (assignment) => {
     best = areStationsInterchangeable ? compactStations(assignment) : assignment;
   });
-  const isProvenOptimal = (await runSearch(search, options)) === true;
+  const isProvenOptimal = (await runSearch(search, scheduler, options.timeoutMs)) === true;
   if (!best) throw new NoAssignmentError(isProvenOptimal);
   const stationIndexByTask = given ? await reduceMoves(problem, best, given) : best;
   options.onProgress?.(1);

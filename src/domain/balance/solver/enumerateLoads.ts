@@ -14,6 +14,11 @@ type LoadSearch = {
   onLoad: (tasks: number[], idleMs: number) => boolean;
 };
 
+/** Scanning this many candidates takes as long as visiting a node, and counts as one. */
+const CANDIDATES_PER_NODE = 100;
+/** Checking and reporting a load counts as one node for this many of its tasks. */
+const LOAD_TASKS_PER_NODE = 20;
+
 /**
  * Reports, by depth-first search, each maximal and undominated set of tasks that fits in
  * `capacityMs` with at most `maxIdleMs` left. Returns false if the search was cut short.
@@ -23,7 +28,7 @@ type LoadSearch = {
  */
 export function enumerateLoads(search: LoadSearch): boolean {
   const { graph, taskTimesMs, pendingCounts, maxIdleMs, nodeLimit, onLoad } = search;
-  const { successorsByTask, getDominatingTasks } = graph;
+  const { successorsByTask, dominatingTasksByTask } = graph;
   const candidates = [...search.availableTasks];
   const load: number[] = [];
   let remainingNodeCount = nodeLimit;
@@ -33,7 +38,7 @@ export function enumerateLoads(search: LoadSearch): boolean {
   function isDominated(loadSize: number, idleMs: number): boolean {
     for (let loadIndex = 0; loadIndex < loadSize; loadIndex += 1) {
       const maxTimeMs = taskTimesMs[load[loadIndex]] + idleMs;
-      const others = getDominatingTasks(load[loadIndex]);
+      const others = dominatingTasksByTask[load[loadIndex]];
       for (let index = 0; index < others.length; index += 1) {
         if (taskTimesMs[others[index]] > maxTimeMs) break;
         if (pendingCounts[others[index]] === 0) return true;
@@ -73,7 +78,11 @@ export function enumerateLoads(search: LoadSearch): boolean {
       for (let edge = 0; edge < successorCount; edge += 1) pendingCounts[successors[edge]] += 1;
       if (timeMs < shortestOmittedMs) shortestOmittedMs = timeMs;
     }
+    if (endIndex - startIndex >= CANDIDATES_PER_NODE) {
+      remainingNodeCount -= Math.floor((endIndex - startIndex) / CANDIDATES_PER_NODE);
+    }
     if (idleMs > maxIdleMs || idleMs >= shortestOmittedMs) return;
+    remainingNodeCount -= Math.floor(loadSize / LOAD_TASKS_PER_NODE);
     // The dominating loads may lie beyond `nodeLimit`, and a dominated load is better than none.
     const needsAnyLoad = !hasReportedLoad && remainingNodeCount < nodeLimit / 2;
     if (!needsAnyLoad && isDominated(loadSize, idleMs)) return;

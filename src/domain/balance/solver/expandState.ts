@@ -24,9 +24,6 @@ export type Level = {
   tightLoadLimit: number;
 };
 
-/** A node scans the available tasks, so with more than this many it counts as several nodes. */
-const TASKS_PER_NODE = 100;
-
 function listAvailableTasks(bestFirstOrder: number[], pendingCounts: number[]): number[] {
   const tasks: number[] = [];
   for (let index = 0; index < bestFirstOrder.length; index += 1) {
@@ -84,7 +81,7 @@ export function expandState(
     availableTasks,
     capacityMs: freeCapacityMs,
     maxIdleMs: slackMs,
-    nodeLimit: Math.ceil(nodeLimit / Math.max(1, availableTasks.length / TASKS_PER_NODE)),
+    nodeLimit,
     onLoad: offerLoad,
   });
 }

@@ -1,5 +1,6 @@
 import max from 'lodash/max';
 import { calculateCost, type Assignment } from './assignment';
+import { bisectFirstFit } from './initialAssignment';
 import { CYCLE_TOLERANCE_MS, type Problem } from './problem';
 import { searchAssignment, type Strategy } from './searchAssignment';
 import { createSearchSpace } from './searchSpace';
@@ -41,12 +42,18 @@ export function* improveAssignment(
   onImprovement: (assignment: Assignment) => void,
 ): Generator<void, boolean> {
   const { objective, stations } = problem;
+  let bestCost = initial ? calculateCost(problem, initial) : stations.length + 1;
+  function acceptAssignment(assignment: Assignment): void {
+    bestCost = calculateCost(problem, assignment);
+    onImprovement(assignment);
+  }
+
+  if (objective.type === 'minCycleTime') yield* bisectFirstFit(problem, bestCost, acceptAssignment);
   const graphs = {
     forward: yield* buildTaskGraph(problem, 'forward'),
     backward: yield* buildTaskGraph(problem, 'backward'),
   };
   const { initialStep, resolution, smallestStep } = getStepSizes(problem);
-  let bestCost = initial ? calculateCost(problem, initial) : stations.length + 1;
   let step = initialStep;
 
   for (const strategy of listStrategies()) {
@@ -61,10 +68,8 @@ export function* improveAssignment(
       const outcome = yield* searchAssignment(space, stationCount, strategy);
       yield;
       if (Array.isArray(outcome)) {
-        const cost = calculateCost(problem, outcome);
-        step += bestCost - cost;
-        bestCost = cost;
-        onImprovement(outcome);
+        step += bestCost - calculateCost(problem, outcome);
+        acceptAssignment(outcome);
       } else if (!isSmallestStep) {
         step = Math.floor(step / 4);
       } else if (outcome === 'infeasible') {

@@ -1,6 +1,7 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
+import sortedIndexBy from 'lodash/sortedIndexBy';
 import { countPredecessors, listSuccessors, reversePairs, sortTopologically } from '../precedence';
 import type { Problem } from './problem';
 
@@ -19,8 +20,8 @@ export type TaskGraph = {
   positionalWeightsMs: number[];
   /** Per station: the tasks that must be assigned once it is filled. */
   dueTasksByStation: number[][];
-  /** The tasks that may replace `task` in a load, shortest first. */
-  getDominatingTasks: (task: number) => number[];
+  /** Per task, the tasks that may replace it in a load, shortest first. */
+  dominatingTasksByTask: number[][];
 };
 
 type Precedence = Pick<Problem, 'taskTimesMs' | 'precedencePairs' | 'lockedStationIndexByTask'>;
@@ -47,25 +48,32 @@ export function findDueStations(problem: Precedence, direction: Direction): (num
 const MAX_DOMINATING_TASK_COUNT = 50;
 
 /** Jackson's rule: a task dominates another that is no longer and has no descendant it lacks. */
-function createDominanceLookup(
+function* listDominatingTasks(
   taskTimesMs: number[],
   descendantMasks: bigint[],
-): TaskGraph['getDominatingTasks'] {
-  const shortestFirstOrder = sortBy([...taskTimesMs.keys()], (task) => taskTimesMs[task]);
+): Generator<void, number[][]> {
+  const getTimeMs = (task: number): number => taskTimesMs[task];
+  const shortestFirstOrder = sortBy([...taskTimesMs.keys()], getTimeMs);
 
+  /** `other` is at least as long as `task`. */
   function isDominating(other: number, task: number): boolean {
-    if (taskTimesMs[other] < taskTimesMs[task]) return false;
     if ((descendantMasks[other] & descendantMasks[task]) !== descendantMasks[task]) return false;
     const isEquivalent =
       taskTimesMs[other] === taskTimesMs[task] && descendantMasks[other] === descendantMasks[task];
     return !isEquivalent || other < task;
   }
 
-  const cache = taskTimesMs.map((): number[] | undefined => undefined);
-  return (task) =>
-    (cache[task] ??= shortestFirstOrder
-      .filter((other) => isDominating(other, task))
-      .slice(0, MAX_DOMINATING_TASK_COUNT));
+  const dominatingTasksByTask: number[][] = [];
+  for (const task of taskTimesMs.keys()) {
+    const others: number[] = [];
+    let index = sortedIndexBy(shortestFirstOrder, task, getTimeMs);
+    for (; index < taskTimesMs.length && others.length < MAX_DOMINATING_TASK_COUNT; index += 1) {
+      if (isDominating(shortestFirstOrder[index], task)) others.push(shortestFirstOrder[index]);
+    }
+    dominatingTasksByTask.push(others);
+    yield;
+  }
+  return dominatingTasksByTask;
 }
 
 function sumMaskedTimesMs(taskTimesMs: number[], mask: bigint): number {
@@ -104,7 +112,7 @@ export function* buildTaskGraph(
     ),
     positionalWeightsMs,
     dueTasksByStation,
-    getDominatingTasks: createDominanceLookup(taskTimesMs, descendantMasks),
+    dominatingTasksByTask: yield* listDominatingTasks(taskTimesMs, descendantMasks),
   };
 }
 
