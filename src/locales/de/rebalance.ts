@@ -113,7 +113,8 @@ export const rebalance: typeof english = {
       '%{reason} Die Fixierungen verhindern das: Lösen Sie eine oder ändern Sie die Reihenfolge.',
   },
   save: {
-    action: 'Als neue Linie speichern',
+    action: 'Plan speichern',
+    title: 'Als neue Linie speichern',
     name: '%{name} (ausgetaktet)',
     hint: 'Eine Momentaufnahme mit den geplanten Abschnitten. Diese Linie und ihre Studien bleiben unverändert.',
     outOfRange:

@@ -107,6 +107,7 @@ export const rebalance = {
   },
   save: {
     action: 'Save as new line',
+    title: 'Save as new line',
     name: '%{name} (rebalanced)',
     hint: 'A snapshot with the planned steps. This line and its studies stay as they are.',
     outOfRange: '“%{name}” must take from 0.1 s to 24 h. Move steps to it or away from it.',

@@ -42,7 +42,7 @@ function MetricColumn({
       aria-label={t(`rebalance.comparison.${isChanged ? 'changedFigure' : 'figure'}`, spoken)}
       style={styles.column}
     >
-      <AppText preset="micro" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText preset="micro" color="textMuted">
         {label}
       </AppText>
       <Figure
@@ -50,14 +50,13 @@ function MetricColumn({
         unit={unit}
         preset="figureMedium"
         color={value === previous ? 'textPrimary' : trendColor}
-        adjustsFontSizeToFit
       />
       {isChanged && (
         <View style={styles.previous}>
           {value !== previous && (
             <Icon name={isHigher ? 'arrow-up' : 'arrow-down'} size={12} color={trendColor} />
           )}
-          <AppText preset="micro" color="textSecondary" style={styles.previousText}>
+          <AppText preset="micro" color="textSecondary">
             {t('rebalance.comparison.before', { value: previous })}
           </AppText>
         </View>
@@ -106,8 +105,7 @@ export function ComparisonCard(props: ComparisonProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  columns: { flexDirection: 'row', gap: SPACING.sm },
-  column: { flexGrow: 1, flexShrink: 1 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  column: { flexGrow: 1 },
   previous: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  previousText: { flexShrink: 1 },
 });

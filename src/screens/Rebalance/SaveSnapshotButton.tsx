@@ -42,7 +42,7 @@ export function SaveSnapshotButton({ editor, onSaved }: SaveSnapshotButtonProps)
       <Button label={t('rebalance.save.action')} style={styles.button} onPress={requestName} />
       {isNaming && (
         <PromptSheet
-          title={t('rebalance.save.action')}
+          title={t('rebalance.save.title')}
           label={t('common.name')}
           hint={t('rebalance.save.hint')}
           initialText={createCopyName(snapshot.name, (name) => t('rebalance.save.name', { name }))}

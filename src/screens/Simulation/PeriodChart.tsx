@@ -23,6 +23,8 @@ const MIN_BAND_WIDTH = 2;
 const STROKE_MARGIN = 2;
 const TICK_LENGTH = 4;
 const TICK_LABEL_WIDTH = 56;
+/** Any larger, and the last two labels of a 720 h axis touch on a narrow phone. */
+const MAX_TICK_LABEL_SCALE = 1.15;
 
 type PeriodChartProps = {
   setup: SimulationSetup;
@@ -82,7 +84,7 @@ export function PeriodChart({ setup, height, summary, renderPlot }: PeriodChartP
               preset="figureMicro"
               color="textMuted"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_TICK_LABEL_SCALE}
               // The first label stays in the layout flow and gives the axis its height.
               style={x > 0 && [styles.tickLabel, position]}
             >
