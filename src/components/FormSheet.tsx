@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Button } from './Button';
-import { runAction } from './runAction';
 import { Sheet } from './Sheet';
+import { useSaveAndClose } from './useSaveAndClose';
 import { useTranslation } from '@/hooks/useTranslation';
 
 type FormSheetProps<Input extends FieldValues, Output> = {
@@ -22,9 +22,8 @@ export function FormSheet<Input extends FieldValues, Output>({
 }: FormSheetProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
-  const submitForm = form.handleSubmit(async (values) => {
-    if (await runAction(() => onSubmit(values))) sheetProps.onClose();
-  });
+  const saveAndClose = useSaveAndClose(sheetProps.onClose);
+  const submitForm = form.handleSubmit((values) => saveAndClose(() => onSubmit(values)));
   return (
     <Sheet
       hasUnsavedChanges={isDirty}

@@ -5,9 +5,9 @@ import { z } from 'zod';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Button } from './Button';
 import { FormTextField } from './FormFields';
-import { runAction } from './runAction';
 import { Sheet } from './Sheet';
 import type { TextFieldProps } from './TextField';
+import { useSaveAndClose } from './useSaveAndClose';
 
 type PromptSheetProps<Value> = Pick<
   TextFieldProps,
@@ -39,9 +39,8 @@ export function PromptSheet<Value>({
     resolver: zodResolver(formSchema),
     defaultValues: { text: initialText },
   });
-  const submitForm = handleSubmit(async ({ text }) => {
-    if (await runAction(() => onSubmit(text))) onClose();
-  });
+  const saveAndClose = useSaveAndClose(onClose);
+  const submitForm = handleSubmit(({ text }) => saveAndClose(() => onSubmit(text)));
   return (
     <Sheet
       title={title}

@@ -132,6 +132,14 @@ describe('correcting', () => {
     expect(getStoredTimes()).toEqual([[1, 'A', 'step', 10_237]]);
   });
 
+  test('a correction finer than the displayed figure is stored', async () => {
+    await openStudyDetail(buildStudy({ stepNames: ['A'], cyclesMs: [[10_237]] }));
+    await pressControl('Cycle 1 · A: 10.24');
+    await enterText('Time', '10.244');
+    await pressControl('Save');
+    expect(getStoredTimes()).toEqual([[1, 'A', 'step', 10_244]]);
+  });
+
   test('refuses 0 beside the field', async () => {
     await openStudyDetail(buildTwoCycleStudy());
     await pressControl('Cycle 1 · A: 10.00');
@@ -213,6 +221,18 @@ describe('typing in', () => {
       [1, 'B', 'step', 5000],
       [2, 'B', 'step', 300],
     ]);
+  });
+
+  test('a double tap on Save adds one cycle', async () => {
+    await openStudyDetail(buildTwoCycleStudy({ cyclesMs: [] }));
+    await pressControl('Add cycle');
+    await enterText('A', '10');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+    await runAndSettle(() => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+    expect(getStoredTimes()).toEqual([[1, 'A', 'step', 10_000]]);
   });
 
   test('refuses a cycle without times', async () => {

@@ -9,6 +9,7 @@ import { FormDurationField } from '@/components/FormFields';
 import { runAction } from '@/components/runAction';
 import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/toast';
+import { useSaveAndClose } from '@/components/useSaveAndClose';
 import { getNextCycleIndex } from '@/domain/study/appendTime';
 import type { Revision, Study } from '@/domain/study/schema';
 import { getTimeGrid } from '@/domain/times/timeGrid';
@@ -39,23 +40,25 @@ export function AddCycleSheet({ study, revision, onClose }: AddCycleSheetProps):
     defaultValues: { durationsMs: steps.map(() => '') },
   });
 
-  function submitForm(onSaved: () => void): void {
-    void handleSubmit(async ({ durationsMs }) => {
-      const times = steps.flatMap(({ id: stepId }, index) => {
-        const durationMs = durationsMs[index];
-        return durationMs === undefined ? [] : [{ stepId, durationMs }];
-      });
-      const address = { studyId: study.id, revisionId: revision.id };
-      if (!(await runAction(() => saveTypedCycle(address, times)))) return;
-      showToast({ message: t(`${namespace}.added`, { number }) });
-      onSaved();
-    })();
+  const saveAndClose = useSaveAndClose(onClose);
+
+  function saveCycle(durationsMs: (number | undefined)[]): void {
+    const times = steps.flatMap(({ id: stepId }, index) => {
+      const durationMs = durationsMs[index];
+      return durationMs === undefined ? [] : [{ stepId, durationMs }];
+    });
+    saveTypedCycle({ studyId: study.id, revisionId: revision.id }, times);
+    showToast({ message: t(`${namespace}.added`, { number }) });
   }
 
-  function startNextCycle(): void {
+  const submitAndClose = handleSubmit(({ durationsMs }) =>
+    saveAndClose(() => saveCycle(durationsMs)),
+  );
+  const submitAndContinue = handleSubmit(async ({ durationsMs }) => {
+    if (!(await runAction(() => saveCycle(durationsMs)))) return;
     setFocus('durationsMs.0');
     reset(undefined, { keepFieldsRef: true });
-  }
+  });
 
   return (
     <Sheet
@@ -67,14 +70,10 @@ export function AddCycleSheet({ study, revision, onClose }: AddCycleSheetProps):
           <Button
             label={t('times.add.saveAndNext')}
             variant="outline"
-            onPress={() => submitForm(startNextCycle)}
+            onPress={() => submitAndContinue()}
             style={styles.button}
           />
-          <Button
-            label={t('common.save')}
-            onPress={() => submitForm(onClose)}
-            style={styles.button}
-          />
+          <Button label={t('common.save')} onPress={() => submitAndClose()} style={styles.button} />
         </View>
       }
     >
@@ -94,9 +93,7 @@ export function AddCycleSheet({ study, revision, onClose }: AddCycleSheetProps):
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() =>
-            index < steps.length - 1
-              ? setFocus(`durationsMs.${index + 1}`)
-              : submitForm(startNextCycle)
+            index < steps.length - 1 ? setFocus(`durationsMs.${index + 1}`) : submitAndContinue()
           }
         />
       ))}

@@ -8,8 +8,8 @@ import { confirmDiscard } from '@/components/confirmation';
 import { FormDurationField, FormTextField } from '@/components/FormFields';
 import { ListRow } from '@/components/ListRow';
 import type { MenuItem } from '@/components/MenuSheet';
-import { runAction } from '@/components/runAction';
 import { Sheet } from '@/components/Sheet';
+import { useSaveAndClose } from '@/components/useSaveAndClose';
 import type { TimeEntry, Unit } from '@/domain/study/schema';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
@@ -64,12 +64,15 @@ export function TimeFormSheet({
       note: entry?.note ?? '',
     },
   });
-  const submitForm = handleSubmit(async ({ durationMs, note }) => {
+  const saveAndClose = useSaveAndClose(onClose);
+  const submitForm = handleSubmit(({ durationMs, note }) => {
     // The field shows a rounded figure, so the figure of a stored duration stands for its exact value.
     const exactMs = [entry?.durationMs, measuredMs].find(
-      (storedMs) => storedMs !== undefined && formatValue(storedMs) === formatValue(durationMs),
+      (storedMs) =>
+        storedMs !== undefined &&
+        durationSchema.safeParse(formatValue(storedMs)).data === durationMs,
     );
-    if (await runAction(() => onSave({ durationMs: exactMs ?? durationMs, note }))) onClose();
+    return saveAndClose(() => onSave({ durationMs: exactMs ?? durationMs, note }));
   });
   const hasUnsavedChanges = formState.isDirty || hasOtherChanges;
 
