@@ -12,12 +12,17 @@ function scrollToTop(locator) {
   return locator.evaluate((element) => element.scrollIntoView());
 }
 
+function scrollToResult(page) {
+  return page.getByTestId('real-cycle-time').evaluate((element) => element.scrollIntoView(false));
+}
+
 function scrollToViews({ page, t }) {
   return scrollToTop(page.getByRole('group', { name: t('statistics.views.label') }));
 }
 
 test('per step and per cycle', async ({ app, page, t, capture }) => {
   await openStatistics({ app, t }, buildPressStudy());
+  await scrollToResult(page);
   await capture('result');
   await scrollToViews({ page, t });
   await capture('steps');
@@ -53,6 +58,7 @@ test('standard time', async ({ app, page, t, capture }) => {
   await capture('value-classes');
   await app.pressControl(t('statistics.standardTime.editAllowances'));
   await app.enterText(t('statistics.standardTime.allowance'), '12');
+  await app.enterText(t('statistics.standardTime.partsPerCycle'), '2');
   await capture('allowances');
   await app.pressControl(t('common.save'));
   await scrollToViews({ page, t });
@@ -96,6 +102,7 @@ test('step timer with long names and clock times', async ({ app, page, t, captur
   const stepNames = [LONG_NAME, 'Change pallet', 'Clean'];
   const fields = { name: LONG_NAME, mode: 'steptimer', unit: 'mmss', stepNames, cyclesMs };
   await openStatistics({ app, t }, buildStudy(fields));
+  await scrollToResult(page);
   await capture('frequency-offer');
   await app.pressControl(t('studyDetail.frequencyOffer.apply'));
   await scrollToViews({ page, t });

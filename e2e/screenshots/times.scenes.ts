@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 import { buildDatabase, buildStudy } from '@test/builders';
+import { buildRevisedStudy } from '@test/revisedStudy';
 import { appendRareStep, changeTimeEntries } from '@test/timeBuilders';
 import { test } from './scene';
 import { buildPressStudy, createCyclesMs, LONG_NAME, STEP_NAMES } from './sceneStudies';
@@ -124,6 +125,19 @@ test('editing steps', async ({ app, page, t, capture }) => {
     .getByText(t('revisions.compare.title'))
     .evaluate((element) => element.scrollIntoView());
   await capture('changed-steps');
+});
+
+test('replacing a step of a new revision', async ({ app, t, capture }) => {
+  await openStudy(
+    app,
+    buildRevisedStudy([[[5_000, 14_000, 10_000]], []], { stepNames: STEP_NAMES }),
+  );
+  await app.pressControl(t('studyDetail.menu.open'));
+  await app.pressControl(t('studyDetail.menu.editSteps'));
+  await app.pressControl(t('common.stepEditor.text'), 'radio');
+  await app.enterText(t('common.stepEditor.textLabel'), 'Pick bearing\nGlue\nCheck depth');
+  await app.pressControl(t('common.save'));
+  await capture('untimed-step-review');
 });
 
 test('revisions', async ({ app, page, t, capture }) => {

@@ -13,3 +13,8 @@ test.each([
 test('an unknown accuracy says how many cycles it needs', () => {
   expect(describeAccuracy(null, 'en')).toBe('Accuracy needs 2 complete cycles');
 });
+
+test('a stopwatch study counts laps', () => {
+  const accuracy = { epsilonRatio: 0.061, sampleCount: 10, requiredSampleCount: 12 };
+  expect(describeAccuracy(accuracy, 'en', true)).toBe('±6.1\u00A0%, about 2 more laps');
+});

@@ -27,6 +27,14 @@ export const statistics: typeof english = {
       other: '±%{epsilon}, noch etwa %{count} Zyklen',
     },
   },
+  lapAccuracy: {
+    unknown: 'Epsilon ab 2 Runden',
+    sufficient: '±%{epsilon}, genug Runden',
+    insufficient: {
+      one: '±%{epsilon}, noch etwa 1 Runde',
+      other: '±%{epsilon}, noch etwa %{count} Runden',
+    },
+  },
   step: {
     laps: 'Runden',
     timeCount: { one: '1 Zeit', other: '%{count} Zeiten' },
@@ -68,6 +76,7 @@ export const statistics: typeof english = {
     basicTime: 'Grundzeit',
     allowance: 'Verteilzeit',
     recovery: 'Erholungszeit',
+    timePerCycle: 'Zeit je Zyklus',
     partsPerCycle: 'Teile je Zyklus',
     editAllowances: 'Zuschläge bearbeiten',
     allowancesTitle: 'Zuschläge der Revision %{number}',

@@ -25,6 +25,14 @@ export const statistics = {
       other: '±%{epsilon}, about %{count} more cycles',
     },
   },
+  lapAccuracy: {
+    unknown: 'Accuracy needs 2 laps',
+    sufficient: '±%{epsilon}, enough laps',
+    insufficient: {
+      one: '±%{epsilon}, about 1 more lap',
+      other: '±%{epsilon}, about %{count} more laps',
+    },
+  },
   step: {
     laps: 'Laps',
     timeCount: { one: '1 time', other: '%{count} times' },
@@ -62,6 +70,7 @@ export const statistics = {
     basicTime: 'Basic time',
     allowance: 'Allowance',
     recovery: 'Recovery',
+    timePerCycle: 'Time per cycle',
     partsPerCycle: 'Parts per cycle',
     editAllowances: 'Edit allowances',
     allowancesTitle: 'Allowances of revision %{number}',

@@ -26,7 +26,7 @@ export function ExplanationTrigger({
         accessibilityHint={t('statistics.explanations.title')}
         hitSlop={hitSlop}
         onPress={() => setIsOpen(true)}
-        style={({ pressed }) => pressed && styles.pressed}
+        style={({ pressed }) => [styles.trigger, pressed && styles.pressed]}
       >
         {children}
       </Pressable>
@@ -35,4 +35,4 @@ export function ExplanationTrigger({
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
+const styles = StyleSheet.create({ trigger: { maxWidth: '100%' }, pressed: { opacity: 0.6 } });

@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Duration } from '@/components/Duration';
-import { runAction } from '@/components/runAction';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { methodSchema } from '@/domain/study/schema';
 import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
-import { saveStudyFields } from '@/store/evaluationActions';
 import { SPACING } from '@/theme/metrics';
+import { useStudyDetailLayout } from './layout';
+import { MethodPicker } from './MethodPicker';
 import { ResultSummary } from './ResultSummary';
 import { RevisionChange } from './RevisionChange';
 import type { RevisionProps } from './tabProps';
@@ -17,42 +15,42 @@ import { UnitPicker } from './UnitPicker';
 
 export function ResultCard({ study, revision }: RevisionProps): ReactNode {
   const { t } = useTranslation();
+  const { isResultCompact } = useStudyDetailLayout();
   const analysis = useRevisionAnalysis(study, revision);
   const revisionLabel = t('studyDetail.result.revision', { number: revision.number });
+  const change = <RevisionChange study={study} revision={revision} />;
   return (
-    <Card variant="highlighted" style={styles.card}>
+    <Card variant="highlighted" style={[styles.card, isResultCompact && styles.compactCard]}>
       <View style={styles.titleRow}>
         <AppText role="heading" preset="label" color="textSecondary" style={styles.title}>
           {`${t('studyDetail.result.title')} · ${revisionLabel}`}
         </AppText>
         <UnitPicker study={study} />
       </View>
-      <View style={styles.valueRow}>
+      <View style={[styles.valueRow, isResultCompact && styles.compactValueRow]}>
         <Duration
           testID="real-cycle-time"
           durationMs={analysis.realCycleMs}
           unit={study.unit}
-          preset="figureHero"
+          preset={isResultCompact ? 'figureLarge' : 'figureHero'}
           adjustsFontSizeToFit
         />
-        <RevisionChange study={study} revision={revision} />
+        {isResultCompact ? <MethodPicker study={study} variant="chip" /> : change}
       </View>
+      {isResultCompact && change}
       <ResultSummary study={study} analysis={analysis} />
-      <SegmentedControl
-        label={t('studyDetail.result.method')}
-        options={methodSchema.options.map((value) => ({
-          value,
-          label: t(`common.methods.${value}`),
-        }))}
-        value={study.method}
-        onChange={(method) => runAction(() => saveStudyFields(study.id, { method }))}
-      />
+      {!isResultCompact && (
+        <View style={styles.method}>
+          <MethodPicker study={study} variant="segments" />
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.md },
+  compactCard: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
   valueRow: {
@@ -62,4 +60,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  compactValueRow: { alignItems: 'center', columnGap: SPACING.xs, marginVertical: SPACING.xs },
+  method: { marginTop: SPACING.md },
 });

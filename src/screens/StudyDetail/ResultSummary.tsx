@@ -28,7 +28,7 @@ export function ResultSummary({ study, analysis }: ResultSummaryProps): ReactNod
   const facts = [
     t(study.mode === 'simple' ? 'common.lapCount' : 'common.cycleCount', { count: cycleCount }),
     ...(study.method === 'iqr' ? [removal] : []),
-    describeAccuracy(cycleAccuracy, language),
+    describeAccuracy(cycleAccuracy, language, study.mode === 'simple'),
   ];
   return (
     <View style={styles.summary}>
@@ -46,5 +46,5 @@ export function ResultSummary({ study, analysis }: ResultSummaryProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.xs, marginTop: SPACING.xs, marginBottom: SPACING.md },
+  summary: { gap: SPACING.xs, marginTop: SPACING.xs },
 });

@@ -55,16 +55,14 @@ export function ComparisonHeader({
   return (
     <>
       <View style={styles.controls}>
-        <SectionLabel
-          label={t('revisions.compare.title')}
-          trailing={
-            <View style={styles.line}>
-              {renderPicker('old')}
-              <Icon name="arrow-right" size={14} color="textMuted" />
-              {renderPicker('new')}
-            </View>
-          }
-        />
+        <View style={styles.titleRow}>
+          <SectionLabel label={t('revisions.compare.title')} />
+          <View style={styles.line}>
+            {renderPicker('old')}
+            <Icon name="arrow-right" size={14} color="textMuted" />
+            {renderPicker('new')}
+          </View>
+        </View>
         {unmeasuredSide ? (
           <Notice
             message={t('revisions.compare.unmeasured', { number: pair[unmeasuredSide].number })}
@@ -116,6 +114,13 @@ export function ComparisonHeader({
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md, paddingVertical: SPACING.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   labels: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   cell: { flex: 1 },

@@ -7,13 +7,14 @@ import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { listContentStyles } from '@/components/Screen';
-import { compareRevisions } from '@/domain/revisions/compareRevisions';
+import { compareRevisions, type StepComparison } from '@/domain/revisions/compareRevisions';
 import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
 import { SPACING } from '@/theme/metrics';
 import { NewRevisionSheet } from '../NewRevisionSheet';
 import type { RevisionProps, StudyTabProps } from '../tabProps';
+import { useTabScroll } from '../useTabScroll';
 import { ComparisonHeader, type RevisionPair } from './ComparisonHeader';
 import { ComparisonRow } from './ComparisonRow';
 import { RevisionRow } from './RevisionRow';
@@ -40,12 +41,13 @@ function useRevisionPair({ study: { revisions }, revision }: RevisionProps) {
   return { pair, selectRevision };
 }
 
-export function RevisionsTab({ study, revision, header }: StudyTabProps): ReactNode {
+export function RevisionsTab({ study, revision, header, initialOffset }: StudyTabProps): ReactNode {
   const { t } = useTranslation();
   const iqrFactor = useDatabase((database) => database.settings.iqrFactor);
   const isBeingRecorded = useIsBeingRecorded(study.id);
   const [isStartingRevision, setIsStartingRevision] = useState(false);
   const { pair, selectRevision } = useRevisionPair({ study, revision });
+  const scrollProps = useTabScroll<StepComparison>(study.id, initialOffset);
 
   const comparison =
     study.revisions.length > 1
@@ -58,6 +60,7 @@ export function RevisionsTab({ study, revision, header }: StudyTabProps): ReactN
   return (
     <>
       <FlatList
+        {...scrollProps}
         data={steps}
         renderItem={({ item, index }) => (
           <CardRow isFirst={false} isLast={index === steps.length - 1}>

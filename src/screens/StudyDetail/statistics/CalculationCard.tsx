@@ -68,6 +68,17 @@ export function CalculationCard({
         label={`${t('statistics.standardTime.recovery')} ${formatRate(revision.recoveryPercent)}`}
         {...getFigure(standardTime?.recoveryMs)}
       />
+      {revision.partsPerCycle > 1 && (
+        <>
+          <Divider isInset={false} />
+          <CalculationLine
+            operator="="
+            emphasis="subtotal"
+            label={t('statistics.standardTime.timePerCycle')}
+            {...getFigure(standardTime?.timePerCycleMs)}
+          />
+        </>
+      )}
       <CalculationLine
         operator="÷"
         label={t('statistics.standardTime.partsPerCycle')}

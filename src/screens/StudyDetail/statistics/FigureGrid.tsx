@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk';
-import sumBy from 'lodash/sumBy';
+import sum from 'lodash/sum';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -8,7 +8,7 @@ import type { Statistics } from '@/domain/statistics/calculateStatistics';
 import type { Unit } from '@/domain/study/schema';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SIZE, SPACING } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/textStyles';
 import { ExplanationTrigger } from '../ExplanationTrigger';
 
@@ -25,12 +25,18 @@ const FIGURES = [
 const CHARACTER_WIDTH = TEXT_STYLES.figureSmall.fontSize * 0.6;
 /** The width of a label, in characters of a figure. */
 const MIN_CELL_LENGTH = 5.5;
-/** The screen's margins, the card's padding and the gaps between six cells. */
-const RESERVED_WIDTH = 4 * SPACING.lg + 5 * SPACING.sm;
+/** The screen's margins and the card's padding. */
+const HORIZONTAL_INSET = 4 * SPACING.lg;
+
+/** One row has cells as wide as their figures; several rows have equal columns. */
+function calculateColumnCount(cellWidths: number[], availableWidth: number): number {
+  if (sum(cellWidths) + 5 * SPACING.sm <= availableWidth) return 6;
+  return cellWidths.every((cellWidth) => 3 * (cellWidth + SPACING.xs) <= availableWidth) ? 3 : 2;
+}
 
 type FigureGridProps = { statistics: Statistics; unit: Unit };
 
-/** The six figures in one row, or in two if they do not fit. */
+/** The six figures in one row, or in several if they do not fit. */
 export function FigureGrid({ statistics, unit }: FigureGridProps): ReactNode {
   const { t } = useTranslation();
   const { formatValue } = useDurationFormatter(unit);
@@ -40,12 +46,15 @@ export function FigureGrid({ statistics, unit }: FigureGridProps): ReactNode {
     const value = valueMs === null ? MISSING_VALUE : formatValue(valueMs);
     return { label: t(`statistics.figures.${name}`), value, topic };
   });
-  const rowLength = sumBy(cells, ({ value }) => Math.max(value.length, MIN_CELL_LENGTH));
-  const isWrapped = rowLength * CHARACTER_WIDTH * fontScale > width - RESERVED_WIDTH;
+  const columnCount = calculateColumnCount(
+    cells.map(({ value }) => Math.max(value.length, MIN_CELL_LENGTH) * CHARACTER_WIDTH * fontScale),
+    Math.min(width, SIZE.maxContentWidth) - HORIZONTAL_INSET,
+  );
+  const isWrapped = columnCount < cells.length;
 
   return (
     <View style={styles.grid}>
-      {chunk(cells, isWrapped ? 3 : 6).map((row) => (
+      {chunk(cells, columnCount).map((row) => (
         <View key={row[0].label} style={styles.row}>
           {row.map(({ label, value, topic }) => {
             const accessibilityLabel = `${label}: ${value}`;

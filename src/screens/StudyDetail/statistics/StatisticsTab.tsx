@@ -10,6 +10,7 @@ import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
 import type { StudyTabProps } from '../tabProps';
+import { useTabScroll } from '../useTabScroll';
 import { CycleOverview } from './CycleOverview';
 import { CycleRow } from './CycleRow';
 import { StandardTimeOverview } from './StandardTimeOverview';
@@ -30,10 +31,16 @@ function getRows(analysis: RevisionAnalysis, viewName: ViewName): readonly Row[]
 }
 
 /** One list serves all three views, so that switching between them keeps the scroll position. */
-export function StatisticsTab({ study, revision, header }: StudyTabProps): ReactNode {
+export function StatisticsTab({
+  study,
+  revision,
+  header,
+  initialOffset,
+}: StudyTabProps): ReactNode {
   const { t } = useTranslation();
   const analysis = useRevisionAnalysis(study, revision);
   const [viewName, setViewName] = useState<ViewName>('steps');
+  const scrollProps = useTabScroll<Row>(study.id, initialOffset);
   const rows = getRows(analysis, viewName);
 
   function renderRow({ item, index }: { item: Row; index: number }): ReactElement {
@@ -47,6 +54,7 @@ export function StatisticsTab({ study, revision, header }: StudyTabProps): React
 
   return (
     <FlatList
+      {...scrollProps}
       data={rows}
       keyExtractor={(row) => ('cycle' in row ? row.cycle.id : row.step.id)}
       renderItem={renderRow}

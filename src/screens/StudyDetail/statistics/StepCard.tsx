@@ -31,7 +31,7 @@ export function StepCard({ study: { unit, mode }, summary, stepIndex }: StepCard
     duration: formatWithUnit(contributionMs),
   });
   const facts = [t('statistics.step.timeCount', { count: valuesMs.length })];
-  if (accuracy) facts.push(describeAccuracy(accuracy, language));
+  if (accuracy) facts.push(describeAccuracy(accuracy, language, mode === 'simple'));
 
   return (
     <Card testID={`step-card-${stepIndex}`} style={styles.card}>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardRow } from '@/components/CardRow';
 import { Duration } from '@/components/Duration';
 import { ListRow } from '@/components/ListRow';
@@ -14,6 +14,9 @@ import { describeOccurrence } from './describeOccurrence';
 import { StepSettingsSheet } from './StepSettingsSheet';
 import { getValueClassColor } from './valueClasses';
 
+/** Below this window width, the chevron would break the name of a value class. */
+const MIN_WIDTH_FOR_CHEVRON = 300;
+
 type StepRatingRowProps = RevisionProps & {
   summary: StepSummary;
   isFirst: boolean;
@@ -27,6 +30,7 @@ export function StepRatingRow({
   ...position
 }: StepRatingRowProps): ReactNode {
   const { t, language } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const { colors } = useTheme();
   const { formatWithUnit } = useDurationFormatter(study.unit);
   const isBeingRecorded = useIsBeingRecorded(study.id);
@@ -46,10 +50,10 @@ export function StepRatingRow({
     <CardRow {...position}>
       <ListRow
         title={step.name}
-        subtitle={facts.join(' · ')}
+        subtitle={facts.join('\u00A0· ')}
         leading={<View style={[styles.marker, { backgroundColor }]} />}
         trailing={<Duration durationMs={valueMs === null ? null : basicTimeMs} unit={study.unit} />}
-        hasChevron={!isBeingRecorded}
+        hasChevron={!isBeingRecorded && width / fontScale >= MIN_WIDTH_FOR_CHEVRON}
         isDisabled={isBeingRecorded}
         onPress={() => setIsEditing(true)}
       />

@@ -48,6 +48,13 @@ test('34.2 s at 105 % with a 12 % allowance is calculated line by line', async (
   expect(screen.getByLabelText('Parts per hour: 89.5')).toBeVisible();
 });
 
+test('several parts per cycle divide the time per cycle', async () => {
+  await openStandardTime(ONE_STEP_STUDY);
+  await submitField('Edit allowances', 'Parts per cycle', '2');
+  expect(screen.getByLabelText('Time per cycle: 34.20 s')).toBeVisible();
+  expect(screen.getByLabelText('Time per unit: 17.10 s')).toBeVisible();
+});
+
 test('a machine step returns to 100 %', async () => {
   await openStandardTime(ONE_STEP_STUDY);
   await submitField(/^Press in/, 'Performance rating', '120');

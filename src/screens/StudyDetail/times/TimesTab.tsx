@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import type { Step } from '@/domain/study/schema';
 import { getGridCell, getTimeGrid, listTimesOutsideCycles } from '@/domain/times/timeGrid';
 import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useStudyDetailLayout } from '../layout';
 import type { StudyTabProps } from '../tabProps';
 import { getRowNamespace } from './cycleLabels';
 import type { GridHandlers, GridOptions } from './grid/gridView';
@@ -19,18 +19,16 @@ import { TimeSheet } from './sheets/TimeSheet';
 import { TimesToolbar } from './TimesToolbar';
 import { useTimeCommands } from './useTimeCommands';
 
-/** In a shorter window the link scrolls with the header, to leave the grid its rows. */
-const MIN_HEIGHT_FOR_PINNED_LINK = 700;
-
 const INITIAL_OPTIONS: GridOptions = {
   isCumulative: false,
   showsDeleted: false,
   isNewestFirst: false,
 };
 
-export function TimesTab({ study, revision, header }: StudyTabProps): ReactNode {
+export function TimesTab({ study, revision, header, initialOffset }: StudyTabProps): ReactNode {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  // In a short window the link scrolls with the header, to leave the grid its rows.
+  const isLinkPinned = !useStudyDetailLayout().isShort;
   const analysis = useRevisionAnalysis(study, revision);
   const commands = useTimeCommands(study, revision);
   const [options, setOptions] = useState(INITIAL_OPTIONS);
@@ -62,7 +60,6 @@ export function TimesTab({ study, revision, header }: StudyTabProps): ReactNode 
   const closeSheet = (): void => setOpenSheet(undefined);
   const hasRareSteps = listTimesOutsideCycles(revision).length > 0;
 
-  const isLinkPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_LINK;
   const interruptionsLink = (
     <InterruptionsLink study={study} revision={revision} isPinned={isLinkPinned} />
   );
@@ -87,6 +84,7 @@ export function TimesTab({ study, revision, header }: StudyTabProps): ReactNode 
         analysis={analysis}
         options={options}
         handlers={handlers}
+        initialOffset={initialOffset}
         header={
           <>
             {header}

@@ -7,6 +7,7 @@ import type { GridRow, TimeGrid } from '@/domain/times/timeGrid';
 import { useContainerWidth } from '@/hooks/useContainerWidth';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { SPACING } from '@/theme/metrics';
+import { useTabScroll } from '../../useTabScroll';
 import { CycleRow } from './CycleRow';
 import { getGridHeaderHeight, GridHeader } from './GridHeader';
 import { calculateGridLayout, type GridLayout } from './gridLayout';
@@ -30,6 +31,7 @@ type TimeGridListProps = {
   handlers: GridHandlers;
   header: ReactNode;
   footer: ReactElement;
+  initialOffset: number;
 };
 
 function useGridLayout({ study, grid, options }: TimeGridListProps, width: number): GridLayout {
@@ -57,6 +59,7 @@ export function TimeGridList(props: TimeGridListProps): ReactNode {
   const [isHeaderStuck, setIsHeaderStuck] = useState(false);
   const layout = useGridLayout(props, width - HORIZONTAL_INSET);
   const scroll = useColumnScroll(layout);
+  const scrollProps = useTabScroll<GridItem>(study.id, props.initialOffset);
 
   const interruptedCycleIds = useMemo(
     () => new Set(analysis.specialTimes.entries.map(({ cycleId }) => cycleId)),
@@ -90,6 +93,7 @@ export function TimeGridList(props: TimeGridListProps): ReactNode {
 
   return (
     <FlatList
+      {...scrollProps}
       testID="time-grid"
       data={items}
       keyExtractor={(item) => (item === COLUMN_HEADER ? item : item.cycle.id)}

@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native';
+
+/** In points at a text scale of 1. */
+const MIN_REGULAR_HEIGHT = 700;
+const MIN_HEIGHT_FOR_FULL_RESULT = 660;
+
+type StudyDetailLayout = {
+  /** The header leaves too little of the window for a tab's content. */
+  isShort: boolean;
+  isResultCompact: boolean;
+};
+
+export function useStudyDetailLayout(): StudyDetailLayout {
+  const { height, fontScale } = useWindowDimensions();
+  return {
+    isShort: height / fontScale < MIN_REGULAR_HEIGHT,
+    isResultCompact: height / fontScale < MIN_HEIGHT_FOR_FULL_RESULT,
+  };
+}
