@@ -40,6 +40,14 @@ test('the date of the last backup stays unset if sharing is unavailable', async 
   expect(getDatabase().settings.lastBackupAt).toBeUndefined();
 });
 
+test('a device whose clock was reset to 1970 still writes a restorable backup', async () => {
+  jest.useFakeTimers({ now: 0, advanceTimers: true });
+  await shareBackup().finally(jest.useRealTimers);
+  const confirm = jest.fn(async () => false);
+  await restoreArchive(services.sharing.sharedFiles[0].bytes, { confirm });
+  expect(confirm.mock.calls[0][0].createdAt).toMatch(/^1970/);
+});
+
 test('a cancelled backup leaves no file and no date', async () => {
   await expect(shareBackup({ signal: AbortSignal.abort() })).rejects.toThrow(TaskCancelledError);
   await expectNoBackup();
