@@ -22,13 +22,11 @@ test('on a small phone, the method is chosen from a sheet', async ({ app, page }
   await expect(page.getByTestId('real-cycle-time')).toHaveText(/^15\.00\ss$/);
 });
 
-test('the offer to resume is in view after Stop, also if the list was scrolled', async ({
-  app,
-  page,
-}) => {
-  await page.getByTestId('time-grid').evaluate((element) => (element.scrollTop = 9_999));
+test('a Stop by key returns a scrolled list to the offer to resume', async ({ app, page }) => {
   await app.pressControl('Continue recording');
   await app.pressControl('Start');
-  await app.pressControl('Stop');
+  await app.pressControl('Minimise');
+  await page.getByRole('button', { name: 'Cycle 8', exact: true }).scrollIntoViewIfNeeded();
+  await page.keyboard.press('ArrowDown');
   await expect(page.getByRole('button', { name: 'Resume' })).toBeInViewport();
 });
