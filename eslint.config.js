@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
@@ -22,6 +23,50 @@ const layerZones = LAYERS.slice(1).map((directories, layerIndex) => ({
     .flat()
     .map((directory) => `src/${directory}`),
 }));
+
+const screenZones = readdirSync('src/screens').map((directory) => ({
+  target: `src/screens/${directory}`,
+  from: 'src/screens',
+  except: [directory],
+  message: 'Move what two screens share to src/components.',
+}));
+
+const toolingZone = { target: 'src', from: ['bench', 'dev', 'e2e', 'test'] };
+
+const adapterZone = {
+  target: ['src/!(services)/**', 'src/App.tsx'],
+  from: 'src/services/expo/**',
+  message: 'Use getServices(); the entry chooses the adapters.',
+};
+
+const restrictedImportPaths = [
+  {
+    name: 'react-native',
+    importNames: ['Alert', 'Modal'],
+    message: 'They take volume keys from the Android activity; use Sheet.',
+  },
+  { name: 'react-native', importNames: ['Text'], message: 'Use AppText.' },
+  { name: 'lodash', message: 'Import single functions, such as lodash/sumBy.' },
+];
+
+const nativePackagePattern = {
+  regex: '^@?(expo|react-native|react-navigation)\\b',
+  allowTypeImports: true,
+  message: 'This layer runs without React Native; add a service for the capability.',
+};
+
+const reactPackagePattern = {
+  regex: '^(react|zustand)($|/)',
+  message: 'Only src/store and the layers above it use React.',
+};
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: [...TEST_FILES, 'src/services/expo/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: restrictedImportPaths, patterns }] },
+  };
+}
 
 const hermesRestrictions = [
   {
@@ -65,26 +110,18 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: 'src', from: ['dev', 'test'] }] },
+        { zones: [...layerZones, ...screenZones, toolingZone, adapterZone] },
       ],
       'no-restricted-globals': ['error', 'Worker', 'crypto', '__DEV__', 'window', 'document'],
-      'no-restricted-imports': [
-        'error',
-        {
-          paths: [
-            {
-              name: 'react-native',
-              importNames: ['Alert', 'Modal'],
-              message: 'They take volume keys from the Android activity; use Sheet.',
-            },
-            { name: 'react-native', importNames: ['Text'], message: 'Use AppText.' },
-            { name: 'lodash', message: 'Import single functions, such as lodash/sumBy.' },
-          ],
-        },
-      ],
+      'no-restricted-imports': ['error', { paths: restrictedImportPaths }],
       'no-restricted-syntax': ['error', ...hermesRestrictions],
     },
   },
+  restrictImports(['src/store/**/*.ts'], [nativePackagePattern]),
+  restrictImports(
+    ['src/{backup,reports,storage,services,locales,domain}/**/*.ts'],
+    [nativePackagePattern, reactPackagePattern],
+  ),
   {
     files: ['src/{screens,components,navigation}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,

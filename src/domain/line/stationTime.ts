@@ -2,7 +2,7 @@ import type { Table } from '../database';
 import { roundHalfUp } from '../numbers/rounding';
 import { MS_PER_SECOND } from '../numbers/units';
 import type { Settings } from '../settings';
-import { memoizeByRevision } from '../study/analysis/memoizeByRevision';
+import { memoizeByRevision } from '../study/memoizeByRevision';
 import type { Revision, Study, ValueClass } from '../study/schema';
 import { summarizeRevision, type SummaryOptions } from '../study/summarizeRevision';
 import { LINE_RANGES } from './ranges';

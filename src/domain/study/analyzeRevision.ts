@@ -4,7 +4,7 @@ import { calculateAccuracy, type Accuracy } from '../statistics/calculateAccurac
 import { calculateStatistics, type Statistics } from '../statistics/calculateStatistics';
 import { analyzeStep, type StepAnalysis } from './analysis/analyzeStep';
 import { collectTimes, type CycleTimes } from './analysis/collectTimes';
-import { memoizeByRevision } from './analysis/memoizeByRevision';
+import { memoizeByRevision } from './memoizeByRevision';
 import type { Method, Revision, Step, Study, TimeEntry } from './schema';
 import { isRareStep } from './study';
 import { summarizeRevision, type RevisionSummary, type SummaryOptions } from './summarizeRevision';

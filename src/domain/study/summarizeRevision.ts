@@ -1,9 +1,9 @@
 import sumBy from 'lodash/sumBy';
 import { calculateStatistics } from '../statistics/calculateStatistics';
 import { collectTimes } from './analysis/collectTimes';
-import { memoizeByRevision } from './analysis/memoizeByRevision';
 import { calculateStandardTime, type StandardTime } from './analysis/standardTime';
 import { summarizeStep, type StepSummary } from './analysis/summarizeStep';
+import { memoizeByRevision } from './memoizeByRevision';
 import type { Method, Revision } from './schema';
 
 export type SummaryOptions = { method: Method; iqrFactor: number };

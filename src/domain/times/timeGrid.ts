@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import { getAllItems } from '../pagedList';
 import { collectTimes } from '../study/analysis/collectTimes';
-import { memoizeByRevision } from '../study/analysis/memoizeByRevision';
+import { memoizeByRevision } from '../study/memoizeByRevision';
 import type { Cycle, Step, TimeEntry } from '../study/schema';
 import { isRareStep } from '../study/study';
 

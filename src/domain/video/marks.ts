@@ -1,5 +1,5 @@
 import { getAllItems } from '../pagedList';
-import { memoizeByRevision } from '../study/analysis/memoizeByRevision';
+import { memoizeByRevision } from '../study/memoizeByRevision';
 import type { Revision, TimeEntry } from '../study/schema';
 import type { Cursor, RevisionVideo } from './schema';
 

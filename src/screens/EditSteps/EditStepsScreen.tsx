@@ -12,7 +12,10 @@ import {
   StepListEditor,
   type StepEditorMode,
   type StepListEditorHandle,
-} from '@/components/StepListEditor';
+} from '@/components/steps/StepListEditor';
+import { getStepNames } from '@/components/steps/stepsDraft';
+import { RevisionGate } from '@/components/study/RevisionGate';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import { showToast } from '@/components/toast';
 import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 import { assertWithinLimit } from '@/domain/limits';
@@ -25,9 +28,6 @@ import {
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackScreenProps } from '@/navigation/routes';
 import { saveSteps } from '@/store/revisionActions';
-import { getStepNames } from '../NewStudy/newStudyForm';
-import { RevisionLoader } from '../StudyDetail/RevisionLoader';
-import type { RevisionProps } from '../StudyDetail/tabProps';
 import {
   changeEditorText,
   createEditorState,
@@ -117,5 +117,5 @@ function StepsForm({ study, revision }: RevisionProps): ReactNode {
 }
 
 export function EditStepsScreen({ route }: StackScreenProps<'EditSteps'>): ReactNode {
-  return <RevisionLoader {...route.params} component={StepsForm} />;
+  return <RevisionGate {...route.params} component={StepsForm} />;
 }

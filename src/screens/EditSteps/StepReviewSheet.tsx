@@ -7,6 +7,7 @@ import { Divider } from '@/components/Divider';
 import { ListRow } from '@/components/ListRow';
 import { OptionSheet } from '@/components/OptionSheet';
 import { Sheet } from '@/components/Sheet';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import {
   assignStepToDraft,
   isDraftAssignable,
@@ -17,7 +18,6 @@ import {
 import { getActiveSteps } from '@/domain/study/study';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
-import type { RevisionProps } from '../StudyDetail/tabProps';
 
 const DELETE_OPTION = 'delete';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import type { StepEditorMode } from '@/components/StepListEditor';
-import { createStepRow } from '@/components/useStepRowActions';
+import type { StepEditorMode } from '@/components/steps/StepListEditor';
+import { findStepsError, type StepsDraft } from '@/components/steps/stepsDraft';
+import { createStepRow } from '@/components/steps/useStepRowActions';
 import { matchStepNames } from '@/domain/steps/matchStepNames';
 import type { StepDraft } from '@/domain/steps/stepEdits';
 import { createStepLines, updateStepLines, type StepLine } from '@/domain/steps/stepLines';
@@ -8,7 +9,6 @@ import type { Revision, StudyMode } from '@/domain/study/schema';
 import { normalizeStepName } from '@/domain/study/stepText';
 import { isRareStep } from '@/domain/study/study';
 import type { Translate } from '@/locales/translate';
-import { findStepsError, type StepsDraft } from '../NewStudy/newStudyForm';
 
 export type EditorState = Omit<StepsDraft, 'rows'> & {
   /** In text mode, the steps as they were when the text was created from them. */

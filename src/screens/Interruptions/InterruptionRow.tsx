@@ -5,9 +5,9 @@ import { Duration } from '@/components/Duration';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
+import { MARKER_ICONS } from '@/components/times/timeMarkers';
 import type { TimeEntry, Unit } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
-import { MARKER_ICONS } from '../StudyDetail/times/timeMarkers';
 import { REASON_ICONS } from './ReasonPicker';
 
 type InterruptionRowProps = {

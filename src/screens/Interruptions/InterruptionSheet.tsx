@@ -1,4 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import type { RevisionProps } from '@/components/study/revisionProps';
+import { TimeFormSheet, type TimeAction } from '@/components/times/TimeFormSheet';
+import { useShowInVideoActions } from '@/components/times/useShowInVideoActions';
+import { useTimeCommands } from '@/components/times/useTimeCommands';
 import type { TimeEntry } from '@/domain/study/schema';
 import { getActiveSteps, isRareStep } from '@/domain/study/study';
 import {
@@ -8,10 +12,6 @@ import {
 } from '@/domain/times/timeEdits';
 import { useTranslation } from '@/hooks/useTranslation';
 import { saveTimeEntry } from '@/store/timeActions';
-import type { RevisionProps } from '../StudyDetail/tabProps';
-import { TimeFormSheet, type TimeAction } from '../StudyDetail/times/sheets/TimeFormSheet';
-import { useShowInVideoActions } from '../StudyDetail/times/useShowInVideoActions';
-import { useTimeCommands } from '../StudyDetail/times/useTimeCommands';
 import { ReasonPicker } from './ReasonPicker';
 
 type InterruptionSheetProps = RevisionProps & {

@@ -6,6 +6,10 @@ import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { FigureStrip } from '@/components/FigureStrip';
 import { listContentStyles, Screen } from '@/components/Screen';
+import { RevisionGate } from '@/components/study/RevisionGate';
+import type { RevisionProps } from '@/components/study/revisionProps';
+import { describeCell } from '@/components/times/cycleLabels';
+import { useTimeCommands } from '@/components/times/useTimeCommands';
 import { formatNumber } from '@/domain/numbers/formatNumber';
 import type { TimeEntry } from '@/domain/study/schema';
 import { listSpecialTimes, type SpecialTime } from '@/domain/times/timeGrid';
@@ -14,10 +18,6 @@ import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackScreenProps } from '@/navigation/routes';
 import { SPACING } from '@/theme/metrics';
-import { RevisionLoader } from '../StudyDetail/RevisionLoader';
-import type { RevisionProps } from '../StudyDetail/tabProps';
-import { describeCell } from '../StudyDetail/times/cycleLabels';
-import { useTimeCommands } from '../StudyDetail/times/useTimeCommands';
 import { InterruptionRow } from './InterruptionRow';
 import { InterruptionSheet } from './InterruptionSheet';
 
@@ -118,7 +118,7 @@ function InterruptionList({ study, revision }: RevisionProps): ReactNode {
 }
 
 export function InterruptionsScreen({ route }: StackScreenProps<'Interruptions'>): ReactNode {
-  return <RevisionLoader {...route.params} component={InterruptionList} />;
+  return <RevisionGate {...route.params} component={InterruptionList} />;
 }
 
 const styles = StyleSheet.create({

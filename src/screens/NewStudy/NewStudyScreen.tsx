@@ -10,20 +10,16 @@ import {
   StepListEditor,
   type StepEditorMode,
   type StepListEditorHandle,
-} from '@/components/StepListEditor';
-import { createStepRow } from '@/components/useStepRowActions';
+} from '@/components/steps/StepListEditor';
+import { getStepNames } from '@/components/steps/stepsDraft';
+import { createStepRow } from '@/components/steps/useStepRowActions';
 import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackScreenProps } from '@/navigation/routes';
 import { addStudy } from '@/store/studyActions';
 import { ModePicker } from './ModePicker';
-import {
-  createNewStudySchema,
-  getStepNames,
-  type NewStudyInput,
-  type NewStudyOutput,
-} from './newStudyForm';
+import { createNewStudySchema, type NewStudyInput, type NewStudyOutput } from './newStudyForm';
 
 function createDefaultValues(): NewStudyInput {
   return {

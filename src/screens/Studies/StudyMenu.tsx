@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { MenuSheet } from '@/components/MenuSheet';
 import { runAction } from '@/components/runAction';
+import { confirmAndDeleteStudy } from '@/components/study/confirmAndDeleteStudy';
 import { showToast } from '@/components/toast';
 import type { Study } from '@/domain/study/schema';
 import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
 import { useTranslation } from '@/hooks/useTranslation';
 import { duplicateStudy } from '@/store/studyActions';
-import { confirmAndDeleteStudy } from './confirmAndDeleteStudy';
 
 type StudyMenuProps = { study: Study; onRename: () => void; onClose: () => void };
 

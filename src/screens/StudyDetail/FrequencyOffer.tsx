@@ -2,11 +2,11 @@ import truncate from 'lodash/truncate';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/Notice';
 import { runAction } from '@/components/runAction';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import { showToast } from '@/components/toast';
 import { proposeFrequencies } from '@/domain/study/frequencies';
 import { useTranslation } from '@/hooks/useTranslation';
 import { saveFrequencies } from '@/store/evaluationActions';
-import type { RevisionProps } from './tabProps';
 
 const MAX_LISTED_STEP_COUNT = 6;
 const MAX_NAME_LENGTH = 30;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { RevisionProps } from './tabProps';
 
 export function RecordButton({ study, revision }: RevisionProps): ReactNode {
   const { t } = useTranslation();

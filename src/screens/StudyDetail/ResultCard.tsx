@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Duration } from '@/components/Duration';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
@@ -10,7 +11,6 @@ import { useStudyDetailLayout } from './layout';
 import { MethodPicker } from './MethodPicker';
 import { ResultSummary } from './ResultSummary';
 import { RevisionChange } from './RevisionChange';
-import type { RevisionProps } from './tabProps';
 import { UnitPicker } from './UnitPicker';
 
 export function ResultCard({ study, revision }: RevisionProps): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import { calculateChangeFromPrevious } from '@/domain/study/previousRevision';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
-import type { RevisionProps } from './tabProps';
 
 const DIRECTIONS = {
   shorter: { icon: 'arrow-down-right', color: 'success' },

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
+import { confirmAndDeleteStudy } from '@/components/study/confirmAndDeleteStudy';
+import { RenameStudySheet } from '@/components/study/RenameStudySheet';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
 import { useTranslation } from '@/hooks/useTranslation';
-import { confirmAndDeleteStudy } from '../Studies/confirmAndDeleteStudy';
-import { RenameStudySheet } from '../Studies/RenameStudySheet';
 import { NewRevisionSheet } from './NewRevisionSheet';
 import { StudyDetailsSheet } from './StudyDetailsSheet';
-import type { RevisionProps } from './tabProps';
 
 type SheetName = 'menu' | 'newRevision' | 'details' | 'rename';
 

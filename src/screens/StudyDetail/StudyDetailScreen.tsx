@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StudyExportButton } from '@/components/export/StudyExportButton';
 import { Screen } from '@/components/Screen';
+import { MissingStudyScreen } from '@/components/study/RevisionGate';
 import { getCurrentRevision } from '@/domain/study/study';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useDatabase } from '@/store/databaseStore';
 import { RecordButton } from './RecordButton';
-import { MissingStudyScreen } from './RevisionLoader';
 import { StudyDetailMenu } from './StudyDetailMenu';
 import { StudyTabs, type TabName } from './StudyTabs';
 

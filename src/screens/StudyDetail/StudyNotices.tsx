@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/Notice';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import { getCurrentRevision } from '@/domain/study/study';
 import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackScreenProps } from '@/navigation/routes';
 import { FrequencyOffer } from './FrequencyOffer';
 import { StoppedRecordingNotice } from './StoppedRecordingNotice';
-import type { RevisionProps } from './tabProps';
 
 export function StudyNotices({ study, revision }: RevisionProps): ReactNode {
   const { t } = useTranslation();

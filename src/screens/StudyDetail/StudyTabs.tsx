@@ -1,6 +1,7 @@
 import { useRef, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
 import { useStudyDetailLayout } from './layout';
@@ -8,7 +9,7 @@ import { ResultCard } from './ResultCard';
 import { RevisionsTab } from './revisions/RevisionsTab';
 import { StatisticsTab } from './statistics/StatisticsTab';
 import { StudyNotices } from './StudyNotices';
-import type { RevisionProps, StudyTabProps } from './tabProps';
+import type { StudyTabProps } from './tabProps';
 import { TimesTab } from './times/TimesTab';
 
 const TABS = {

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Revision, Study } from '@/domain/study/schema';
-
-export type RevisionProps = { study: Study; revision: Revision };
+import type { RevisionProps } from '@/components/study/revisionProps';
 
 /** A tab owns its virtualised list and shows `header` at the top of it. */
 export type StudyTabProps = RevisionProps & {

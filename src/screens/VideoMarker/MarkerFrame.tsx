@@ -2,8 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { RevisionProps } from '../StudyDetail/tabProps';
 
 type MarkerFrameProps = RevisionProps &
   Pick<ComponentProps<typeof Screen>, 'layout' | 'footer' | 'actions' | 'children'>;

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { MissingStudyScreen } from '@/components/study/RevisionGate';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useDatabase } from '@/store/databaseStore';
 import { getVideoUri } from '@/store/videoActions';
-import { MissingStudyScreen } from '../StudyDetail/RevisionLoader';
-import type { RevisionProps } from '../StudyDetail/tabProps';
 import { ImportState } from './ImportState';
 import { Marker } from './Marker';
 import { MarkerFrame } from './MarkerFrame';

@@ -1,7 +1,7 @@
 import { getAllItems } from '../../pagedList';
+import { memoizeByRevision } from '../memoizeByRevision';
 import type { Cycle, Revision, Step, TimeEntry } from '../schema';
 import { getActiveSteps, isRareStep } from '../study';
-import { memoizeByRevision } from './memoizeByRevision';
 
 export type StepTimes = {
   step: Step;

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
 import { PromptSheet } from '@/components/PromptSheet';
 import { runAction } from '@/components/runAction';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import { showToast } from '@/components/toast';
 import { summarizeRevision } from '@/domain/study/summarizeRevision';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
@@ -19,7 +20,6 @@ import { formatDate } from '@/locales/formatDate';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useDatabase } from '@/store/databaseStore';
 import { deleteRevision, saveRevisionNote } from '@/store/revisionActions';
-import type { RevisionProps } from '../tabProps';
 
 export function RevisionRow({
   study,

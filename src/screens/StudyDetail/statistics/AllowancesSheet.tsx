@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormStepperField, FormTextField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import { formatTrimmedNumber } from '@/domain/numbers/formatNumber';
 import { ALLOWANCE_PERCENT_RANGE, COUNT_RANGE } from '@/domain/study/schema';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useTranslation } from '@/hooks/useTranslation';
 import { saveAllowances } from '@/store/evaluationActions';
-import { FormSheet } from '@/components/FormSheet';
-import type { RevisionProps } from '../tabProps';
 
 type AllowancesSheetProps = RevisionProps & { onClose: () => void };
 

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { SectionLabel } from '@/components/SectionLabel';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import type { RevisionAnalysis } from '@/domain/study/analyzeRevision';
 import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { RevisionProps } from '../tabProps';
 import { AllowancesSheet } from './AllowancesSheet';
 import { CalculationCard } from './CalculationCard';
 import { ValueClassCard } from './ValueClassCard';

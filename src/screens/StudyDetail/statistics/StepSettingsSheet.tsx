@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { FormTextField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import type { RevisionProps } from '@/components/study/revisionProps';
 import { RATING_PERCENT_RANGE, type Step } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { saveStepSettings } from '@/store/evaluationActions';
 import { SPACING } from '@/theme/metrics';
-import { FormSheet } from '@/components/FormSheet';
-import type { RevisionProps } from '../tabProps';
 import { useStepSettingsForm } from './useStepSettingsForm';
 import { VALUE_CLASS_KEYS } from './valueClasses';
 

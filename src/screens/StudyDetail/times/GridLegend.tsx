@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { MISSING_VALUE } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
+import { getRowNamespace } from '@/components/times/cycleLabels';
+import { INCOMPLETE_PREFIX, MARKER_ICONS, type TimeMarker } from '@/components/times/timeMarkers';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
-import { getRowNamespace } from './cycleLabels';
-import { INCOMPLETE_PREFIX, MARKER_ICONS, type TimeMarker } from './timeMarkers';
 
 const LAP_MARKERS: TimeMarker[] = ['outlier', 'interrupted', 'corrected', 'typed', 'noted'];
 const CYCLE_MARKERS: TimeMarker[] = [...LAP_MARKERS, 'skipped'];

@@ -5,13 +5,13 @@ import { Duration } from '@/components/Duration';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
+import type { RevisionProps } from '@/components/study/revisionProps';
+import { MARKER_ICONS } from '@/components/times/timeMarkers';
 import { useToastClearance } from '@/components/toast';
 import { listSpecialTimes } from '@/domain/times/timeGrid';
 import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
-import type { RevisionProps } from '../tabProps';
-import { MARKER_ICONS } from './timeMarkers';
 
 /** Below this window width, the total would break the title. */
 const MIN_WIDTH_FOR_TOTAL = 360;

@@ -1,13 +1,14 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { getRowNamespace } from '@/components/times/cycleLabels';
+import { useTimeCommands } from '@/components/times/useTimeCommands';
 import type { Step } from '@/domain/study/schema';
 import { getGridCell, getTimeGrid, listTimesOutsideCycles } from '@/domain/times/timeGrid';
 import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useStudyDetailLayout } from '../layout';
 import type { StudyTabProps } from '../tabProps';
-import { getRowNamespace } from './cycleLabels';
 import type { GridHandlers, GridOptions } from './grid/gridView';
 import { TimeGridList } from './grid/TimeGridList';
 import { GridLegend } from './GridLegend';
@@ -17,7 +18,6 @@ import { CycleSheet } from './sheets/CycleSheet';
 import { RareTimesSheet } from './sheets/RareTimesSheet';
 import { TimeSheet } from './sheets/TimeSheet';
 import { TimesToolbar } from './TimesToolbar';
-import { useTimeCommands } from './useTimeCommands';
 
 const INITIAL_OPTIONS: GridOptions = {
   isCumulative: false,

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
+import { getRowNamespace } from '@/components/times/cycleLabels';
 import type { TimeGrid } from '@/domain/times/timeGrid';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
-import { getRowNamespace } from './cycleLabels';
 import type { GridOptions } from './grid/gridView';
 
 /** From this many rows, the latest one is far enough away to offer the reverse order. */

@@ -2,13 +2,18 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Figure } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
+import {
+  listOriginMarkers,
+  listStatusLabels,
+  MARKER_ICONS,
+  type TimeStatus,
+} from '@/components/times/timeMarkers';
 import type { Cycle, Step, Unit } from '@/domain/study/schema';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { applyAlpha } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
-import { listOriginMarkers, listStatusLabels, MARKER_ICONS, type TimeStatus } from '../timeMarkers';
 import { MAX_GRID_FONT_SCALE, OUTLIER_ICON_SIZE } from './gridLayout';
 
 type TimeCellProps = TimeStatus & {

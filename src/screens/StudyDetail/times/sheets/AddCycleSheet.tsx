@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { FormDurationField } from '@/components/FormFields';
 import { runAction } from '@/components/runAction';
 import { Sheet } from '@/components/Sheet';
+import { getRowNamespace } from '@/components/times/cycleLabels';
 import { showToast } from '@/components/toast';
 import { useSaveAndClose } from '@/components/useSaveAndClose';
 import { getNextCycleIndex } from '@/domain/study/appendTime';
@@ -17,7 +18,6 @@ import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useTranslation } from '@/hooks/useTranslation';
 import { saveTypedCycle } from '@/store/timeActions';
 import { SPACING } from '@/theme/metrics';
-import { getRowNamespace } from '../cycleLabels';
 
 type AddCycleSheetProps = { study: Study; revision: Revision; onClose: () => void };
 

@@ -3,11 +3,11 @@ import { FlatList } from 'react-native';
 import { Button } from '@/components/Button';
 import { Divider } from '@/components/Divider';
 import { Sheet } from '@/components/Sheet';
+import { describeCycle } from '@/components/times/cycleLabels';
+import type { TimeCommands } from '@/components/times/useTimeCommands';
 import type { Step, Unit } from '@/domain/study/schema';
 import { getGridCell, type GridRow } from '@/domain/times/timeGrid';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeCycle } from '../cycleLabels';
-import type { TimeCommands } from '../useTimeCommands';
 import { TimeListRow } from './TimeListRow';
 
 type CycleSheetProps = {

@@ -4,10 +4,10 @@ import { Divider } from '@/components/Divider';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
+import { useTimeCommands } from '@/components/times/useTimeCommands';
 import type { Revision, Step, Study, TimeEntry } from '@/domain/study/schema';
 import { listTimesOutsideCycles } from '@/domain/times/timeGrid';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useTimeCommands } from '../useTimeCommands';
 import { TimeListRow } from './TimeListRow';
 import { TimeSheet } from './TimeSheet';
 

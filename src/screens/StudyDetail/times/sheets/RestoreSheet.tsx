@@ -3,11 +3,11 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { runAction } from '@/components/runAction';
 import { Sheet } from '@/components/Sheet';
+import { getRowNamespace } from '@/components/times/cycleLabels';
+import type { TimeCommands } from '@/components/times/useTimeCommands';
 import type { Cycle, Step } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { restoreRemovedStep } from '@/store/revisionActions';
-import { getRowNamespace } from '../cycleLabels';
-import type { TimeCommands } from '../useTimeCommands';
 
 type RestoreSheetProps = {
   title: string;

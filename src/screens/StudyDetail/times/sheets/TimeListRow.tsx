@@ -5,11 +5,11 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
+import { listStatusLabels, MARKER_ICONS, type TimeStatus } from '@/components/times/timeMarkers';
+import type { TimeCommands } from '@/components/times/useTimeCommands';
 import type { Unit } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SIZE } from '@/theme/metrics';
-import { listStatusLabels, MARKER_ICONS, type TimeStatus } from '../timeMarkers';
-import type { TimeCommands } from '../useTimeCommands';
 
 type TimeListRowProps = TimeStatus & {
   title: string;

@@ -1,18 +1,22 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/Notice';
 import { runAction } from '@/components/runAction';
+import { describeCell } from '@/components/times/cycleLabels';
+import {
+  TimeFormSheet,
+  type TimeAction,
+  type TimeFormValues,
+} from '@/components/times/TimeFormSheet';
+import { MARKER_ICONS } from '@/components/times/timeMarkers';
+import { useShowInVideoActions } from '@/components/times/useShowInVideoActions';
+import { useTimeCommands } from '@/components/times/useTimeCommands';
 import type { Cycle, Revision, Study } from '@/domain/study/schema';
 import { applyTimeChanges } from '@/domain/times/timeEdits';
 import type { GridCell } from '@/domain/times/timeGrid';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { saveSkipMark, saveTimeEntry, saveTypedTime } from '@/store/timeActions';
-import { describeCell } from '../cycleLabels';
-import { MARKER_ICONS } from '../timeMarkers';
-import { useShowInVideoActions } from '../useShowInVideoActions';
-import { useTimeCommands } from '../useTimeCommands';
 import { RestoreSheet } from './RestoreSheet';
-import { TimeFormSheet, type TimeAction, type TimeFormValues } from './TimeFormSheet';
 
 type TimeSheetProps = {
   study: Study;

@@ -2,11 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
-import { AppText } from './AppText';
-import { AppTextInput } from './AppTextInput';
-import { CardRow } from './CardRow';
-import { DragHandle } from './DragHandle';
-import { IconButton } from './IconButton';
+import { AppText } from '../AppText';
+import { AppTextInput } from '../AppTextInput';
+import { CardRow } from '../CardRow';
+import { DragHandle } from '../DragHandle';
+import { IconButton } from '../IconButton';
 
 export type StepRowActions = {
   renameRow: (rowIndex: number, text: string) => void;

@@ -1,4 +1,4 @@
-import type { Revision } from '../schema';
+import type { Revision } from './schema';
 
 /** Revisions are immutable, so a result stays valid for as long as its revision is referenced. */
 export function memoizeByRevision<Options extends unknown[], Result>(

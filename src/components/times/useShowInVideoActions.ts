@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { TimeEntry } from '@/domain/study/schema';
 import { isMarkedEntry } from '@/domain/video/marks';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { RevisionProps } from '../tabProps';
-import type { TimeAction } from './sheets/TimeFormSheet';
+import type { RevisionProps } from '../study/revisionProps';
+import type { TimeAction } from './TimeFormSheet';
 
 /** The action that opens the video at the start of `entry`, or none if it was not marked in one. */
 export function useShowInVideoActions(

@@ -1,6 +1,6 @@
-import type { IconName } from '@/components/Icon';
 import type { TimeEntry } from '@/domain/study/schema';
 import type { Translate } from '@/locales/translate';
+import type { IconName } from '../Icon';
 
 export const MARKER_ICONS = {
   outlier: 'alert-triangle',

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { PromptSheet } from '@/components/PromptSheet';
 import type { Study } from '@/domain/study/schema';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useTranslation } from '@/hooks/useTranslation';
 import { renameStudy } from '@/store/studyActions';
+import { PromptSheet } from '../PromptSheet';
 
 type RenameStudySheetProps = { study: Study; onClose: () => void };
 

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { runAction } from '@/components/runAction';
-import { showToast } from '@/components/toast';
 import type { Cycle, Revision, Study, TimeEntry } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { saveCycleDeleted, saveTimeEntry, type RevisionAddress } from '@/store/timeActions';
+import { runAction } from '../runAction';
+import { showToast } from '../toast';
 import { getRowNamespace } from './cycleLabels';
 
 /** Each command resolves to whether it succeeded, and shows the reason if it did not. */

@@ -1,10 +1,10 @@
 import type { ComponentType, ReactNode } from 'react';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
 import type { RevisionAddress } from '@/store/timeActions';
-import type { RevisionProps } from './tabProps';
+import { EmptyState } from '../EmptyState';
+import { Screen } from '../Screen';
+import type { RevisionProps } from './revisionProps';
 
 export function MissingStudyScreen(): ReactNode {
   const { t } = useTranslation();
@@ -19,14 +19,14 @@ export function MissingStudyScreen(): ReactNode {
   );
 }
 
-type RevisionLoaderProps = RevisionAddress & { component: ComponentType<RevisionProps> };
+type RevisionGateProps = RevisionAddress & { component: ComponentType<RevisionProps> };
 
 /** Renders a screen that belongs to one revision, for as long as that revision exists. */
-export function RevisionLoader({
+export function RevisionGate({
   studyId,
   revisionId,
   component: Content,
-}: RevisionLoaderProps): ReactNode {
+}: RevisionGateProps): ReactNode {
   const study = useDatabase((database) => database.studies[studyId]);
   const revision = study?.revisions.find(({ id }) => id === revisionId);
   return revision ? <Content study={study} revision={revision} /> : <MissingStudyScreen />;

@@ -3,7 +3,7 @@ import { reorderItems } from 'react-native-reorderable-list';
 import { assertWithinLimit } from '@/domain/limits';
 import { hasLineBreak, splitStepText } from '@/domain/study/stepText';
 import { createRecordContext } from '@/store/services';
-import { runAction } from './runAction';
+import { runAction } from '../runAction';
 import type { StepRowActions } from './StepListRow';
 
 /** `id` survives renaming and reordering. `name` is raw input, and may be blank. */

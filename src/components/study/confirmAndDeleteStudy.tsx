@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { requestConfirmation } from '@/components/confirmation';
-import { Notice } from '@/components/Notice';
-import { runAction } from '@/components/runAction';
-import { showToast } from '@/components/toast';
 import { findLinesUsingStudy, hasTimeForLines } from '@/domain/line/studyLinks';
 import type { Study } from '@/domain/study/schema';
 import { shortenName } from '@/locales/lineFormat';
 import type { Translate } from '@/locales/translate';
 import { getDatabase } from '@/store/databaseStore';
 import { deleteStudy } from '@/store/studyActions';
+import { requestConfirmation } from '../confirmation';
+import { Notice } from '../Notice';
+import { runAction } from '../runAction';
+import { showToast } from '../toast';
 
 function createLineUsageNotice(study: Study, t: Translate): ReactNode {
   const database = getDatabase();

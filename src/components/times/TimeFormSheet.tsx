@@ -3,18 +3,18 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { Button } from '@/components/Button';
-import { confirmDiscard } from '@/components/confirmation';
-import { FormDurationField, FormTextField } from '@/components/FormFields';
-import { ListRow } from '@/components/ListRow';
-import type { MenuItem } from '@/components/MenuSheet';
-import { Sheet } from '@/components/Sheet';
-import { useSaveAndClose } from '@/components/useSaveAndClose';
 import type { TimeEntry, Unit } from '@/domain/study/schema';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme/metrics';
+import { Button } from '../Button';
+import { confirmDiscard } from '../confirmation';
+import { FormDurationField, FormTextField } from '../FormFields';
+import { ListRow } from '../ListRow';
+import type { MenuItem } from '../MenuSheet';
+import { Sheet } from '../Sheet';
+import { useSaveAndClose } from '../useSaveAndClose';
 
 export type TimeFormValues = Pick<TimeEntry, 'durationMs' | 'note'>;
 

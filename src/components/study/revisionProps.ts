@@ -1,0 +1,3 @@
+import type { Revision, Study } from '@/domain/study/schema';
+
+export type RevisionProps = { study: Study; revision: Revision };
