@@ -18,6 +18,8 @@ type LoadSearch = {
 const CANDIDATES_PER_NODE = 100;
 /** Checking and reporting a load counts as one node for this many of its tasks. */
 const LOAD_TASKS_PER_NODE = 20;
+/** Comparing a task with at least this many dominating tasks counts as one node. */
+const DOMINANCE_CHECKS_PER_NODE = 40;
 
 /**
  * Reports, by depth-first search, each maximal and undominated set of tasks that fits in
@@ -39,10 +41,12 @@ export function enumerateLoads(search: LoadSearch): boolean {
     for (let loadIndex = 0; loadIndex < loadSize; loadIndex += 1) {
       const maxTimeMs = taskTimesMs[load[loadIndex]] + idleMs;
       const others = dominatingTasksByTask[load[loadIndex]];
-      for (let index = 0; index < others.length; index += 1) {
+      let index = 0;
+      for (; index < others.length; index += 1) {
         if (taskTimesMs[others[index]] > maxTimeMs) break;
         if (pendingCounts[others[index]] === 0) return true;
       }
+      if (index >= DOMINANCE_CHECKS_PER_NODE) remainingNodeCount -= 1;
     }
     return false;
   }
