@@ -19,6 +19,7 @@ export function AboutScreen(): ReactNode {
       <FlatList
         data={packages}
         keyExtractor={({ name }) => name}
+        windowSize={5}
         contentContainerStyle={listContentStyles.regular}
         ListHeaderComponent={AboutHeader}
         renderItem={({ item, index }) => (

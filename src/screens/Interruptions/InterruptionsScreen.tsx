@@ -100,7 +100,8 @@ function InterruptionList({ study, revision }: RevisionProps): ReactNode {
             message={t('times.interruptions.emptyMessage')}
           />
         }
-        windowSize={5}
+        initialNumToRender={6}
+        windowSize={3}
         contentContainerStyle={listContentStyles.regular}
       />
       {openTime && (

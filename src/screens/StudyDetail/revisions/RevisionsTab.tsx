@@ -104,6 +104,8 @@ export function RevisionsTab({ study, revision, header, initialOffset }: StudyTa
             )}
           </>
         }
+        initialNumToRender={5}
+        windowSize={3}
         contentContainerStyle={listContentStyles.regular}
       />
       {isStartingRevision && (

@@ -59,7 +59,8 @@ export function StatisticsTab({
       keyExtractor={(row) => ('cycle' in row ? row.cycle.id : row.step.id)}
       renderItem={renderRow}
       initialNumToRender={6}
-      windowSize={7}
+      // A change of view replaces every mounted row in one render.
+      windowSize={3}
       contentContainerStyle={listContentStyles.regular}
       ListHeaderComponent={
         <View style={styles.header}>

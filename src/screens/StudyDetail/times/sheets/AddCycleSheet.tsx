@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -18,6 +18,14 @@ import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useTranslation } from '@/hooks/useTranslation';
 import { saveTypedCycle } from '@/store/timeActions';
 import { SPACING } from '@/theme/metrics';
+
+/** About as many fields as a phone shows at once. */
+const INITIAL_FIELD_COUNT = 8;
+
+/** Mounts the fields after the first few in a background render: a study has up to 200 steps. */
+function DeferredFields({ children: fields }: { children: ReactNode[] }): ReactNode {
+  return fields.slice(0, useDeferredValue(fields.length, INITIAL_FIELD_COUNT));
+}
 
 type AddCycleSheetProps = { study: Study; revision: Revision; onClose: () => void };
 
@@ -82,21 +90,23 @@ export function AddCycleSheet({ study, revision, onClose }: AddCycleSheetProps):
           {t('times.add.hint')}
         </AppText>
       )}
-      {steps.map((step, index) => (
-        <FormDurationField
-          key={step.id}
-          control={control}
-          name={`durationsMs.${index}`}
-          label={isStopwatch ? t('times.lap.time') : step.name}
-          unit={study.unit}
-          autoFocus={index === 0}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() =>
-            index < steps.length - 1 ? setFocus(`durationsMs.${index + 1}`) : submitAndContinue()
-          }
-        />
-      ))}
+      <DeferredFields>
+        {steps.map((step, index) => (
+          <FormDurationField
+            key={step.id}
+            control={control}
+            name={`durationsMs.${index}`}
+            label={isStopwatch ? t('times.lap.time') : step.name}
+            unit={study.unit}
+            autoFocus={index === 0}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() =>
+              index < steps.length - 1 ? setFocus(`durationsMs.${index + 1}`) : submitAndContinue()
+            }
+          />
+        ))}
+      </DeferredFields>
     </Sheet>
   );
 }

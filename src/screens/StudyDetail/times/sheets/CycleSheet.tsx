@@ -75,7 +75,7 @@ export function CycleSheet({
         data={steps}
         renderItem={({ item }) => renderStep(item)}
         ItemSeparatorComponent={Divider}
-        windowSize={5}
+        windowSize={3}
       />
     </Sheet>
   );
