@@ -11,7 +11,10 @@ export type ToastContent = { message: string; tone?: Tone; onUndo?: () => void }
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 7_000;
 
+let hasUndo = false;
+
 export function showToast(content: ToastContent): void {
+  hasUndo = content.onUndo !== undefined;
   const needsAttention = content.onUndo || content.tone === 'error' || content.tone === 'warning';
   Toast.show({
     type: 'app',
@@ -19,6 +22,12 @@ export function showToast(content: ToastContent): void {
     visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+/** Undo belongs to the screen that offered it. A toast without Undo stays. */
+export function hideUndoToast(): void {
+  if (hasUndo) Toast.hide();
+  hasUndo = false;
 }
 
 const useClearanceStore = create<Record<string, number>>(() => ({}));

@@ -9,6 +9,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { RecordingBanner } from '@/components/RecordingBanner';
 import { ScreenBannerContext } from '@/components/Screen';
 import { SheetHost } from '@/components/SheetHost';
+import { hideUndoToast } from '@/components/toast';
 import { AboutScreen } from '@/screens/About/AboutScreen';
 import { EditStepsScreen } from '@/screens/EditSteps/EditStepsScreen';
 import { InterruptionsScreen } from '@/screens/Interruptions/InterruptionsScreen';
@@ -57,6 +58,7 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
         <Stack.Navigator
           screenOptions={{ headerShown: false, freezeOnBlur: true }}
           screenLayout={renderScreenLayout}
+          screenListeners={{ blur: hideUndoToast }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="About" component={AboutScreen} />

@@ -175,6 +175,13 @@ describe('deleting', () => {
     expect(getRealCycleTime()).toHaveTextContent('32.00 s');
   });
 
+  test('Undo does not follow to another screen', async () => {
+    await openStudyDetail(buildTwoCycleStudy());
+    await pressControl('Delete cycle 1');
+    await navigateTo('NewStudy');
+    expect(screen.queryByText('Cycle 1 deleted')).toBeNull();
+  });
+
   test('a deleted time can be shown and restored', async () => {
     await openStudyDetail(buildTwoCycleStudy());
     await deleteFirstTime();
