@@ -148,7 +148,7 @@ test('view', async ({ app, page, t, capture }) => {
   await openLine(app, t, LINE_NAME);
   await capture('view');
   for (const figure of ['balance', 'leadTime', 'minimumStations']) {
-    await app.pressRow(t(`lines.figures.${figure}`));
+    await app.pressControl(new RegExp(`^${t(`lines.figures.${figure}`)}:`));
     await capture(`explanation-${figure}`);
     await app.pressControl(t('common.close'));
   }

@@ -40,7 +40,7 @@ async function openRebalance(app, t, { line, database }) {
   await app.launch(database);
   await app.pressControl(t('common.tabs.lines'), 'tab');
   await app.pressRow(line.name);
-  await app.pressRow(t('lines.view.rebalance'));
+  await app.pressControl(t('lines.view.rebalance'));
 }
 
 async function runOptimization(app, t, goalKey) {

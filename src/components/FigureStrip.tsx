@@ -12,6 +12,8 @@ type StripFigure = {
   label: string;
   value: string | null;
   unit?: string;
+  /** A second line under the label. */
+  note?: string;
   color?: ColorName;
   onPress?: () => void;
 };
@@ -33,7 +35,7 @@ export function FigureStrip({ figures }: { figures: readonly StripFigure[] }): R
     <RowGroup>
       {chunk(figures, isWrapped ? 2 : figures.length).map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {row.map(({ label, value, unit, color, onPress }, columnIndex) => (
+          {row.map(({ label, value, unit, note, color, onPress }, columnIndex) => (
             <Fragment key={label}>
               {columnIndex > 0 && <View style={styles.separator} />}
               <Pressable
@@ -50,7 +52,7 @@ export function FigureStrip({ figures }: { figures: readonly StripFigure[] }): R
                   adjustsFontSizeToFit
                 />
                 <AppText preset="micro" color="textMuted" align="center">
-                  {label}
+                  {note ? `${label}\n${note}` : label}
                 </AppText>
               </Pressable>
             </Fragment>

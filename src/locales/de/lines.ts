@@ -159,7 +159,6 @@ export const lines: typeof english = {
     enterDemand: 'Bedarf eingeben',
     flow: 'Materialfluss',
     rebalance: 'Austakten',
-    rebalanceHint: 'Abschnitte zwischen Stationen verschieben',
     simulate: 'Simulieren',
   },
   figures: {
@@ -169,6 +168,7 @@ export const lines: typeof english = {
     leadTime: 'Durchlaufzeit',
     takt: 'Kundentakt',
     minimumStations: 'Minimale Stationszahl',
+    parallelNote: 'jede Maschine zählt',
     currentCount: '(jetzt %{number})',
   },
   chart: {

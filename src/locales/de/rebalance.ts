@@ -81,7 +81,7 @@ export const rebalance: typeof english = {
     minStationCountHint: 'Für den Kundentakt von %{time}. Stationen kommen hinzu oder entfallen.',
     withoutTakt: 'Für den Kundentakt',
     needsDemand:
-      'Für die kleinste Stationszahl fehlt der Kundentakt: Geben Sie den Bedarf in den Linieneinstellungen ein.',
+      'Für die kleinste Stationszahl fehlt der Kundentakt: Geben Sie den Bedarf in den Angaben zur Linie ein.',
     rules: 'Reihenfolge, Fixierungen, parallele Maschinen und Stillstände werden beachtet.',
   },
   result: {
@@ -101,7 +101,7 @@ export const rebalance: typeof english = {
     fixedElement:
       '„%{name}“ braucht %{time} je Teil und bleibt hier unverändert. Ändern Sie das in der Linie.',
     lockedStation:
-      'Die an „%{name}“ gebundenen Abschnitte brauchen %{time} je Teil. Lösen Sie eine Fixierung oder ergänzen Sie eine parallele Maschine.',
+      'Die an „%{name}“ fixierten Abschnitte brauchen %{time} je Teil. Lösen Sie eine Fixierung oder ergänzen Sie eine parallele Maschine.',
     longTask:
       '„%{name}“ dauert %{time} und passt an keine zulässige Station. Teilen Sie den Abschnitt oder ergänzen Sie eine parallele Maschine.',
     competingTasks:

@@ -17,7 +17,7 @@ export const recorder: typeof english = {
   lastTimes: 'Letzte Zeiten',
   noTimes: 'Jeder beendete Abschnitt erscheint hier.',
   noLaps: 'Jede beendete Runde erscheint hier.',
-  skipped: 'Entfallen',
+  skipped: 'Nicht ausgeführt',
   fastest: 'Schnellste',
   slowest: 'Langsamste',
   accuracy: 'Epsilon',
@@ -38,7 +38,7 @@ export const recorder: typeof english = {
   },
   menu: {
     title: 'Optionen der Aufnahme',
-    skipStep: 'Abschnitt entfällt',
+    skipStep: 'Abschnitt nicht ausgeführt',
     skipStepHint: 'Geht weiter. Die verstrichene Zeit zählt zum nächsten Abschnitt.',
     missedPress: 'Messpunkt verpasst',
     missedPressHint: 'Der nächste Abschnitt läuft schon. Keiner der beiden erhält eine Zeit.',
@@ -74,7 +74,7 @@ export const recorder: typeof english = {
     action: 'Abschnitte bearbeiten',
   },
   stopped: {
-    unfinished: '„%{stepName}“ lief beim Stopp noch, seit %{duration}.',
+    unfinished: '„%{stepName}“ lief beim Stopp noch, seit %{duration}. Diese letzte Zeit behalten?',
     keep: 'Behalten',
     discard: 'Verwerfen',
     resume: 'Weiterlaufen lassen',

@@ -100,7 +100,7 @@ export const reports: typeof english = {
     title: 'Vorgabezeit',
     rating: 'Leistungsgrad',
     machine: 'Maschine',
-    valueClass: 'Art der Tätigkeit',
+    valueClass: 'Wertklasse',
     basicTime: 'Grundzeit',
     allowance: 'Verteilzeit',
     recovery: 'Erholungszeit',
@@ -137,7 +137,7 @@ export const reports: typeof english = {
     removed: 'entfernter Ausreißer',
     corrected: 'korrigiert',
     typed: 'eingegeben',
-    skipped: 'entfallen',
+    skipped: 'nicht ausgeführt',
     deleted: 'gelöscht',
   },
   special: {
@@ -155,7 +155,7 @@ export const reports: typeof english = {
   },
   comparison: {
     title: 'Vergleich mit Revision %{number}',
-    change: 'Änderung',
+    change: 'Differenz',
     added: 'neu',
     removed: 'entfernt',
     untimed:
@@ -213,7 +213,7 @@ export const reports: typeof english = {
     lostParts: 'Durch Störungen verloren',
     savedParts: 'Durch Puffer und Strecken gerettet',
     negativeSaved:
-      'Der Wert ist negativ, weil Handhabung, Transport und Stillstände mehr Teile kosten, als Puffer und Förderstrecken retten.',
+      'Der Wert ist negativ, weil Handling, Transport und Stillstände mehr Teile kosten, als Puffer und Förderstrecken retten.',
     failure: 'Störung',
   },
 };

@@ -63,7 +63,7 @@ export const simulation: typeof english = {
     savedPositive:
       'Ohne Puffer und Förderstrecken schafft sie %{otherCount}. Diese retten also %{difference}.',
     savedNegative:
-      'Ohne Puffer und Förderstrecken schafft sie %{otherCount}: Handhabung, Transport und Stillstände kosten dort %{difference} mehr, als gerettet werden.',
+      'Ohne Puffer und Förderstrecken schafft sie %{otherCount}: Handling, Transport und Stillstände kosten dort %{difference} mehr, als gerettet werden.',
   },
   outputChart: {
     summary: 'Diagramm: Die Ausbringung steigt in %{period} auf %{goodCount}.',

@@ -105,7 +105,7 @@ export const statistics: typeof english = {
     valueAdding: 'Wertschöpfend',
     necessary: 'Notwendig',
     waste: 'Verschwendung',
-    unclassified: 'Nicht zugeordnet',
+    unclassified: 'Nicht eingestuft',
   },
   explanations: {
     title: 'Was die Werte bedeuten',

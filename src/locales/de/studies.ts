@@ -17,7 +17,7 @@ export const studies: typeof english = {
   },
   noMatch: {
     title: 'Keine passende Studie',
-    message: 'Die Suche umfasst Name, Arbeitsplatz, Teil, Arbeitsgang und Beobachter.',
+    message: 'Die Suche umfasst Name, Arbeitsplatz, Teil, Arbeitsvorgang und Beobachter.',
     showAll: 'Alle Studien anzeigen',
   },
   unsavedData:
@@ -38,7 +38,7 @@ export const studies: typeof english = {
     deleted: 'Studie gelöscht',
   },
   form: {
-    namePlaceholder: 'Station oder Arbeitsgang',
+    namePlaceholder: 'Station oder Arbeitsvorgang',
     mode: 'Modus',
     modeDescriptions: {
       time: 'Feste Abschnitte, Zyklus für Zyklus',

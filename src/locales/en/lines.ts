@@ -137,7 +137,6 @@ export const lines = {
     enterDemand: 'Enter the demand',
     flow: 'Flow',
     rebalance: 'Rebalance',
-    rebalanceHint: 'Move steps between stations',
     simulate: 'Simulate',
   },
   figures: {
@@ -147,6 +146,7 @@ export const lines = {
     leadTime: 'Lead time',
     takt: 'Takt',
     minimumStations: 'Minimum stations',
+    parallelNote: 'counting each machine',
     currentCount: '(now %{number})',
   },
   chart: {
@@ -162,7 +162,7 @@ export const lines = {
       valueAdding: 'Value-adding',
       necessary: 'Necessary',
       waste: 'Waste',
-      unclassified: 'Unclassified',
+      unclassified: 'Not classified',
     },
     summary: {
       one: 'Chart of 1 station: %{name} takes %{time}.',

@@ -70,7 +70,7 @@ export const recorder = {
     action: 'Edit steps',
   },
   stopped: {
-    unfinished: '“%{stepName}” was still running at Stop, after %{duration}.',
+    unfinished: '“%{stepName}” was still running at Stop, after %{duration}. Keep this last time?',
     keep: 'Keep',
     discard: 'Discard',
     resume: 'Resume',

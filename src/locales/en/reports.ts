@@ -94,7 +94,7 @@ export const reports = {
     title: 'Standard time',
     rating: 'Performance rating',
     machine: 'Machine',
-    valueClass: 'Type of work',
+    valueClass: 'Value class',
     basicTime: 'Basic time',
     allowance: 'Allowance',
     recovery: 'Recovery',
@@ -131,7 +131,7 @@ export const reports = {
     removed: 'removed outlier',
     corrected: 'corrected',
     typed: 'typed in',
-    skipped: 'skipped',
+    skipped: 'not performed',
     deleted: 'deleted',
   },
   special: {

@@ -73,7 +73,7 @@ test('deleted times and the times of a deleted cycle are listed as deleted', asy
 
 test('a skipped step has no duration', async () => {
   const rows = await renderRows(buildOneStepStudy([1_000, 'skipped']));
-  expect(rows[1]).toMatchObject({ 'Duration (s)': '', Status: 'skipped' });
+  expect(rows[1]).toMatchObject({ 'Duration (s)': '', Status: 'not performed' });
 });
 
 test('an interruption names its step and its reason', async () => {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChartColorMode } from '@/components/charts/stationChartColors';
@@ -22,7 +21,6 @@ type LineAnalysisViewProps = { resolvedLine: ResolvedLine; badge: ReactNode };
 export function LineAnalysisView({ resolvedLine, badge }: LineAnalysisViewProps): ReactNode {
   const format = useLineFormat();
   const { t } = format;
-  const navigation = useNavigation();
   const { line, stations, takt } = resolvedLine;
   const [colorMode, setColorMode] = useState<ChartColorMode>('step');
   const [selectedElementId, setSelectedElementId] = useState<string>();
@@ -41,14 +39,6 @@ export function LineAnalysisView({ resolvedLine, badge }: LineAnalysisViewProps)
         onSelectElement={setSelectedElementId}
       />
       <RowGroup>
-        <ListRow
-          title={t('lines.view.rebalance')}
-          subtitle={t('lines.view.rebalanceHint')}
-          accessibilityLabel={t('lines.view.rebalance')}
-          icon="shuffle"
-          hasChevron
-          onPress={() => navigation.navigate('Rebalance', { lineId: line.id })}
-        />
         <ListRow
           title={t(takt ? 'lines.settings.title' : 'lines.view.enterDemand')}
           subtitle={describeShift(line, format)}

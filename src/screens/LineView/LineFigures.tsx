@@ -76,6 +76,8 @@ export function LineFigures({ resolvedLine }: { resolvedLine: ResolvedLine }): R
               label: t('lines.figures.minimumStations'),
               value: String(takt.minimumStationCount),
               unit: t('lines.figures.currentCount', { number: machineCount }),
+              note:
+                machineCount > analysis.stationCount ? t('lines.figures.parallelNote') : undefined,
               onPress: () => setExplanation(explainMinimumStations(resolvedLine, takt, format)),
             },
           ]}

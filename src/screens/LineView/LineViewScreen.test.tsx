@@ -136,7 +136,7 @@ test('the chart of 100 stations mounts the bars around its bottleneck only', asy
 test('the value class legend lists only classes that occur', async () => {
   await renderLineView(buildThreeStationLine());
   await pressControl('Value classes', 'radio');
-  expect(screen.getByText('Unclassified')).toBeVisible();
+  expect(screen.getByText('Not classified')).toBeVisible();
   expect(screen.queryByText('Waste')).toBeNull();
 });
 

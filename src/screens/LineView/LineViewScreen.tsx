@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { LineExportButton } from '@/components/export/LineExportButton';
@@ -11,6 +12,7 @@ import type { Line } from '@/domain/line/schema';
 import { useLineResolution } from '@/hooks/useLineResolution';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackScreenProps } from '@/navigation/routes';
+import { SPACING } from '@/theme/metrics';
 import { LineAnalysisView } from './LineAnalysisView';
 
 function LineView({ line }: { line: Line }): ReactNode {
@@ -39,11 +41,21 @@ function LineView({ line }: { line: Line }): ReactNode {
       }
       footer={
         isReady && (
-          <Button
-            label={t('lines.view.simulate')}
-            icon="activity"
-            onPress={() => navigation.navigate('Simulation', { lineId })}
-          />
+          <View style={styles.buttons}>
+            <Button
+              label={t('lines.view.rebalance')}
+              icon="shuffle"
+              variant="outline"
+              style={styles.button}
+              onPress={() => navigation.navigate('Rebalance', { lineId })}
+            />
+            <Button
+              label={t('lines.view.simulate')}
+              icon="activity"
+              style={styles.button}
+              onPress={() => navigation.navigate('Simulation', { lineId })}
+            />
+          </View>
         )
       }
     >
@@ -62,3 +74,8 @@ function LineView({ line }: { line: Line }): ReactNode {
 export function LineViewScreen({ route }: StackScreenProps<'LineView'>): ReactNode {
   return <LineGate lineId={route.params.lineId}>{(line) => <LineView line={line} />}</LineGate>;
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});
