@@ -21,7 +21,7 @@ function expectFormula(workbook, sheetName, label, expectedValue) {
   expect(cell).toMatchObject({ v: expectedValue, f: expect.any(String) });
 }
 
-/** Goes from the Line View of "Motor line" to the Lines tab. */
+/** Goes from the Line View of "Motor line" back to the study that it was started from. */
 export async function exportMotorLine(context) {
   const { t } = context;
   const report = (await exportLine(context, 'pdf')).toString();
@@ -33,10 +33,9 @@ export async function exportMotorLine(context) {
   await goBack(context);
 }
 
+/** Goes from the Study Detail of "Press" to the Studies tab. */
 export async function exportPress(context) {
-  const { app, t } = context;
-  await openTab(context, 'studies');
-  await app.pressRow('Press');
+  const { t } = context;
   const report = (await exportStudy(context, 'pdf')).toString();
   expect(report).toContain(t('reports.study.removedCount', { count: 1 }));
 

@@ -4,20 +4,22 @@ import {
   addConveyor,
   addKnownStation,
   addMeasuredStation,
-  createLine,
+  createLineFromStudy,
   optimizeLine,
   savePlanAsLine,
   simulateFailure,
 } from './lineSteps';
-import { goBack, openTab } from './navigation';
+import { goBack } from './navigation';
 
 // Each stage ends on the Line View of "Motor line".
 
 export async function buildLine(context) {
   const { app, t } = context;
-  await openTab(context, 'lines');
-  await createLine(context, { name: 'Motor line', demandPerShift: 900 });
-  await addMeasuredStation(context, 'Press');
+  await createLineFromStudy(context, {
+    studyName: 'Press',
+    name: 'Motor line',
+    demandPerShift: 900,
+  });
   await addBuffer(context, { capacity: 20 });
   await addKnownStation(context, { name: 'Leak test', cycleS: 45, machineCount: 2 });
   await addMeasuredStation(context, 'Gearbox');

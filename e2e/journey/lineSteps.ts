@@ -1,5 +1,8 @@
-/** Goes from the Lines tab to the Line Editor. */
-export async function createLine({ app, t }, { name, demandPerShift }) {
+/** Goes from the Studies tab to the Line Editor, with `studyName` as the first station. */
+export async function createLineFromStudy({ app, t }, { studyName, name, demandPerShift }) {
+  await app.pressRow(studyName);
+  await app.pressControl(t('studyDetail.menu.open'));
+  await app.pressControl(t('studyDetail.lines.title'));
   await app.pressControl(t('lines.newLine'));
   await app.enterText(t('common.name'), name);
   await app.enterText(t('lines.settings.demand'), String(demandPerShift));
@@ -60,7 +63,7 @@ export async function simulateFailure({ app, t }, { startH, durationMin }) {
 
 /** Goes from Line View to the plan with the shortest cycle time. */
 export async function optimizeLine({ app, t }) {
-  await app.pressRow(t('lines.view.rebalance'));
+  await app.pressControl(t('lines.view.rebalance'));
   await app.pressControl(t('rebalance.optimize.action'));
   await app.pressControl(t('rebalance.optimize.minCycleTime'), 'radio');
   await app.pressControl(t('rebalance.optimize.start'));

@@ -39,8 +39,11 @@ export function discardUnfinishedStep({ app, t }) {
   return app.pressControl(t('recorder.stopped.discard'));
 }
 
-export function chooseMethod({ app, t }, method) {
-  return app.pressControl(t(`common.methods.${method}`), 'radio');
+export async function chooseMethod({ app, page, t }, method) {
+  // In a short window, the methods are in a sheet.
+  const chip = page.getByRole('button', { name: `${t('studyDetail.result.method')}:` });
+  if (await chip.isVisible()) await chip.click();
+  await app.pressControl(t(`common.methods.${method}`), 'radio');
 }
 
 export async function deleteCycle({ app, page, t }, number) {

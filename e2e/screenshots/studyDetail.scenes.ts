@@ -1,4 +1,5 @@
 import { buildDatabase, buildStudy } from '@test/builders';
+import { buildLine, buildStation, buildThreeStationLine } from '@test/lineBuilders';
 import { test } from './scene';
 import { buildPressStudy, createCyclesMs, LONG_NAME, STEP_NAMES } from './sceneStudies';
 
@@ -117,4 +118,19 @@ test('stopwatch with 10,000 laps', async ({ app, page, t, capture }) => {
   await openStatistics({ app, t }, buildStudy({ mode: 'simple', stepNames: ['Lap'], cyclesMs }));
   await scrollToTop(page.getByRole('tablist'));
   await capture('many-laps');
+});
+
+test('use in a line', async ({ app, t, capture }) => {
+  const study = buildPressStudy();
+  const linkedLine = buildLine({
+    name: LONG_NAME,
+    elements: [buildStation({ studyId: study.id })],
+  });
+  await app.launch(
+    buildDatabase({ studies: [study], lines: [linkedLine, buildThreeStationLine()] }),
+  );
+  await app.pressRow(study.name);
+  await app.pressControl(t('studyDetail.menu.open'));
+  await app.pressControl(t('studyDetail.lines.title'));
+  await capture('lines');
 });

@@ -11,6 +11,7 @@ import {
   type LineSettings,
 } from '@/domain/line/lineEdits';
 import type { Line, LineElement } from '@/domain/line/schema';
+import type { Study } from '@/domain/study/schema';
 import { getDatabase, updateDatabase } from './databaseStore';
 import { createRecordContext } from './services';
 
@@ -50,6 +51,11 @@ export function deleteLine(lineId: string): void {
 
 export function saveLineElement(lineId: string, element: LineElement): void {
   updateLine(lineId, (line) => putElement(line, element));
+}
+
+export function appendStudyStation(lineId: string, { id: studyId, name }: Study): void {
+  const id = createRecordContext().createId();
+  saveLineElement(lineId, { id, type: 'station', name, studyId, parallel: 1, stops: [] });
 }
 
 export function insertLineElement(lineId: string, element: LineElement, index: number): void {

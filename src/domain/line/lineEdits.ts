@@ -1,5 +1,7 @@
+import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 import type { RecordContext } from '../commonSchemas';
+import type { Table } from '../database';
 import { assertWithinLimit } from '../limits';
 import type { Line, LineElement, PlannedStep, Station } from './schema';
 import { convertSecondsToMs } from './stationTime';
@@ -23,6 +25,11 @@ export function createLine(settings: LineSettings, { createId, createdAt }: Reco
 /** Element IDs are unique only within their line. Keeping them keeps `workOrder` valid. */
 export function copyLine(line: Line, name: string, { createId, createdAt }: RecordContext): Line {
   return { ...line, id: createId(), createdAt, name, isSample: undefined };
+}
+
+/** The newest line comes first. */
+export function sortLines(lines: Table<Line>): Line[] {
+  return orderBy(Object.values(lines), ['createdAt', 'name'], ['desc', 'asc']);
 }
 
 /** The one-based number that a station at `elementIndex` has among the line's stations. */

@@ -11,8 +11,13 @@ function isLinkedTo(element: LineElement, studyId: string): element is Station {
   return element.type === 'station' && element.studyId === studyId;
 }
 
+/** Returns -1 if no station of `line` links the study. */
+export function findLinkedStationIndex(line: Line, studyId: string): number {
+  return line.elements.findIndex((element) => isLinkedTo(element, studyId));
+}
+
 function usesStudy(line: Line, studyId: string): boolean {
-  return line.elements.some((element) => isLinkedTo(element, studyId));
+  return findLinkedStationIndex(line, studyId) >= 0;
 }
 
 export function findLinesUsingStudy(lines: Table<Line>, studyId: string): Line[] {

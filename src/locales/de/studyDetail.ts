@@ -33,6 +33,12 @@ export const studyDetail: typeof english = {
     newRevision: 'Neue Revision',
     details: 'Angaben zur Studie',
   },
+  lines: {
+    title: 'In einer Linie verwenden',
+    linked: 'Verwendet als Station %{number}',
+    append: 'Als Station %{number} hinzufügen',
+    empty: 'Noch keine Linien. Legen Sie eine an, mit dieser Studie als erster Station.',
+  },
   newRevision: {
     note: 'Was hat sich geändert? (optional)',
     hint: 'Die Abschnitte werden ohne Zeiten übernommen. Die bisherigen Ergebnisse bleiben zum Vergleich erhalten.',
@@ -57,7 +63,7 @@ export const studyDetail: typeof english = {
     workplace: 'Arbeitsplatz',
     part: 'Teil',
     operation: 'Arbeitsvorgang',
-    observer: 'Aufgenommen von',
+    observer: 'Beobachter',
     note: 'Notiz',
   },
   missing: { title: 'Studie gelöscht', message: 'Diese Studie gibt es nicht mehr.' },

@@ -31,6 +31,12 @@ export const studyDetail = {
     newRevision: 'New revision',
     details: 'Study details',
   },
+  lines: {
+    title: 'Use in a line',
+    linked: 'Used as station %{number}',
+    append: 'Add as station %{number}',
+    empty: 'No lines yet. Start one with this study as its first station.',
+  },
   newRevision: {
     note: 'What has changed? (optional)',
     hint: 'The steps are copied without their times. The earlier results stay for comparison.',

@@ -94,3 +94,9 @@ describe('deleting a linked study', () => {
     expect(screen.getByText('100 /h')).toBeVisible();
   });
 });
+
+test('the empty state leads to the sample line', async () => {
+  await renderLines([]);
+  await pressControl('Load sample line');
+  expect(screen.getByRole('button', { name: 'Simulate' })).toBeVisible();
+});

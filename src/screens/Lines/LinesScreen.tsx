@@ -1,20 +1,20 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import orderBy from 'lodash/orderBy';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Fab } from '@/components/Fab';
-import { LineSettingsSheet } from '@/components/LineSettingsSheet';
+import { NewLineSheet } from '@/components/NewLineSheet';
 import { PromptSheet } from '@/components/PromptSheet';
 import { listContentStyles, Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
-import { DEFAULT_LINE_SETTINGS } from '@/domain/line/lineEdits';
+import { useSampleLine } from '@/components/useSampleLine';
+import { sortLines } from '@/domain/line/lineEdits';
 import type { Line } from '@/domain/line/schema';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
-import { addLine, updateLineSettings } from '@/store/lineActions';
+import { updateLineSettings } from '@/store/lineActions';
 import { SPACING } from '@/theme/metrics';
 import { LineIllustration } from './LineIllustration';
 import { LineMenu } from './LineMenu';
@@ -25,16 +25,14 @@ export function LinesScreen(): ReactNode {
   const schemas = useFieldSchemas();
   const navigation = useNavigation();
   const lines = useDatabase((database) => database.lines);
+  const sampleLine = useSampleLine();
   const [isCreating, setIsCreating] = useState(false);
   const [menuLineId, setMenuLineId] = useState<string>();
   const [renamedLine, setRenamedLine] = useState<Line>();
   const listRef = useRef<FlatList<Line>>(null);
   useScrollToTop(listRef);
 
-  const listedLines = useMemo(
-    () => orderBy(Object.values(lines), ['createdAt', 'name'], ['desc', 'asc']),
-    [lines],
-  );
+  const listedLines = useMemo(() => sortLines(lines), [lines]);
   const hasLines = listedLines.length > 0;
   const menuLine = menuLineId === undefined ? undefined : lines[menuLineId];
   const openLine = useCallback(
@@ -76,21 +74,18 @@ export function LinesScreen(): ReactNode {
             message={t('lines.empty.message')}
           >
             <Button label={t('lines.newLine')} icon="plus" onPress={() => setIsCreating(true)} />
+            <Button
+              label={sampleLine.label}
+              icon="package"
+              variant="outline"
+              onPress={sampleLine.openSample}
+            />
           </EmptyState>
         }
         windowSize={7}
         contentContainerStyle={listContentStyles[hasLines ? 'underFab' : 'regular']}
       />
-      {isCreating && (
-        <LineSettingsSheet
-          title={t('lines.newLine')}
-          submitLabel={t('lines.createLine')}
-          settings={DEFAULT_LINE_SETTINGS}
-          focusedField="name"
-          onSubmit={(settings) => editLine(addLine(settings))}
-          onClose={() => setIsCreating(false)}
-        />
-      )}
+      {isCreating && <NewLineSheet onClose={() => setIsCreating(false)} />}
       {menuLine && (
         <LineMenu
           line={menuLine}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { requestConfirmation } from '@/components/confirmation';
 import { ListRow } from '@/components/ListRow';
@@ -6,23 +5,16 @@ import { RowGroup } from '@/components/RowGroup';
 import { runAction } from '@/components/runAction';
 import { SectionLabel } from '@/components/SectionLabel';
 import { showToast } from '@/components/toast';
-import { SAMPLE_LINE_ID } from '@/domain/sample/createSampleLine';
-import { hasSampleRecords, isSampleComplete } from '@/domain/sample/sampleRecords';
+import { useSampleLine } from '@/components/useSampleLine';
+import { hasSampleRecords } from '@/domain/sample/sampleRecords';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
-import { deleteSample, loadSample } from '@/store/sampleActions';
+import { deleteSample } from '@/store/sampleActions';
 
 export function SampleSection(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const hasSample = useDatabase(hasSampleRecords);
-  const isComplete = useDatabase(isSampleComplete);
-
-  async function openSample(): Promise<void> {
-    if (isComplete || (await runAction(loadSample))) {
-      navigation.navigate('LineView', { lineId: SAMPLE_LINE_ID });
-    }
-  }
+  const { label, openSample } = useSampleLine();
 
   async function confirmAndDeleteSample(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -34,15 +26,14 @@ export function SampleSection(): ReactNode {
     if (isConfirmed && (await runAction(deleteSample))) showToast({ message: t('sample.deleted') });
   }
 
-  const title = t(isComplete ? 'sample.open' : 'sample.load');
   return (
     <>
       <SectionLabel label={t('sample.section')} />
       <RowGroup>
         <ListRow
           icon="package"
-          title={title}
-          accessibilityLabel={title}
+          title={label}
+          accessibilityLabel={label}
           subtitle={t('sample.loadHint')}
           hasChevron
           onPress={openSample}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
+import { NewLineSheet } from '@/components/NewLineSheet';
 import { confirmAndDeleteStudy } from '@/components/study/confirmAndDeleteStudy';
 import { RenameStudySheet } from '@/components/study/RenameStudySheet';
 import type { RevisionProps } from '@/components/study/revisionProps';
@@ -9,8 +10,9 @@ import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
 import { useTranslation } from '@/hooks/useTranslation';
 import { NewRevisionSheet } from './NewRevisionSheet';
 import { StudyDetailsSheet } from './StudyDetailsSheet';
+import { StudyLinesSheet } from './StudyLinesSheet';
 
-type SheetName = 'menu' | 'newRevision' | 'details' | 'rename';
+type SheetName = 'menu' | 'newRevision' | 'lines' | 'newLine' | 'details' | 'rename';
 
 export function StudyDetailMenu({ study, revision }: RevisionProps): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +36,11 @@ export function StudyDetailMenu({ study, revision }: RevisionProps): ReactNode {
       icon: 'git-branch',
       onPress: () => setSheetName('newRevision'),
       ...recordingLock,
+    },
+    {
+      label: t('studyDetail.lines.title'),
+      icon: 'git-commit',
+      onPress: () => setSheetName('lines'),
     },
     {
       label: t('studyDetail.menu.details'),
@@ -61,6 +68,14 @@ export function StudyDetailMenu({ study, revision }: RevisionProps): ReactNode {
       />
       {sheetName === 'menu' && <MenuSheet title={study.name} items={items} onClose={closeSheet} />}
       {sheetName === 'newRevision' && <NewRevisionSheet study={study} onClose={closeSheet} />}
+      {sheetName === 'lines' && (
+        <StudyLinesSheet
+          study={study}
+          onCreateLine={() => setSheetName('newLine')}
+          onClose={closeSheet}
+        />
+      )}
+      {sheetName === 'newLine' && <NewLineSheet study={study} onClose={closeSheet} />}
       {sheetName === 'details' && <StudyDetailsSheet study={study} onClose={closeSheet} />}
       {sheetName === 'rename' && <RenameStudySheet study={study} onClose={closeSheet} />}
     </>
