@@ -19,6 +19,10 @@ function createScreenProject(platform) {
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/libraryMocks.tsx'],
+    setupFilesAfterEnv: [
+      ...sharedConfig.setupFilesAfterEnv,
+      '<rootDir>/test/setup/screenTimers.ts',
+    ],
   };
 }
 

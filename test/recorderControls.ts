@@ -4,14 +4,6 @@ import { buildDatabase, buildStudy } from './builders';
 import { listTimes } from './recordingDriver';
 import { renderApp, runAndSettle } from './renderApp';
 
-/** The Recorder's clock ticks on a timer, which must not fire outside `act`. */
-export function installFakeTimers() {
-  beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] }),
-  );
-  afterEach(() => jest.useRealTimers());
-}
-
 export function renderRecorder(study = buildStudy(), services = undefined) {
   const database = buildDatabase({ studies: [study] });
   return renderApp({ database, services, route: ['Recorder', { studyId: study.id }] });

@@ -1,18 +1,15 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/navigationRef';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createFakeServices } from './fakes/services';
 import { seedStorage } from './seedStorage';
-
-// Captured at import, so that it still runs once a test installs fake timers.
-const { setImmediate: setRealImmediate } = globalThis;
 
 /** Runs `action` and renders everything that its promises lead to. */
 export async function runAndSettle(action = () => {}) {
   await act(async () => {
     await action();
-    await new Promise(setRealImmediate);
+    await new Promise(setImmediate);
   });
 }
 

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
 import { getDatabase } from '@/store/databaseStore';
+import { screen } from '@testing-library/react-native';
 import { pressControl, renderApp } from '../renderApp';
 import { buildSampleDatabase } from '../sampleDatabase';
 import { waitForSharedFile } from '../sharedFiles';
@@ -22,9 +22,9 @@ test('acceptance check 11: after a backup and deleting all studies, a restore re
   await pressControl('Settings', 'tab');
   services.documentPicker.selectDocument(backup.bytes);
   await pressControl(/^Restore/);
-  await screen.findByText('Restore this backup?', {}, { timeout: 30_000 });
+  await screen.findByText('Restore this backup?');
   await pressControl('Replace all data');
-  expect(await screen.findByText('Press bearings', {}, { timeout: 30_000 })).toBeVisible();
+  expect(await screen.findByText('Press bearings')).toBeVisible();
 
   await relaunch();
   const { studies, lines } = getDatabase();

@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildStudy } from '../builders';
-import { installFakeTimers, pressVolumeKey } from '../recorderControls';
+import { pressVolumeKey } from '../recorderControls';
 import { enterText, pressControl } from '../renderApp';
 import { openStudyDetail } from '../studyDetailHelpers';
-
-installFakeTimers();
 
 test('acceptance check 7: after measuring revision 2, the comparison shows a delta per step', async () => {
   await openStudyDetail(buildStudy({ stepNames: ['A', 'B'], cyclesMs: [[10_000, 20_000]] }));

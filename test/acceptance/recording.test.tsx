@@ -1,13 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  advanceClock,
-  getStoredTimes,
-  installFakeTimers,
-  pressVolumeKey,
-} from '../recorderControls';
+import { advanceClock, getStoredTimes, pressVolumeKey } from '../recorderControls';
 import { enterText, getCurrentRoute, pressControl, renderApp } from '../renderApp';
-
-installFakeTimers();
 
 async function createStudyWithThreeSteps() {
   const app = await renderApp();

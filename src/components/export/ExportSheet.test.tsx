@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
 import { buildDatabase, buildStudy } from '@test/builders';
 import { buildBufferedLine, buildLine } from '@test/lineBuilders';
 import { pressControl, renderApp, runAndSettle } from '@test/renderApp';
 import { waitForSharedFile } from '@test/sharedFiles';
 import { buildSimRun } from '@test/simulationBuilders';
+import { screen, waitFor } from '@testing-library/react-native';
 
 async function openStudySheet() {
   const study = buildStudy({ cyclesMs: [[1_000, 2_000, 3_000]] });
@@ -108,7 +108,7 @@ test('a failure of the printer is reported with its cause', async () => {
 test('the line report from the Simulation screen holds the run', async () => {
   const { services } = await openSimulation(buildBufferedLine());
   await pressControl('Run simulation');
-  await screen.findByRole('button', { name: 'Run again' }, { timeout: 30_000 });
+  await screen.findByRole('button', { name: 'Run again' });
   await pressControl('Export line');
   await pressControl('PDF report');
   expect((await waitForSharedFile(services)).text).toMatch(/Good parts<\/label><div[^>]*>718</);

@@ -1,6 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { buildStudy } from '@test/builders';
-import { installFakeTimers } from '@test/recorderControls';
 import {
   enterText,
   getCurrentRoute,
@@ -11,8 +9,7 @@ import {
 import { buildRevisedStudy } from '@test/revisedStudy';
 import { getRealCycleTime, openStudyDetail } from '@test/studyDetailHelpers';
 import { appendRareStep } from '@test/timeBuilders';
-
-installFakeTimers();
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const study = buildStudy({ stepNames: ['A', 'B'], cyclesMs: [[1000, 2000]] });
 

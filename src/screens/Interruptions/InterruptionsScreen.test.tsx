@@ -1,11 +1,8 @@
-import { screen } from '@testing-library/react-native';
 import { buildStudy } from '@test/builders';
-import { installFakeTimers } from '@test/recorderControls';
 import { enterText, pressControl } from '@test/renderApp';
 import { getRealCycleTime, openStudyDetail } from '@test/studyDetailHelpers';
 import { appendRareStep, changeTimeEntries } from '@test/timeBuilders';
-
-installFakeTimers();
+import { screen } from '@testing-library/react-native';
 
 /** 60 s of steps, and an interruption of 40 s in place of step B of cycle 2. */
 async function openInterruptions() {

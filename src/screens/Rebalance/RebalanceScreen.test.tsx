@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { getDatabase } from '@/store/databaseStore';
 import { buildDatabase } from '@test/builders';
+import { enableTimeSlices } from '@test/fakeTimers';
 import { buildThreeStationLine } from '@test/lineBuilders';
 import { buildLinkedLine, buildLooseLine } from '@test/rebalanceBuilders';
 import {
@@ -10,8 +10,7 @@ import {
   renderApp,
   runAndSettle,
 } from '@test/renderApp';
-
-const SEARCH_TIMEOUT = { timeout: 60_000 };
+import { fireEvent, screen } from '@testing-library/react-native';
 
 /** Press 20 s, Gearbox 40 s, Label 10 s. A demand of 720 gives a takt of 40 s. */
 function buildGearLine(lineFields) {
@@ -128,7 +127,7 @@ describe('order of work', () => {
     );
     await pressControl('Close');
     await runOptimization();
-    await screen.findByText('Proven best', {}, SEARCH_TIMEOUT);
+    await screen.findByText('Proven best');
     expect(screen.getByLabelText('Line cycle: 40.00 s')).toBeVisible();
   });
 });
@@ -137,7 +136,7 @@ describe('optimising', () => {
   test('lists the moves of the proven shortest cycle', async () => {
     await openRebalance();
     await runOptimization();
-    await screen.findByText('Proven best', {}, SEARCH_TIMEOUT);
+    await screen.findByText('Proven best');
     expect(screen.getByText('Check torque: Gearbox to Label')).toBeVisible();
   });
 
@@ -145,7 +144,7 @@ describe('optimising', () => {
     await openRebalance(buildGearLine({ demandPerShift: 640 }));
     await runOptimization('Fewest stations');
     const message = 'It takes 2 stations to meet the takt; fewer cannot.';
-    expect(await screen.findByText(message, {}, SEARCH_TIMEOUT)).toBeVisible();
+    expect(await screen.findByText(message)).toBeVisible();
   });
 
   test('names the step that prevents the takt', async () => {
@@ -161,11 +160,12 @@ describe('optimising', () => {
   });
 
   test('Cancel keeps the best assignment so far', async () => {
+    enableTimeSlices();
     await openRebalance(buildLooseLine());
     await runOptimization();
-    await screen.findByText('Searching', {}, SEARCH_TIMEOUT);
+    await screen.findByText('Searching');
     await pressControl('Cancel');
-    await screen.findByText('Best found, not proven', {}, SEARCH_TIMEOUT);
+    await screen.findByText('Best found, not proven');
     expect(screen.getByText('Changes')).toBeVisible();
   });
 });

@@ -1,15 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { sendInput } from '@/store/recorder/recorderActions';
 import {
   advanceClock,
   getStoredTimes,
-  installFakeTimers,
   pressVolumeKey,
   renderRecorder,
 } from '@test/recorderControls';
 import { pressControl, runAndSettle } from '@test/renderApp';
-import { sendInput } from '@/store/recorder/recorderActions';
-
-installFakeTimers();
+import { screen } from '@testing-library/react-native';
 
 const BUTTON_FRAME = { left: 16, top: 700, width: 358, height: 96 };
 const OUTSIDE_PAGE_Y = 300;

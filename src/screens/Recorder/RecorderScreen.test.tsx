@@ -1,10 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import * as analysisModule from '@/domain/study/analyzeRevision';
 import { buildDatabase, buildStudy } from '@test/builders';
 import { createFakeServices } from '@test/fakes/services';
 import {
   advanceClock,
   getStoredTimes,
-  installFakeTimers,
   pressVolumeKey,
   renderRecorder,
 } from '@test/recorderControls';
@@ -16,9 +15,7 @@ import {
   renderApp,
   runAndSettle,
 } from '@test/renderApp';
-import * as analysisModule from '@/domain/study/analyzeRevision';
-
-installFakeTimers();
+import { fireEvent, screen } from '@testing-library/react-native';
 
 async function startRecording(study) {
   const app = await renderRecorder(study);

@@ -1,13 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import {
-  advanceClock,
-  getStoredTimes,
-  installFakeTimers,
-  pressVolumeKey,
-} from '@test/recorderControls';
+import { advanceClock, getStoredTimes, pressVolumeKey } from '@test/recorderControls';
 import { pressControl, renderApp } from '@test/renderApp';
-
-installFakeTimers();
+import { screen } from '@testing-library/react-native';
 
 async function recordLaps(lapsMs) {
   await renderApp();

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { getDatabase } from '@/store/databaseStore';
+import { deleteLineElement, saveLineElement } from '@/store/lineActions';
 import { buildDatabase, buildStudy } from '@test/builders';
+import { enableTimeSlices } from '@test/fakeTimers';
 import { buildBuffer, buildBufferedLine, buildLine, buildStation } from '@test/lineBuilders';
 import {
   enterText,
@@ -10,8 +12,7 @@ import {
   runAndSettle,
 } from '@test/renderApp';
 import { buildSimRun } from '@test/simulationBuilders';
-import { getDatabase } from '@/store/databaseStore';
-import { deleteLineElement, saveLineElement } from '@/store/lineActions';
+import { screen } from '@testing-library/react-native';
 
 function openSimulation(line = buildBufferedLine(), tables = {}) {
   const database = buildDatabase({ lines: [line], ...tables });
@@ -191,20 +192,21 @@ describe('the result', () => {
 
 describe('a long run', () => {
   async function startLongRun() {
+    enableTimeSlices();
     const elements = Array.from({ length: 100 }, () => buildStation({ knownCycleS: 0.1 }));
     await openSimulation(buildLine({ elements }));
     await chooseCustomPeriod('720');
     await pressControl('Run simulation');
   }
 
-  /** The engine checks its signal after a zero timeout, so a later one finds it stopped. */
-  const waitForTimers = () => runAndSettle(() => new Promise((resolve) => setTimeout(resolve, 5)));
+  /** The engine checks its signal after a zero timeout. */
+  const advanceTimers = () => runAndSettle(() => jest.advanceTimersByTime(1));
 
   test('shows its progress and can be cancelled, saving nothing', async () => {
     await startLongRun();
     expect(screen.getByRole('progressbar', { name: 'Simulating' })).toBeVisible();
     await pressControl('Cancel');
-    await waitForTimers();
+    await advanceTimers();
     expect(screen.getByRole('button', { name: 'Run simulation' })).toBeVisible();
     expect(listStoredRuns()).toEqual([]);
   });
@@ -213,7 +215,7 @@ describe('a long run', () => {
     const abortSpy = jest.spyOn(AbortController.prototype, 'abort');
     await startLongRun();
     await pressControl('Back');
-    await waitForTimers();
+    await advanceTimers();
     expect(abortSpy).toHaveBeenCalled();
     abortSpy.mockRestore();
   });

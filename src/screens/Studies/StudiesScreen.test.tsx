@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { getDatabase } from '@/store/databaseStore';
 import { buildDatabase, buildStudy } from '@test/builders';
-import { installFakeTimers } from '@test/recorderControls';
 import {
   enterText,
   getCurrentRoute,
@@ -9,7 +8,7 @@ import {
   pressHardwareBack,
   renderApp,
 } from '@test/renderApp';
-import { getDatabase } from '@/store/databaseStore';
+import { screen } from '@testing-library/react-native';
 
 function renderStudies(...studies) {
   return renderApp({ database: buildDatabase({ studies }) });
@@ -142,8 +141,6 @@ test('Start stopwatch opens the Recorder without a form', async () => {
 });
 
 describe('during a recording', () => {
-  installFakeTimers();
-
   beforeEach(async () => {
     const study = buildStudy();
     await renderStudies(study);

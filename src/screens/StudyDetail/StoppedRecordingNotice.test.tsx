@@ -1,13 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import {
-  getStoredTimes,
-  installFakeTimers,
-  pressVolumeKey,
-  renderRecorder,
-} from '@test/recorderControls';
+import { getStoredTimes, pressVolumeKey, renderRecorder } from '@test/recorderControls';
 import { getCurrentRoute, pressControl, runAndSettle } from '@test/renderApp';
-
-installFakeTimers();
+import { screen } from '@testing-library/react-native';
 
 async function stopDuringFirstStep() {
   const app = await renderRecorder();

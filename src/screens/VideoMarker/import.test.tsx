@@ -1,5 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
-import { screen } from '@testing-library/react-native';
 import { buildDatabase, buildStudy } from '@test/builders';
 import { createFakeServices } from '@test/fakes/services';
 import { getVideoPlayer } from '@test/fakes/videoPlayer';
@@ -13,6 +11,7 @@ import {
   stepSeconds,
 } from '@test/videoMarkerControls';
 import { listStoredVideos } from '@test/videoStorage';
+import { screen } from '@testing-library/react-native';
 
 function openStudy(study, services) {
   const route = ['VideoMarker', { studyId: study.id }];
@@ -54,7 +53,7 @@ describe('a slow copy', () => {
     services.files.openPickedReader = async () => ({
       sizeBytes: 8 * 1024 * 1024,
       async readBytes(offset) {
-        await (offset === 0 ? setTimeout(40) : secondChunk);
+        await (offset === 0 ? new Promise((resolve) => setTimeout(resolve, 40)) : secondChunk);
         return new Uint8Array(1);
       },
       close: async () => {},

@@ -1,12 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { getVideoPlayer } from '@test/fakes/videoPlayer';
-import { installFakeTimers } from '@test/recorderControls';
 import { enterText, navigateTo, pressControl, runAndSettle } from '@test/renderApp';
 import { describeTimes } from '@test/videoBuilders';
 import { expectFrame, openMarker, readRevision } from '@test/videoMarkerControls';
-
-installFakeTimers();
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 async function enterFrameRate(text) {
   await pressControl(/^Frame rate/);

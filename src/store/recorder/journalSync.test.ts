@@ -1,9 +1,10 @@
 import range from 'lodash/range';
+import { applyJournalEntries } from '@/domain/recorder/applyJournal';
 import { buildDatabase, buildStudy, createTestId } from '@test/builders';
 import { rejectWrite } from '@test/fakes/memoryStorage';
-import { listTimes } from '@test/recordingDriver';
+import { installFakeTimers } from '@test/fakeTimers';
 import { launchStores, waitForPendingWork } from '@test/launchStores';
-import { applyJournalEntries } from '@/domain/recorder/applyJournal';
+import { listTimes } from '@test/recordingDriver';
 import { getDatabase, useDatabaseStore } from '../databaseStore';
 import { launchApp } from '../launch';
 import { RecordingActiveError, updateRevision } from '../studyUpdates';
@@ -44,12 +45,11 @@ async function enterForeground() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  installFakeTimers();
   services = await launchStores(buildDatabase({ studies: [study, otherStudy] }));
   await openRecorder(study.id);
   await pressKey('volumeDown');
 });
-afterEach(() => jest.useRealTimers());
 
 describe('replay', () => {
   test('200 presses made while JavaScript was paused get their exact times', async () => {

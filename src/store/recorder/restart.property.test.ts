@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
+import { getAllItems, PAGE_SIZE } from '@/domain/pagedList';
 import { buildDatabase, buildStudy } from '@test/builders';
 import { rejectWrite } from '@test/fakes/memoryStorage';
-import { createRecordingDriver, listTimes } from '@test/recordingDriver';
+import { installFakeTimers } from '@test/fakeTimers';
 import { launchStores, waitForPendingWork } from '@test/launchStores';
-import { getAllItems, PAGE_SIZE } from '@/domain/pagedList';
+import { createRecordingDriver, listTimes } from '@test/recordingDriver';
 import { getDatabase, useDatabaseStore } from '../databaseStore';
 import { launchApp } from '../launch';
 import { openRecorder } from './recorderActions';
@@ -136,8 +137,7 @@ function assertSameResult(faultsArbitrary) {
   return fc.assert(property, RUN_OPTIONS);
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
-afterEach(() => jest.useRealTimers());
+beforeEach(installFakeTimers);
 
 test('a kill before or after any write gives the times of an uninterrupted run', () =>
   assertSameResult(

@@ -1,12 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { getDatabase } from '@/store/databaseStore';
 import { buildBackupData, createBackup, editJson } from '@test/backupHelpers';
 import { buildDatabase, buildStudy } from '@test/builders';
-import {
-  advanceClock,
-  installFakeTimers,
-  pressVolumeKey,
-  renderRecorder,
-} from '@test/recorderControls';
+import { advanceClock, pressVolumeKey, renderRecorder } from '@test/recorderControls';
 import {
   getCurrentRoute,
   pressControl,
@@ -14,10 +9,8 @@ import {
   renderApp,
   runAndSettle,
 } from '@test/renderApp';
-import { getDatabase } from '@/store/databaseStore';
+import { screen } from '@testing-library/react-native';
 
-// The clock stands still, so no time slice ends and each task finishes within one press.
-installFakeTimers();
 beforeEach(() => jest.setSystemTime(new Date(2027, 0, 4, 8, 30)));
 
 async function renderSettings() {

@@ -1,7 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { buildStudy } from '@test/builders';
-import { getStoredTimes, installFakeTimers } from '@test/recorderControls';
+import { getStoredTimes } from '@test/recorderControls';
 import { enterText, navigateTo, pressControl, runAndSettle } from '@test/renderApp';
 import {
   getRealCycleTime,
@@ -9,8 +8,7 @@ import {
   startRecordingInBackground,
 } from '@test/studyDetailHelpers';
 import { appendRareStep, changeTimeEntries } from '@test/timeBuilders';
-
-installFakeTimers();
+import { fireEvent, screen } from '@testing-library/react-native';
 
 /** Its real cycle time is 11 s + 21 s. */
 function buildTwoCycleStudy(fields = {}) {
