@@ -4,7 +4,7 @@ import type { Translate } from './translate';
 
 /** Returns 'Cycle 7' or, for a stopwatch, 'Lap 7'. */
 export function describeCycle({ cycleIndex }: Progress, mode: StudyMode, t: Translate): string {
-  return t(mode === 'simple' ? 'recorder.lapNumber' : 'recorder.cycleNumber', {
+  return t(mode === 'simple' ? 'times.lap.name' : 'times.cycle.name', {
     number: cycleIndex + 1,
   });
 }

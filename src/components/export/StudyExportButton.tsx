@@ -27,7 +27,7 @@ export function StudyExportButton({ study, revision }: StudyExportButtonProps): 
       {isOpen && (
         <ExportSheet
           title={t('reports.sheet.exportStudy')}
-          subject={`${t('reports.study.revision', { number: revision.number })} · ${study.name}`}
+          subject={`${t('revisions.name', { number: revision.number })} · ${study.name}`}
           options={options}
           onClose={() => setIsOpen(false)}
         />

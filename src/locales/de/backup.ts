@@ -32,8 +32,6 @@ export const backup: typeof english = {
     confirmTitle: 'Wiederherstellen?',
     createdOn: 'Sicherung vom %{dateTime}',
     replaces: 'Alles in der App wird unwiderruflich ersetzt: %{studies} und %{lines}.',
-    studyCount: { one: '1 Studie', other: '%{count} Studien' },
-    lineCount: { one: '1 Linie', other: '%{count} Linien' },
     confirm: 'Alle Daten ersetzen',
     done: 'Sicherung wiederhergestellt',
     failed: 'Es wurde nichts geändert',

@@ -13,7 +13,6 @@ export const common: typeof english = {
   duplicate: 'Duplizieren',
   undo: 'Rückgängig',
   retry: 'Erneut versuchen',
-  more: 'Mehr',
   moreFor: 'Mehr zu %{name}',
   name: 'Name',
   copyName: '%{name} (Kopie)',

@@ -7,7 +7,6 @@ export const keyTest = {
   progress: 'Prüfung %{number} von %{total}',
   reportFailure: 'Es passiert nichts',
   restart: 'Erneut testen',
-  finish: 'Fertig',
   checksLabel: 'Auf diesem Telefon',
   checks: {
     press: {
@@ -82,6 +81,5 @@ export const keyTest = {
   failure: {
     title: 'Der Test konnte nicht starten',
     message: 'Das Telefon hat die Lautstärketasten nicht freigegeben.',
-    action: 'Erneut versuchen',
   },
 };

@@ -4,8 +4,6 @@ export const recorder: typeof english = {
   ready: 'Bereit',
   recording: 'Aufnahme',
   interruption: 'Unterbrechung',
-  cycleNumber: 'Zyklus %{number}',
-  lapNumber: 'Runde %{number}',
   stepPosition: 'Abschnitt %{number}/%{stepCount}',
   total: 'Gesamt %{duration}',
   usualTime: 'Üblich %{duration}',
@@ -71,7 +69,6 @@ export const recorder: typeof english = {
   noSteps: {
     title: 'Keine Abschnitte',
     message: 'Legen Sie mindestens einen Abschnitt an, der in jedem Zyklus vorkommt.',
-    action: 'Abschnitte bearbeiten',
   },
   stopped: {
     unfinished: '„%{stepName}“ lief beim Stopp noch, seit %{duration}. Diese letzte Zeit behalten?',

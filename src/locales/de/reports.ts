@@ -33,7 +33,6 @@ export const reports: typeof english = {
   },
   study: {
     study: 'Studie',
-    revision: 'Revision %{number}',
     workplace: 'Arbeitsplatz',
     part: 'Teil',
     operation: 'Arbeitsvorgang',

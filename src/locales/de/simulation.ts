@@ -30,7 +30,6 @@ export const simulation: typeof english = {
     clipped: 'Zählt bis zum Ende des Zeitraums',
     station: 'Station',
     stationChoice: 'Station: %{name}',
-    stationNumber: 'Station %{number}',
     start: 'Beginn nach',
     duration: 'Dauer',
     hint: 'Die Linie startet leer. Bei einer Störung gleich zu Beginn retten Puffer daher nichts.',

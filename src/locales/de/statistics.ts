@@ -37,7 +37,6 @@ export const statistics: typeof english = {
   },
   step: {
     laps: 'Runden',
-    timeCount: { one: '1 Zeit', other: '%{count} Zeiten' },
     removedCount: '%{count} entfernt',
     noTimes: 'Noch keine Zeiten, daher zählt dieser Abschnitt nicht zur realen Zykluszeit.',
     frequency: '%{occurrenceCount}× in %{cycleCount} Zyklen',
@@ -64,8 +63,6 @@ export const statistics: typeof english = {
     chartTitle: 'In Reihenfolge der Messung',
     chartSummary: 'Verlauf von %{count} Zeiten, von %{min} bis %{max}, Mittelwert %{mean}.',
     listTitle: 'Einzelne Zyklen',
-    cycle: 'Zyklus %{number}',
-    lap: 'Runde %{number}',
     incomplete: 'Unvollständig',
   },
   standardTime: {

@@ -4,7 +4,6 @@ export const studyDetail: typeof english = {
   tabs: { label: 'Bereich', times: 'Zeiten', statistics: 'Statistik', revisions: 'Revisionen' },
   result: {
     title: 'Reale Zykluszeit',
-    revision: 'Rev. %{number}',
     unit: 'Einheit',
     chooseUnit: 'Einheit: %{unit}',
     method: 'Methode',

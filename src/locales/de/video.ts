@@ -108,7 +108,6 @@ export const video: typeof english = {
     title: 'Video-Optionen',
     moveMark: 'Marke verschieben',
     moveMarkHint: 'Oder tippen Sie auf eine Zeit in der Zeitleiste.',
-    editSteps: 'Abschnitte bearbeiten',
     replaceVideo: 'Video ersetzen',
   },
   replace: {

@@ -29,8 +29,6 @@ export const backup = {
     createdOn: 'Made on %{dateTime}',
     replaces:
       'This replaces everything now in the app: %{studies} and %{lines}. It cannot be undone.',
-    studyCount: { one: '1 study', other: '%{count} studies' },
-    lineCount: { one: '1 line', other: '%{count} lines' },
     confirm: 'Replace all data',
     done: 'Backup restored',
     failed: 'Nothing was changed',

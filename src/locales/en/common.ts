@@ -11,7 +11,6 @@ export const common = {
   duplicate: 'Duplicate',
   undo: 'Undo',
   retry: 'Try again',
-  more: 'More',
   moreFor: 'More for %{name}',
   name: 'Name',
   copyName: '%{name} (copy)',

@@ -7,7 +7,6 @@ export const keyTest = {
   progress: 'Check %{number} of %{total}',
   reportFailure: 'Nothing happens',
   restart: 'Test again',
-  finish: 'Done',
   checksLabel: 'On this phone',
   checks: {
     press: {
@@ -81,6 +80,5 @@ export const keyTest = {
   failure: {
     title: 'The test could not start',
     message: 'The phone did not hand over the volume keys.',
-    action: 'Try again',
   },
 };

@@ -2,8 +2,6 @@ export const recorder = {
   ready: 'Ready',
   recording: 'Recording',
   interruption: 'Interruption',
-  cycleNumber: 'Cycle %{number}',
-  lapNumber: 'Lap %{number}',
   stepPosition: 'Step %{number} of %{stepCount}',
   total: 'Total %{duration}',
   usualTime: 'Usually %{duration}',
@@ -67,7 +65,6 @@ export const recorder = {
   noSteps: {
     title: 'No steps to record',
     message: 'Add at least one step that occurs in every cycle.',
-    action: 'Edit steps',
   },
   stopped: {
     unfinished: '“%{stepName}” was still running at Stop, after %{duration}. Keep this last time?',

@@ -31,7 +31,6 @@ export const reports = {
   },
   study: {
     study: 'Study',
-    revision: 'Revision %{number}',
     workplace: 'Workplace',
     part: 'Part',
     operation: 'Operation',

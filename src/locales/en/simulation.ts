@@ -28,7 +28,6 @@ export const simulation = {
     clipped: 'Counted up to the end of the period',
     station: 'Station',
     stationChoice: 'Station: %{name}',
-    stationNumber: 'Station %{number}',
     start: 'Starts after',
     duration: 'Duration',
     hint: 'The line starts empty, so buffers save nothing in a failure at 0 h.',

@@ -35,7 +35,6 @@ export const statistics = {
   },
   step: {
     laps: 'Laps',
-    timeCount: { one: '1 time', other: '%{count} times' },
     removedCount: '%{count} removed',
     noTimes: 'No times yet, so this step adds nothing to the real cycle time.',
     frequency: '%{occurrenceCount}× in %{cycleCount} cycles',
@@ -58,8 +57,6 @@ export const statistics = {
     chartSummary:
       'Chart of %{count} times in order, from %{min} to %{max}, with a mean of %{mean}.',
     listTitle: 'Single cycles',
-    cycle: 'Cycle %{number}',
-    lap: 'Lap %{number}',
     incomplete: 'Incomplete',
   },
   standardTime: {

@@ -2,7 +2,6 @@ export const studyDetail = {
   tabs: { label: 'Section', times: 'Times', statistics: 'Statistics', revisions: 'Revisions' },
   result: {
     title: 'Real cycle time',
-    revision: 'Rev. %{number}',
     unit: 'Unit',
     chooseUnit: 'Unit: %{unit}',
     method: 'Method',

@@ -104,7 +104,6 @@ export const video = {
     title: 'Video options',
     moveMark: 'Move a mark',
     moveMarkHint: 'Or tap a time on the timeline.',
-    editSteps: 'Edit steps',
     replaceVideo: 'Replace the video',
   },
   replace: {

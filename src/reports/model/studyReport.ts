@@ -99,7 +99,7 @@ export function buildStudyReport(
     analysis,
     subtitle: joinFacts([
       t(`common.modes.${study.mode}`),
-      t('reports.study.revision', { number: revision.number }),
+      t('revisions.name', { number: revision.number }),
       formatDate(revision.createdAt, context.language),
     ]),
     details: selectFilledTexts([

@@ -37,7 +37,7 @@ export async function createComparisonSection(
   const columns: Column[] = [
     createStepColumn(context),
     ...[previousRevision, revision].map(({ number }) => ({
-      title: t('reports.study.revision', { number }),
+      title: t('revisions.name', { number }),
     })),
     { title: t('reports.comparison.change') },
     { title: '%' },

@@ -68,7 +68,7 @@ export function KeyTestRun({
         onPress={onRestart}
         style={styles.button}
       />
-      <Button label={t('keyTest.finish')} onPress={onFinish} style={styles.button} />
+      <Button label={t('common.done')} onPress={onFinish} style={styles.button} />
     </View>
   );
 

@@ -42,7 +42,7 @@ export function KeyTestScreen({ navigation }: StackScreenProps<'KeyTest'>): Reac
           title={t('keyTest.failure.title')}
           message={t('keyTest.failure.message')}
         >
-          <Button label={t('keyTest.failure.action')} onPress={restartTest} />
+          <Button label={t('common.retry')} onPress={restartTest} />
         </EmptyState>
       );
     }
@@ -53,7 +53,7 @@ export function KeyTestScreen({ navigation }: StackScreenProps<'KeyTest'>): Reac
         title={t('keyTest.unavailable.title')}
         message={t('keyTest.unavailable.message')}
       >
-        <Button label={t('keyTest.finish')} onPress={() => navigation.goBack()} />
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
       </EmptyState>
     );
   }

@@ -41,9 +41,7 @@ function LapRow({ row: { entry, cycleNumber }, statistics, unit }: LapRowProps):
     <View accessible testID="lap-row" style={styles.row}>
       <View style={styles.labels}>
         <AppText color={isSpecial ? color : 'textSecondary'} numberOfLines={1}>
-          {isSpecial
-            ? t('recorder.interruption')
-            : t('recorder.lapNumber', { number: cycleNumber })}
+          {isSpecial ? t('recorder.interruption') : t('times.lap.name', { number: cycleNumber })}
         </AppText>
         {mark && (
           <AppText preset="caption" color={color}>

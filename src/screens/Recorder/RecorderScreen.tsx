@@ -77,7 +77,7 @@ function StudyRecorder({ study, navigation }: StudyRecorderProps): ReactNode {
           message={t('recorder.noSteps.message')}
         >
           <Button
-            label={t('recorder.noSteps.action')}
+            label={t('studyDetail.menu.editSteps')}
             onPress={() => navigation.navigate('EditSteps', { studyId, revisionId })}
           />
         </EmptyState>

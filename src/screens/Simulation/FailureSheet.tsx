@@ -61,7 +61,7 @@ export function FailureSheet({
   const stationOptions = stations.map(({ id, name }, stationIndex) => ({
     value: id,
     label: name,
-    description: t('simulation.failure.stationNumber', { number: stationIndex + 1 }),
+    description: t('lines.stationNumber', { number: stationIndex + 1 }),
   }));
   const station =
     stationOptions.find(({ value }) => value === stationField.value) ?? stationOptions[0];

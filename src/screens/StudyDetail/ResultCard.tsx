@@ -17,7 +17,7 @@ export function ResultCard({ study, revision }: RevisionProps): ReactNode {
   const { t } = useTranslation();
   const { isResultCompact } = useStudyDetailLayout();
   const analysis = useRevisionAnalysis(study, revision);
-  const revisionLabel = t('studyDetail.result.revision', { number: revision.number });
+  const revisionLabel = t('studies.revisionNumber', { number: revision.number });
   const change = <RevisionChange study={study} revision={revision} />;
   return (
     <Card variant="highlighted" style={[styles.card, isResultCompact && styles.compactCard]}>

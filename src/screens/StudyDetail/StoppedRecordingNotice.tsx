@@ -68,7 +68,7 @@ export function StoppedRecordingNotice({
 
   const stepName =
     study.mode === 'simple'
-      ? t('recorder.lapNumber', { number: measurement.cycleIndex + 1 })
+      ? t('times.lap.name', { number: measurement.cycleIndex + 1 })
       : (revision.steps.find(({ id }) => id === measurement.stepId)?.name ?? '');
   const duration = formatDurationWithUnit(measurement.durationMs, study.unit, language);
   return (

@@ -65,7 +65,7 @@ export function MarkerMenu({
       onPress: () => commands.addMark({ type: 'skipStep', atMs: playback.readPositionMs() }),
     },
     {
-      label: t('video.menu.editSteps'),
+      label: t('studyDetail.menu.editSteps'),
       icon: 'list',
       onPress: () => navigation.navigate('EditSteps', address),
     },

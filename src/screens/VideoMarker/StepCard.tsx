@@ -68,7 +68,7 @@ export function StepCard({ playback, marking, segments, unit }: StepCardProps): 
     return (
       <Card style={styles.row}>
         <Heading
-          label={`${t('recorder.cycleNumber', { number: segment.cycleNumber })} · ${status}`}
+          label={`${t('times.cycle.name', { number: segment.cycleNumber })} · ${status}`}
           name={getTimeName(segment, t)}
         >
           <Figure

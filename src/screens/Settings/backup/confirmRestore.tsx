@@ -17,8 +17,8 @@ export function confirmRestore(summary: BackupSummary): Promise<boolean> {
     { label: t('backup.space.videoBytes'), value: String(summary.videoCount) },
   ];
   const warning = t('backup.restore.replaces', {
-    studies: t('backup.restore.studyCount', { count: studyCount }),
-    lines: t('backup.restore.lineCount', { count: lineCount }),
+    studies: t('studies.count', { count: studyCount }),
+    lines: t('lines.count', { count: lineCount }),
   });
   return requestConfirmation({
     title: t('backup.restore.confirmTitle'),

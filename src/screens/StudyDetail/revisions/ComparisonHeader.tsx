@@ -41,7 +41,7 @@ export function ComparisonHeader({
   const unmeasuredSide = SIDES.find((side) => total[`${side}Ms`] === null);
 
   function renderPicker(side: keyof RevisionPair): ReactNode {
-    const label = t('studyDetail.result.revision', { number: pair[side].number });
+    const label = t('studies.revisionNumber', { number: pair[side].number });
     return (
       <Chip
         label={label}

@@ -39,7 +39,7 @@ export function CycleChartCard({ study, analysis }: CycleChartCardProps): ReactN
     max: formatWithUnit(maxMs),
     mean: formatWithUnit(meanMs),
   });
-  const cycleKey = study.mode === 'simple' ? 'statistics.cycles.lap' : 'statistics.cycles.cycle';
+  const cycleKey = study.mode === 'simple' ? 'times.lap.name' : 'times.cycle.name';
 
   return (
     <Card style={styles.card}>

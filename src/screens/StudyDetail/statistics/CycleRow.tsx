@@ -50,7 +50,7 @@ export function CycleRow({ cycleTimes, analysis, unit, ...position }: CycleRowPr
       >
         <View style={styles.titleRow}>
           <AppText preset="captionStrong" style={styles.title}>
-            {t('statistics.cycles.cycle', { number: cycle.index + 1 })}
+            {t('times.cycle.name', { number: cycle.index + 1 })}
             {!isComplete && (
               <AppText preset="caption" color="textMuted">
                 {` · ${t('statistics.cycles.incomplete')}`}

@@ -30,7 +30,7 @@ export function StepCard({ study: { unit, mode }, summary, stepIndex }: StepCard
   const contribution = t('statistics.step.contribution', {
     duration: formatWithUnit(contributionMs),
   });
-  const facts = [t('statistics.step.timeCount', { count: valuesMs.length })];
+  const facts = [t('steps.timeCount', { count: valuesMs.length })];
   if (accuracy) facts.push(describeAccuracy(accuracy, language, mode === 'simple'));
 
   return (
