@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
+import { MISSING_VALUE } from '@/locales/formatText';
 import { TEXT_STYLES, type TextPreset } from '@/theme/textStyles';
 import { AppText, type AppTextProps } from './AppText';
-
-export const MISSING_VALUE = '–';
 
 const UNIT_PRESETS = {
   figureClock: 'figureMedium',

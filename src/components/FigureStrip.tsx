@@ -1,11 +1,13 @@
 import chunk from 'lodash/chunk';
 import { Fragment, type ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { MISSING_VALUE } from '@/locales/formatText';
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from './AppText';
-import { Figure, MISSING_VALUE } from './Figure';
+import { Figure } from './Figure';
 import { RowGroup } from './RowGroup';
 
 type StripFigure = {
@@ -26,8 +28,8 @@ const MAX_MEDIUM_VALUE_LENGTH = 6;
 /** Two to four key figures side by side. */
 export function FigureStrip({ figures }: { figures: readonly StripFigure[] }): ReactNode {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FOUR_COLUMNS;
+  const { scaledWidth } = useScreenLayout();
+  const isNarrow = scaledWidth < MIN_WIDTH_FOR_FOUR_COLUMNS;
   const hasLongValue = figures.some(({ value }) => (value?.length ?? 0) > MAX_MEDIUM_VALUE_LENGTH);
   const isWrapped = figures.length > 3 && (isNarrow || hasLongValue);
   const preset = hasLongValue && !isWrapped ? 'figure' : 'figureMedium';

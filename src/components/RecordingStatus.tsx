@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MS_PER_SECOND } from '@/domain/numbers/units';
+import { formatMinutesAndSeconds } from '@/domain/numbers/formatDuration';
 import type { Recording } from '@/domain/recorder/schema';
 import { useClockReading } from '@/hooks/useClockReading';
 import type { ColorName } from '@/theme/colors';
@@ -10,13 +10,6 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const TICK_INTERVAL_MS = 250;
-
-function formatMinutesAndSeconds(durationMs: number): string {
-  const secondCount = Math.floor(durationMs / MS_PER_SECOND);
-  return [Math.floor(secondCount / 60), secondCount % 60]
-    .map((value) => String(value).padStart(2, '0'))
-    .join(':');
-}
 
 function TotalClock({ recording, color }: { recording: Recording; color: ColorName }): ReactNode {
   const { totalMs } = useClockReading(recording, TICK_INTERVAL_MS);

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { formatDuration, formatDurationWithUnit } from '@/domain/numbers/formatDuration';
-import { UNIT_SYMBOLS } from '@/domain/numbers/units';
+import { getUnitSuffix } from '@/domain/numbers/units';
 import type { Unit } from '@/domain/study/schema';
 import { useTranslation } from './useTranslation';
 
@@ -17,7 +17,7 @@ export function useDurationFormatter(unit: Unit): DurationFormatter {
     () => ({
       formatValue: (durationMs) => formatDuration(durationMs, unit, language),
       formatWithUnit: (durationMs) => formatDurationWithUnit(durationMs, unit, language),
-      unitSymbol: unit === 'mmss' ? '' : UNIT_SYMBOLS[unit],
+      unitSymbol: getUnitSuffix(unit),
     }),
     [unit, language],
   );

@@ -11,15 +11,21 @@ type ScreenLayout = {
   /** Inside the border and the padding of a full-width card. */
   cardContentWidth: number;
   fontScale: number;
+  /** The window's size divided by `fontScale`, for breakpoints that depend on how much text fits. */
+  scaledWidth: number;
+  scaledHeight: number;
 };
 
 export function useScreenLayout(): ScreenLayout {
   const { width, height, fontScale } = useWindowDimensions();
   const contentWidth = Math.min(width, SIZE.maxContentWidth) - 2 * SPACING.lg;
+  const scaledHeight = height / fontScale;
   return {
-    isCompact: height / fontScale < MIN_REGULAR_HEIGHT,
+    isCompact: scaledHeight < MIN_REGULAR_HEIGHT,
     contentWidth,
     cardContentWidth: contentWidth - 2 * SPACING.lg - 2,
     fontScale,
+    scaledWidth: width / fontScale,
+    scaledHeight,
   };
 }

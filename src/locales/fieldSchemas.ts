@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '@/domain/limits';
+import type { NumberRange } from '@/domain/line/ranges';
 import { formatDurationWithUnit } from '@/domain/numbers/formatDuration';
 import { formatTrimmedNumber } from '@/domain/numbers/formatNumber';
 import { parseDuration } from '@/domain/numbers/parseDuration';
@@ -8,9 +9,6 @@ import type { Language } from '@/domain/settings';
 import type { Unit } from '@/domain/study/schema';
 import { TRANSLATORS } from './translate';
 
-/** `min` and `max` are inclusive. `isPositive` refuses 0. */
-type Range = { min?: number; max?: number; isPositive?: boolean };
-
 export type FieldSchema<Value> = z.ZodType<Value, string>;
 
 /** Each schema turns a field's text into its value, or fails with a translated message. */
@@ -18,10 +16,10 @@ export type FieldSchemas = {
   name: () => FieldSchema<string>;
   /** Blank text gives undefined. `maxLength` defaults to the limit of a note. */
   optionalText: (maxLength?: number) => FieldSchema<string | undefined>;
-  number: (range?: Range) => FieldSchema<number>;
-  integer: (range?: Range) => FieldSchema<number>;
+  number: (range?: NumberRange) => FieldSchema<number>;
+  integer: (range?: NumberRange) => FieldSchema<number>;
   /** Both the value and `rangeMs` are in milliseconds. */
-  duration: (unit: Unit, rangeMs?: Range) => FieldSchema<number>;
+  duration: (unit: Unit, rangeMs?: NumberRange) => FieldSchema<number>;
   /** Blank text gives undefined; other text must pass `schema`. */
   optional: <Value>(schema: FieldSchema<Value>) => FieldSchema<Value | undefined>;
 };
@@ -50,7 +48,7 @@ export function createFieldSchemas(language: Language): FieldSchemas {
 
   function findRangeError(
     value: number,
-    { min, max, isPositive }: Range,
+    { min, max, isPositive }: NumberRange,
     formatBound: (bound: number) => string,
   ): string | undefined {
     if (min !== undefined && max !== undefined && (value < min || value > max)) {
@@ -65,7 +63,7 @@ export function createFieldSchemas(language: Language): FieldSchemas {
     return isPositive && value === 0 ? t('common.validation.zero') : undefined;
   }
 
-  function createNumberSchema(range: Range, isInteger: boolean): FieldSchema<number> {
+  function createNumberSchema(range: NumberRange, isInteger: boolean): FieldSchema<number> {
     const formatBound = (bound: number): string =>
       formatTrimmedNumber(bound, MAX_BOUND_DECIMAL_COUNT, language);
     return createNumericSchema((text) => {

@@ -1,4 +1,3 @@
-import truncate from 'lodash/truncate';
 import type { Line, LineElement, PlannedStop } from '@/domain/line/schema';
 import { convertSecondsToMs } from '@/domain/line/stationTime';
 import { getStopDuration, getStopInterval } from '@/domain/line/stopUnits';
@@ -7,6 +6,7 @@ import { formatNumber, formatTrimmedNumber } from '@/domain/numbers/formatNumber
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/numbers/units';
 import type { Language } from '@/domain/settings';
 import type { Unit } from '@/domain/study/schema';
+import { joinFacts } from './formatText';
 import { TRANSLATORS, type Translate } from './translate';
 
 export type LineFormat = {
@@ -21,7 +21,6 @@ export type LineFormat = {
 };
 
 const MAX_VALUE_DECIMAL_COUNT = 4;
-const MAX_INLINE_NAME_LENGTH = 40;
 
 export function createLineFormat(unit: Unit, language: Language): LineFormat {
   return {
@@ -33,16 +32,6 @@ export function createLineFormat(unit: Unit, language: Language): LineFormat {
     formatOutput: (outputPerHour) =>
       formatTrimmedNumber(outputPerHour, outputPerHour < 10 ? 2 : 1, language),
   };
-}
-
-/** For a name inside a sentence or a subtitle, which has no line limit. */
-export function shortenName(name: string): string {
-  return truncate(name, { length: MAX_INLINE_NAME_LENGTH, omission: '…' });
-}
-
-/** Joins the non-empty facts with dots. */
-export function joinFacts(facts: readonly (string | false | undefined)[]): string {
-  return facts.filter(Boolean).join('\u00A0· ');
 }
 
 export function describeShift(line: Line, { t, formatValue }: LineFormat): string {

@@ -1,7 +1,6 @@
 import { applyFrequencies, type FrequencyProposal } from '@/domain/study/frequencies';
 import type { Revision, Step, Study } from '@/domain/study/schema';
-import { updateRevision, updateStudy } from './studyUpdates';
-import type { RevisionAddress } from './timeActions';
+import { updateRevision, updateStudy, type RevisionAddress } from './studyUpdates';
 
 type StudyFields = Pick<
   Study,

@@ -2,8 +2,7 @@ import { assertWithinLimit } from '@/domain/limits';
 import { addRevision, removeRevision } from '@/domain/revisions/revisionEdits';
 import { applyStepDrafts, restoreStep, type StepDraft } from '@/domain/steps/stepEdits';
 import { createRecordContext } from './services';
-import { updateRevision, updateStudy } from './studyUpdates';
-import type { RevisionAddress } from './timeActions';
+import { updateRevision, updateStudy, type RevisionAddress } from './studyUpdates';
 
 export function startRevision(studyId: string, note: string | undefined): void {
   updateStudy(studyId, (study) => addRevision(study, note, createRecordContext()));

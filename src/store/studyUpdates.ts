@@ -5,6 +5,8 @@ import type { Revision, Study } from '@/domain/study/schema';
 import { getRevision, replaceRevision } from '@/domain/study/study';
 import { updateDatabase } from './databaseStore';
 
+export type RevisionAddress = { studyId: string; revisionId: string };
+
 export class RecordingActiveError extends Error {
   constructor(studyId: string) {
     super(`Study ${studyId} is being recorded`);

@@ -10,9 +10,7 @@ import {
 } from '@/domain/times/timeEdits';
 import { getDatabase } from './databaseStore';
 import { createRecordContext } from './services';
-import { updateRevision } from './studyUpdates';
-
-export type RevisionAddress = { studyId: string; revisionId: string };
+import { updateRevision, type RevisionAddress } from './studyUpdates';
 
 export function saveTimeEntry({ studyId, revisionId }: RevisionAddress, entry: TimeEntry): void {
   updateRevision(studyId, revisionId, (revision) => putTimeEntry(revision, entry));

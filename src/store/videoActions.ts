@@ -5,8 +5,7 @@ import { getVideoPath } from '@/domain/video/paths';
 import { undoMark } from '@/domain/video/undoMark';
 import { useDatabaseStore } from './databaseStore';
 import { getServices } from './services';
-import { updateRevision } from './studyUpdates';
-import type { RevisionAddress } from './timeActions';
+import { updateRevision, type RevisionAddress } from './studyUpdates';
 
 /** Resolves to null if the file is missing. */
 export function getVideoUri(fileName: string): Promise<string | null> {

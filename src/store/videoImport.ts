@@ -7,8 +7,7 @@ import type { PickedVideo, VideoPickResult } from '@/services/videoPicker';
 import { getDatabase, useDatabaseStore } from './databaseStore';
 import { ensureSpaceFor, hasSpaceFor, InsufficientSpaceError } from './freeSpace';
 import { getServices } from './services';
-import { updateRevision } from './studyUpdates';
-import type { RevisionAddress } from './timeActions';
+import { updateRevision, type RevisionAddress } from './studyUpdates';
 import { lockVideoFiles } from './videoFiles';
 
 const CHUNK_SIZE_BYTES = 2 * 1024 * 1024;

@@ -8,6 +8,9 @@ export const FONT_FAMILY = {
   figure: 'IBMPlexMono_500Medium',
 } as const;
 
+/** The advance width of every character of the figure font, relative to the font size. */
+export const FIGURE_WIDTH_EM = 0.6;
+
 const { title, text, textStrong, figure } = FONT_FAMILY;
 
 /** Oswald needs a line height of at least 1.3 times its size, or umlauts are clipped. */

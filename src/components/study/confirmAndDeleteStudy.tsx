@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { findLinesUsingStudy, hasTimeForLines } from '@/domain/line/studyLinks';
 import type { Study } from '@/domain/study/schema';
-import { shortenName } from '@/locales/lineFormat';
+import { shortenName } from '@/locales/formatText';
 import type { Translate } from '@/locales/translate';
 import { getDatabase } from '@/store/databaseStore';
 import { deleteStudy } from '@/store/studyActions';

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import type { Cycle, Revision, Study, TimeEntry } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
-import { saveCycleDeleted, saveTimeEntry, type RevisionAddress } from '@/store/timeActions';
+import type { RevisionAddress } from '@/store/studyUpdates';
+import { saveCycleDeleted, saveTimeEntry } from '@/store/timeActions';
 import { runAction } from '../runAction';
 import { showToast } from '../toast';
 import { getRowNamespace } from './cycleLabels';

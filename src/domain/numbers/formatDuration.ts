@@ -4,10 +4,10 @@ import { formatNumber } from './formatNumber';
 import { roundHalfUp } from './rounding';
 import {
   DECIMAL_COUNT_BY_UNIT,
+  getUnitSuffix,
   MS_PER_MINUTE,
   MS_PER_SECOND,
   MS_PER_UNIT,
-  UNIT_SYMBOLS,
 } from './units';
 
 function formatClockTime(durationMs: number, language: Language): string {
@@ -27,5 +27,14 @@ export function formatDuration(durationMs: number, unit: Unit, language: Languag
 /** Appends the unit's symbol after a no-break space. A clock time needs no symbol. */
 export function formatDurationWithUnit(durationMs: number, unit: Unit, language: Language): string {
   const figure = formatDuration(durationMs, unit, language);
-  return unit === 'mmss' ? figure : `${figure}\u00A0${UNIT_SYMBOLS[unit]}`;
+  const suffix = getUnitSuffix(unit);
+  return suffix ? `${figure}\u00A0${suffix}` : figure;
+}
+
+/** Truncates to the second: '07:05'. */
+export function formatMinutesAndSeconds(durationMs: number): string {
+  const secondCount = Math.floor(durationMs / MS_PER_SECOND);
+  return [Math.floor(secondCount / 60), secondCount % 60]
+    .map((value) => String(value).padStart(2, '0'))
+    .join(':');
 }

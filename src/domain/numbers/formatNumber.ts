@@ -27,3 +27,8 @@ export function formatTrimmedNumber(
 export function formatPercent(ratio: number, decimalCount: number, language: Language): string {
   return `${formatNumber(ratio * 100, decimalCount, language)}\u00A0%`;
 }
+
+/** Formats 0.771 as '77.1', for a figure that shows its unit apart. */
+export function formatPercentFigure(ratio: number, language: Language): string {
+  return formatNumber(ratio * 100, 1, language);
+}

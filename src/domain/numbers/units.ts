@@ -14,3 +14,8 @@ export const DECIMAL_COUNT_BY_UNIT: Record<Unit, number> = { s: 2, HM: 2, mmss: 
 
 /** The same in every language. */
 export const UNIT_SYMBOLS: Record<Unit, string> = { s: 's', HM: 'HM', mmss: 'mm:ss', TMU: 'TMU' };
+
+/** The symbol that follows a figure. Empty for a clock time, which needs none. */
+export function getUnitSuffix(unit: Unit): string {
+  return unit === 'mmss' ? '' : UNIT_SYMBOLS[unit];
+}

@@ -11,7 +11,7 @@ import type { Cycle, Revision, Study, TimeEntry } from '@/domain/study/schema';
 import { isRareStep } from '@/domain/study/study';
 import { getTimeGrid } from '@/domain/times/timeGrid';
 import { formatDate } from '@/locales/formatDate';
-import { joinFacts } from '@/locales/lineFormat';
+import { joinFacts } from '@/locales/formatText';
 import type { ReportContext } from './reportContext';
 import { buildCycleRows, type CycleRows } from './timeRows';
 

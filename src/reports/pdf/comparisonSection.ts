@@ -1,5 +1,5 @@
 import type { DurationChange } from '@/domain/revisions/compareRevisions';
-import { NO_VALUE } from '../model/reportContext';
+import { MISSING_VALUE } from '@/locales/formatText';
 import type { StudyReport } from '../model/studyReport';
 import { createHeading, createParagraph } from './blocks';
 import type { Block } from './paginate';
@@ -19,7 +19,7 @@ export async function createComparisonSection(
     const className = deltaMs !== null && deltaMs < 0 ? 'faster' : sign && 'slower';
     const deltas = [
       sign + formatTime(deltaMs),
-      deltaRatio === null ? NO_VALUE : sign + formatRatio(deltaRatio),
+      deltaRatio === null ? MISSING_VALUE : sign + formatRatio(deltaRatio),
     ];
     return [
       name,

@@ -1,3 +1,4 @@
+import { createLinearScale } from '@/domain/numbers/linearScale';
 import { isOutlier } from '@/domain/statistics/calculateStatistics';
 import { downsampleSeries } from '@/domain/statistics/downsampleSeries';
 import type { CycleTimes } from '@/domain/study/analysis/collectTimes';
@@ -26,15 +27,10 @@ export function createCycleChart({ analysis }: StudyReport, context: SectionCont
   const completeCycles = cycles.filter(({ isComplete }) => isComplete);
   const firstIndex = completeCycles[0].cycle.index;
   const lastIndex = completeCycles[completeCycles.length - 1].cycle.index;
-  const getX = (cycleIndex: number): string =>
-    (
-      leftPx +
-      ((cycleIndex - firstIndex) / (lastIndex - firstIndex)) * (PLOT.rightPx - leftPx)
-    ).toFixed(1);
-  const getY = (timeMs: number): string =>
-    (PLOT.bottomPx - ((timeMs - minMs) / (maxMs - minMs)) * (PLOT.bottomPx - PLOT.topPx)).toFixed(
-      1,
-    );
+  const scaleX = createLinearScale([firstIndex, lastIndex], [leftPx, PLOT.rightPx]);
+  const scaleY = createLinearScale([minMs, maxMs], [PLOT.bottomPx, PLOT.topPx]);
+  const getX = (cycleIndex: number): string => scaleX(cycleIndex).toFixed(1);
+  const getY = (timeMs: number): string => scaleY(timeMs).toFixed(1);
 
   const formatDot = ({ cycle, sumMs }: CycleTimes): string => {
     const paint = isOutlier(sumMs, cycleStatistics)

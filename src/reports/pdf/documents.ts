@@ -1,7 +1,7 @@
 import escape from 'lodash/escape';
 import { assertWithinLimit } from '@/domain/limits';
 import { formatDate } from '@/locales/formatDate';
-import { joinFacts } from '@/locales/lineFormat';
+import { joinFacts } from '@/locales/formatText';
 import type { PrintFonts } from '@/services/printing';
 import type { LineReport } from '../model/lineReport';
 import type { ReportContext } from '../model/reportContext';

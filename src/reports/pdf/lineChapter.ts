@@ -1,12 +1,7 @@
 import escape from 'lodash/escape';
-import {
-  createLineFormat,
-  describeStop,
-  formatLongLeadTime,
-  joinFacts,
-} from '@/locales/lineFormat';
+import { joinFacts, MISSING_VALUE } from '@/locales/formatText';
+import { createLineFormat, describeStop, formatLongLeadTime } from '@/locales/lineFormat';
 import type { LineReport } from '../model/lineReport';
-import { NO_VALUE } from '../model/reportContext';
 import {
   createChapterHeading,
   createFactList,
@@ -105,7 +100,7 @@ async function createElementBlocks(report: LineReport, context: SectionContext):
         formatTime(times.queueMs || null),
         times.isInFlow
           ? context.formatRatio(times.effectiveTimeMs / analysis.lineCycleMs)
-          : NO_VALUE,
+          : MISSING_VALUE,
       ],
     };
   });

@@ -1,8 +1,9 @@
 import { formatDuration } from '@/domain/numbers/formatDuration';
 import { formatNumber, formatPercent, formatTrimmedNumber } from '@/domain/numbers/formatNumber';
-import { UNIT_SYMBOLS } from '@/domain/numbers/units';
+import { getUnitSuffix, UNIT_SYMBOLS } from '@/domain/numbers/units';
 import type { Unit } from '@/domain/study/schema';
-import { NO_VALUE, type ReportContext } from '../model/reportContext';
+import { MISSING_VALUE } from '@/locales/formatText';
+import type { ReportContext } from '../model/reportContext';
 import type { ReportTask } from '../reportTask';
 import type { KeyFigure } from './blocks';
 
@@ -22,7 +23,7 @@ export type SectionContext = ReportContext & {
 };
 
 function allowAbsent(format: (value: number) => string): (value: Optional) => string {
-  return (value) => (typeof value === 'number' ? format(value) : NO_VALUE);
+  return (value) => (typeof value === 'number' ? format(value) : MISSING_VALUE);
 }
 
 export function createSectionContext(
@@ -43,7 +44,7 @@ export function createSectionContext(
     createTimeFigure: (label, durationMs) => ({
       label,
       value: formatTime(durationMs),
-      unit: unit === 'mmss' ? undefined : UNIT_SYMBOLS[unit],
+      unit: getUnitSuffix(unit),
     }),
   };
 }

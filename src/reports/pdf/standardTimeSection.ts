@@ -1,4 +1,4 @@
-import { NO_VALUE } from '../model/reportContext';
+import { MISSING_VALUE } from '@/locales/formatText';
 import type { StudyReport } from '../model/studyReport';
 import { createHeading, createKeyFigures } from './blocks';
 import type { Block } from './paginate';
@@ -17,7 +17,7 @@ export async function createStandardTimeSection(
   const stepRows = steps.map(({ step, contributionMs, appliedRatingPercent, basicTimeMs }) => ({
     cells: [
       step.name,
-      step.valueClass ? t(`statistics.valueClasses.${step.valueClass}`) : NO_VALUE,
+      step.valueClass ? t(`statistics.valueClasses.${step.valueClass}`) : MISSING_VALUE,
       formatTime(contributionMs),
       step.isMachine ? t('reports.standardTime.machine') : formatPercentInput(appliedRatingPercent),
       formatTime(basicTimeMs),

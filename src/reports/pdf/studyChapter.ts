@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import type { TimeEntry } from '@/domain/study/schema';
-import { NO_VALUE, type ReportContext } from '../model/reportContext';
+import { MISSING_VALUE } from '@/locales/formatText';
+import type { ReportContext } from '../model/reportContext';
 import { describeRemark, type StudyReport } from '../model/studyReport';
 import type { ReportTask } from '../reportTask';
 import { createChapterHeading, createFactList, createHeading, createParagraph } from './blocks';
@@ -29,9 +30,9 @@ async function createEntryTable(
   const { t, task } = context;
   const createRow = (entry: TimeEntry): TableRow => ({
     cells: [
-      { text: String(report.getCycleNumber(entry) ?? NO_VALUE), className: 'index' },
-      report.getStepName(entry) || NO_VALUE,
-      describeRemark(entry, context) || NO_VALUE,
+      { text: String(report.getCycleNumber(entry) ?? MISSING_VALUE), className: 'index' },
+      report.getStepName(entry) || MISSING_VALUE,
+      describeRemark(entry, context) || MISSING_VALUE,
       ...timeColumns.map(({ getTimeMs }) => context.formatTime(getTimeMs(entry))),
     ],
   });

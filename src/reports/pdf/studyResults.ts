@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import type { Accuracy } from '@/domain/statistics/calculateAccuracy';
 import type { Statistics } from '@/domain/statistics/calculateStatistics';
-import { NO_VALUE } from '../model/reportContext';
+import { MISSING_VALUE } from '@/locales/formatText';
 import type { StudyReport } from '../model/studyReport';
 import { PRINT_COLORS } from '../printColors';
 import { createHeading, createKeyFigures, createParagraph, formatBar } from './blocks';
@@ -44,7 +44,7 @@ function describeResult({ study, analysis }: StudyReport, context: SectionContex
 }
 
 function formatEpsilon(accuracy: Accuracy | null, { formatRatio }: SectionContext): string {
-  return accuracy ? `±${formatRatio(accuracy.epsilonRatio)}` : NO_VALUE;
+  return accuracy ? `±${formatRatio(accuracy.epsilonRatio)}` : MISSING_VALUE;
 }
 
 export async function createResultSection(
@@ -98,7 +98,7 @@ export async function createStatisticsSection(
     ...(['sumMs', 'meanMs', 'medianMs', 'minMs', 'maxMs', 'standardDeviationMs'] as const).map(
       (field) => formatTime(statistics?.[field]),
     ),
-    String(statistics?.outlierCount ?? NO_VALUE),
+    String(statistics?.outlierCount ?? MISSING_VALUE),
     formatEpsilon(accuracy, context),
   ];
   const rows: TableRow[] = analysis.steps.map(({ step, statistics, accuracy }) => ({

@@ -3,8 +3,7 @@ import max from 'lodash/max';
 import range from 'lodash/range';
 import type { StepAnalysis } from '@/domain/study/analysis/analyzeStep';
 import type { TimeEntry } from '@/domain/study/schema';
-import { joinFacts } from '@/locales/lineFormat';
-import { NO_VALUE } from '../model/reportContext';
+import { joinFacts, MISSING_VALUE } from '@/locales/formatText';
 import type { StudyReport, TimeStatus } from '../model/studyReport';
 import type { CycleRows } from '../model/timeRows';
 import { createHeading, createLegend, createParagraph, type LegendItem } from './blocks';
@@ -34,7 +33,7 @@ function createTimeCell(
   report: StudyReport,
   context: SectionContext,
 ): TableCell {
-  if (!entry) return NO_VALUE;
+  if (!entry) return MISSING_VALUE;
   const statuses = report.getStatuses(entry);
   const figure = entry.kind === 'skipped' ? '' : context.formatTime(entry.durationMs);
   if (statuses.length === 0) return figure;
@@ -60,7 +59,7 @@ function createTimesLegend({ study }: StudyReport, { t }: SectionContext): Block
     ...statuses.map((status) =>
       createItem(MARKS[status] || '00', t(`reports.status.${status}`), status),
     ),
-    createItem(NO_VALUE, t('reports.times.missing')),
+    createItem(MISSING_VALUE, t('reports.times.missing')),
     createItem('( )', t('reports.times.incomplete')),
   ]);
 }
@@ -93,7 +92,7 @@ async function createCycleTables(report: StudyReport, context: SectionContext): 
     const createRows = (cycle: CycleRows): TableRow[] =>
       cycle.cellRows.map((entries, rowIndex) => ({
         cells: [
-          { text: String(cycle.cycleNumber ?? NO_VALUE), className: 'index' },
+          { text: String(cycle.cycleNumber ?? MISSING_VALUE), className: 'index' },
           ...stepIndexes.map((stepIndex) => createTimeCell(entries[stepIndex], report, context)),
           { text: rowIndex === 0 ? formatCycleSum(cycle, context) : '', className: 'sum' },
         ],

@@ -1,9 +1,9 @@
 import { getFlowRange } from '@/domain/line/elementTimes';
 import { MS_PER_HOUR, MS_PER_MINUTE, UNIT_SYMBOLS } from '@/domain/numbers/units';
 import { formatDate } from '@/locales/formatDate';
-import { joinFacts } from '@/locales/lineFormat';
+import { joinFacts, MISSING_VALUE } from '@/locales/formatText';
 import type { LineReport } from '../model/lineReport';
-import { NO_VALUE, type ReportContext } from '../model/reportContext';
+import type { ReportContext } from '../model/reportContext';
 import {
   buildElementHeaderRow,
   buildElementRows,
@@ -27,7 +27,7 @@ import {
   createSectionRow,
   createTextCell,
   createTitleRow,
-  NO_VALUE_LITERAL,
+  MISSING_VALUE_LITERAL,
   NUMBER_FORMATS,
   type Cell,
   type Row,
@@ -81,7 +81,7 @@ function buildKeyFigureCells(report: LineReport, { t }: ReportContext): Record<K
       analysis.leadTimeMs,
     ),
     takt: durations.createFormula(
-      `IF(SUM(${demand})>0,${workingMs}/${demand}/${durations.msPerCellUnit},${NO_VALUE_LITERAL})`,
+      `IF(SUM(${demand})>0,${workingMs}/${demand}/${durations.msPerCellUnit},${MISSING_VALUE_LITERAL})`,
       takt?.taktMs,
     ),
   };
@@ -122,7 +122,7 @@ function buildSummaryRows(report: LineReport, context: ReportContext): Record<Ov
       createInputCell(line.breakMinutes),
     ),
     demand: createLabelledRow(t('reports.line.demand'), {
-      value: line.demandPerShift ?? NO_VALUE,
+      value: line.demandPerShift ?? MISSING_VALUE,
       style: 'input',
     }),
     timeBasis: createLabelledRow(

@@ -3,7 +3,7 @@ import max from 'lodash/max';
 import { utils } from 'xlsx';
 import { DECIMAL_COUNT_BY_UNIT, MS_PER_HOUR, MS_PER_UNIT } from '@/domain/numbers/units';
 import type { Unit } from '@/domain/study/schema';
-import { NO_VALUE } from '../model/reportContext';
+import { MISSING_VALUE } from '@/locales/formatText';
 import type { CellStyleName, HighlightName } from './styleSheet';
 
 export type Cell = {
@@ -34,7 +34,7 @@ export const NUMBER_FORMATS = {
   general: 'General',
 };
 
-export const NO_VALUE_LITERAL = `"${NO_VALUE}"`;
+export const MISSING_VALUE_LITERAL = `"${MISSING_VALUE}"`;
 
 const MAX_SHEET_NAME_LENGTH = 31;
 const MAX_TEXT_COLUMN_WIDTH = 60;
@@ -90,7 +90,7 @@ export function createFormulaCell(
   numberFormat: string,
   style: CellStyleName = 'figure',
 ): Cell {
-  return { formula, value: value ?? NO_VALUE, numberFormat, style };
+  return { formula, value: value ?? MISSING_VALUE, numberFormat, style };
 }
 
 export type DurationCells = {

@@ -4,7 +4,7 @@ import type { Method } from '@/domain/study/schema';
 import {
   createFormulaCell,
   createInputCell,
-  NO_VALUE_LITERAL,
+  MISSING_VALUE_LITERAL,
   NUMBER_FORMATS,
   type Cell,
   type DurationCells,
@@ -25,7 +25,10 @@ export function buildStatisticsCells(
   const getAddress = (rowKey: StudyRowKey): string => `${column}${STUDY_ROW[rowKey]}`;
   const count = getAddress('count');
   const createCell = (formula: string, durationMs?: number | null, minCount = 1): Cell =>
-    durations.createFormula(`IF(${count}<${minCount},${NO_VALUE_LITERAL},${formula})`, durationMs);
+    durations.createFormula(
+      `IF(${count}<${minCount},${MISSING_VALUE_LITERAL},${formula})`,
+      durationMs,
+    );
   const [lowerQuartile, upperQuartile] = [getAddress('lowerQuartile'), getAddress('upperQuartile')];
   const margin = `$B$${STUDY_ROW.iqrFactor}*(${upperQuartile}-${lowerQuartile})`;
   const isOutlier = formatOutlierTest(range, column, durations.msPerCellUnit);

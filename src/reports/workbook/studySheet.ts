@@ -1,5 +1,5 @@
 import { MS_PER_HOUR, UNIT_SYMBOLS } from '@/domain/numbers/units';
-import { joinFacts } from '@/locales/lineFormat';
+import { joinFacts } from '@/locales/formatText';
 import type { TranslationKey } from '@/locales/translate';
 import type { ReportContext } from '../model/reportContext';
 import type { StudyReport } from '../model/studyReport';
@@ -16,7 +16,7 @@ import {
   createTitleRow,
   createWrappedNoteRow,
   getColumnName,
-  NO_VALUE_LITERAL,
+  MISSING_VALUE_LITERAL,
   NUMBER_FORMATS,
   type Cell,
   type Row,
@@ -92,7 +92,7 @@ function buildResultCells(
     `SUM(${getStepColumn(0)}${STUDY_ROW[rowKey]}:${lastColumn}${STUDY_ROW[rowKey]})`;
   const createResult = (formula: string, durationMs?: number | null): Cell =>
     durations.createFormula(
-      `IF(${sumSteps('count')}<1,${NO_VALUE_LITERAL},${formula})`,
+      `IF(${sumSteps('count')}<1,${MISSING_VALUE_LITERAL},${formula})`,
       durationMs,
       'result',
     );
@@ -117,7 +117,7 @@ function buildResultCells(
       standardTime?.timePerUnitMs,
     ),
     partsPerHour: createFormulaCell(
-      `IF(SUM(${timePerUnit})>0,${MS_PER_HOUR}/${durations.msPerCellUnit}/${timePerUnit},${NO_VALUE_LITERAL})`,
+      `IF(SUM(${timePerUnit})>0,${MS_PER_HOUR}/${durations.msPerCellUnit}/${timePerUnit},${MISSING_VALUE_LITERAL})`,
       standardTime?.partsPerHour,
       NUMBER_FORMATS.decimal,
     ),

@@ -2,7 +2,8 @@ import max from 'lodash/max';
 import range from 'lodash/range';
 import type { StepAnalysis } from '@/domain/study/analysis/analyzeStep';
 import type { TimeEntry } from '@/domain/study/schema';
-import { NO_VALUE, type ReportContext } from '../model/reportContext';
+import { MISSING_VALUE } from '@/locales/formatText';
+import type { ReportContext } from '../model/reportContext';
 import { describeRemark, type StudyReport } from '../model/studyReport';
 import type { CycleRows } from '../model/timeRows';
 import type { ReportTask } from '../reportTask';
@@ -12,7 +13,7 @@ import {
   createLabelledRow,
   createSectionRow,
   createTextCell,
-  NO_VALUE_LITERAL,
+  MISSING_VALUE_LITERAL,
   type Cell,
   type Row,
 } from './sheet';
@@ -22,7 +23,7 @@ import { formatColumnRange, getStepColumn, type RowSpan } from './studyLayout';
 type TimesSection = { rows: Row[]; span: RowSpan };
 
 const HEADING_ROW_COUNT = 2;
-const MISSING_CELL = createTextCell(NO_VALUE, 'mutedFigure');
+const MISSING_CELL = createTextCell(MISSING_VALUE, 'mutedFigure');
 
 function createSection(title: string, header: Row, body: Row[], sectionRow: number): TimesSection {
   const bodyRows = body.length > 0 ? body : [{ cells: [] }];
@@ -59,13 +60,13 @@ export async function buildCycleSection(
   function formatSumFormula(row: number, rowCount: number): string {
     // A stopwatch has a formula per lap, so a short one keeps its sheet small.
     if (regularSteps.length === 1 && rowCount === 1) {
-      return `IF(ISNUMBER(${firstColumn}${row}),${firstColumn}${row},${NO_VALUE_LITERAL})`;
+      return `IF(ISNUMBER(${firstColumn}${row}),${firstColumn}${row},${MISSING_VALUE_LITERAL})`;
     }
     const firstCells = `${firstColumn}${row}:${lastColumn}${row}`;
     const allCells = `${firstColumn}${row}:${lastColumn}${row + rowCount - 1}`;
     const coveredCount = `COUNT(${firstCells})+COUNTIF(${firstCells},"${skippedCell.value}")`;
     const isCovered = `AND(COUNT(${allCells})>0,${coveredCount}=${regularSteps.length})`;
-    return `IF(${isCovered},SUM(${allCells}),${NO_VALUE_LITERAL})`;
+    return `IF(${isCovered},SUM(${allCells}),${MISSING_VALUE_LITERAL})`;
   }
 
   function createSumCell({ cellRows, sumMs, isComplete }: CycleRows): Cell {
@@ -74,7 +75,7 @@ export async function buildCycleSection(
   }
 
   function appendCycle(cycle: CycleRows): void {
-    const labelCell: Cell = { value: cycle.cycleNumber ?? NO_VALUE, style: 'label' };
+    const labelCell: Cell = { value: cycle.cycleNumber ?? MISSING_VALUE, style: 'label' };
     const sumCell = cycle.cycleNumber === undefined ? MISSING_CELL : createSumCell(cycle);
     cycle.cellRows.forEach((entries, rowIndex) => {
       const cells = entries.map(createTimeCell);
@@ -128,10 +129,10 @@ export async function buildSpecialTimeRows(
     entries,
     (entry) =>
       createLabelledRow(
-        report.getStepName(entry) || NO_VALUE,
+        report.getStepName(entry) || MISSING_VALUE,
         durations.createInput(entry.durationMs),
-        { value: report.getCycleNumber(entry) ?? NO_VALUE, style: 'figure' },
-        createTextCell(describeRemark(entry, context) || NO_VALUE),
+        { value: report.getCycleNumber(entry) ?? MISSING_VALUE, style: 'figure' },
+        createTextCell(describeRemark(entry, context) || MISSING_VALUE),
       ),
     1,
   );

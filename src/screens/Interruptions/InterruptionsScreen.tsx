@@ -10,7 +10,7 @@ import { RevisionGate } from '@/components/study/RevisionGate';
 import type { RevisionProps } from '@/components/study/revisionProps';
 import { describeCell } from '@/components/times/cycleLabels';
 import { useTimeCommands } from '@/components/times/useTimeCommands';
-import { formatNumber } from '@/domain/numbers/formatNumber';
+import { formatPercentFigure } from '@/domain/numbers/formatNumber';
 import type { TimeEntry } from '@/domain/study/schema';
 import { listSpecialTimes, type SpecialTime } from '@/domain/times/timeGrid';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
@@ -32,7 +32,7 @@ function InterruptionSummary({ study, revision }: RevisionProps): ReactNode {
         { label: t('times.interruptions.total'), value: formatValue(totalMs), unit: unitSymbol },
         {
           label: t('times.interruptions.share'),
-          value: formatNumber(shareRatio * 100, 1, language),
+          value: formatPercentFigure(shareRatio, language),
           unit: '%',
         },
       ]}

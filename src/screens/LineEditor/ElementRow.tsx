@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
@@ -13,7 +13,9 @@ import { createElementModel } from '@/domain/line/resolveLine';
 import type { Line, LineElement } from '@/domain/line/schema';
 import { resolveStationTime, type StationTimeResult } from '@/domain/line/stationTime';
 import { useLineFormat } from '@/hooks/useLineFormat';
-import { joinFacts, listElementFacts, shortenName, type LineFormat } from '@/locales/lineFormat';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { joinFacts, shortenName } from '@/locales/formatText';
+import { listElementFacts, type LineFormat } from '@/locales/lineFormat';
 import { useDatabase } from '@/store/databaseStore';
 import { SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
@@ -59,8 +61,8 @@ export const ElementRow = memo(function ElementRow({
   const format = useLineFormat();
   const { t, unit } = format;
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const hasTimeColumn = width / fontScale >= MIN_WIDTH_FOR_TIME_COLUMN;
+  const { scaledWidth } = useScreenLayout();
+  const hasTimeColumn = scaledWidth >= MIN_WIDTH_FOR_TIME_COLUMN;
   const studies = useDatabase((database) => database.studies);
   const settings = useDatabase((database) => database.settings);
   const isStation = element.type === 'station';

@@ -6,7 +6,7 @@ import type { Line } from '@/domain/line/schema';
 import { resolveStudyTime } from '@/domain/line/stationTime';
 import type { Study } from '@/domain/study/schema';
 import { useLineFormat } from '@/hooks/useLineFormat';
-import { joinFacts } from '@/locales/lineFormat';
+import { joinFacts } from '@/locales/formatText';
 import { useDatabase } from '@/store/databaseStore';
 
 type StudyTimeRowProps = {

@@ -1,17 +1,18 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import type { Table } from '@/domain/database';
-import { LINE_RANGES, scaleRange, type NumberRange } from '@/domain/line/ranges';
+import { LIMITS } from '@/domain/limits';
+import { LINE_RANGES } from '@/domain/line/ranges';
 import type { LineElement, PlannedStop } from '@/domain/line/schema';
 import { convertSecondsToMs } from '@/domain/line/stationTime';
-import { LIMITS } from '@/domain/limits';
 import { formatDuration } from '@/domain/numbers/formatDuration';
 import { formatTrimmedNumber } from '@/domain/numbers/formatNumber';
 import { parseNumber } from '@/domain/numbers/parseNumber';
-import { MS_PER_SECOND, MS_PER_UNIT } from '@/domain/numbers/units';
+import { MS_PER_UNIT } from '@/domain/numbers/units';
 import type { Study } from '@/domain/study/schema';
 import { createFieldSchemas } from '@/locales/fieldSchemas';
 import type { LineFormat } from '@/locales/lineFormat';
+import { createSecondsSchema } from './secondsSchema';
 
 /** The fields of all three types, so that switching the type loses no input. */
 export type ElementFormValues = {
@@ -96,20 +97,16 @@ function createTypeFields(
 ): z.ZodRawShape {
   const { t, unit, language } = format;
   const schemas = createFieldSchemas(language);
-  const createSecondsSchema = (rangeS: NumberRange) =>
-    schemas
-      .duration(unit, scaleRange(rangeS, MS_PER_SECOND))
-      .transform((durationMs) => durationMs / MS_PER_SECOND);
 
   if (values.type === 'conveyor') {
     return {
       places: schemas.integer(LINE_RANGES.places),
-      transportS: createSecondsSchema(LINE_RANGES.transferS),
+      transportS: createSecondsSchema(schemas, unit, LINE_RANGES.transferS),
     };
   }
   if (values.type === 'buffer') {
     const enabledSchema = schemas
-      .optional(createSecondsSchema(LINE_RANGES.transferS))
+      .optional(createSecondsSchema(schemas, unit, LINE_RANGES.transferS))
       .transform((durationS) => durationS ?? 0);
     // The user cannot correct a disabled field.
     const handlingSchema = isDirectTransferForm(values, format)
@@ -125,7 +122,7 @@ function createTypeFields(
   const isStudyId = (studyId: string): boolean => Object.hasOwn(studies, studyId);
   return values.source === 'study'
     ? { parallel, studyId: z.string().refine(isStudyId, t('lines.element.studyRequired')) }
-    : { parallel, knownCycleS: createSecondsSchema(LINE_RANGES.cycleS) };
+    : { parallel, knownCycleS: createSecondsSchema(schemas, unit, LINE_RANGES.cycleS) };
 }
 
 /** Validates only the fields that the type and the source in `values` use. */

@@ -9,9 +9,9 @@ import {
   type StopDurationUnit,
   type StopIntervalUnit,
 } from '@/domain/line/stopUnits';
-import { MS_PER_SECOND } from '@/domain/numbers/units';
 import type { FieldSchema, FieldSchemas } from '@/locales/fieldSchemas';
 import type { LineFormat } from '@/locales/lineFormat';
+import { createSecondsSchema } from './secondsSchema';
 
 export type StopFormValues = {
   kind: PlannedStop['kind'];
@@ -59,11 +59,7 @@ function createIntervalSchema(unit: StopIntervalUnit, schemas: FieldSchemas): Fi
 /** Gives seconds. */
 function createDurationSchema(unit: StopDurationUnit, schemas: FieldSchemas): FieldSchema<number> {
   const rangeS = LINE_RANGES.stopDurationS;
-  if (unit === 's') {
-    return schemas
-      .duration(unit, scaleRange(rangeS, MS_PER_SECOND))
-      .transform((durationMs) => durationMs / MS_PER_SECOND);
-  }
+  if (unit === 's') return createSecondsSchema(schemas, unit, rangeS);
   return schemas
     .number(scaleRange(rangeS, 1 / SECONDS_PER_MINUTE))
     .transform((minutes) => minutes * SECONDS_PER_MINUTE);

@@ -7,7 +7,7 @@ import { describeTaktStatus, TaktStatus } from '@/components/TaktStatus';
 import { getStationNumber } from '@/domain/line/lineEdits';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
 import { useLineFormat } from '@/hooks/useLineFormat';
-import { joinFacts } from '@/locales/lineFormat';
+import { joinFacts } from '@/locales/formatText';
 
 /** A longer name is set smaller. */
 const MAX_FEATURED_NAME_LENGTH = 20;

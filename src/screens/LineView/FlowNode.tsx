@@ -7,7 +7,8 @@ import { ELEMENT_ICONS } from '@/components/elementIcons';
 import { Icon } from '@/components/Icon';
 import type { LineElement } from '@/domain/line/schema';
 import { useLineFormat } from '@/hooks/useLineFormat';
-import { joinFacts, listElementFacts } from '@/locales/lineFormat';
+import { joinFacts } from '@/locales/formatText';
+import { listElementFacts } from '@/locales/lineFormat';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 

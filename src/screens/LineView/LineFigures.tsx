@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { FigureStrip } from '@/components/FigureStrip';
 import { Sheet } from '@/components/Sheet';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
-import { formatNumber } from '@/domain/numbers/formatNumber';
+import { formatPercentFigure } from '@/domain/numbers/formatNumber';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { formatLongLeadTime } from '@/locales/lineFormat';
@@ -51,7 +51,7 @@ export function LineFigures({ resolvedLine }: { resolvedLine: ResolvedLine }): R
           },
           {
             label: t('lines.figures.balance'),
-            value: formatNumber(analysis.balanceRatio * 100, 1, language),
+            value: formatPercentFigure(analysis.balanceRatio, language),
             unit: '%',
             onPress: () => setExplanation(explainBalance(resolvedLine, format)),
           },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/Notice';
 import type { ResolvedStation } from '@/domain/line/resolveLine';
 import { useTranslation } from '@/hooks/useTranslation';
-import { shortenName } from '@/locales/lineFormat';
+import { shortenName } from '@/locales/formatText';
 
 /** Names the stations whose time does not come from their study's current revision. */
 export function OlderRevisionNotice({ stations }: { stations: ResolvedStation[] }): ReactNode {

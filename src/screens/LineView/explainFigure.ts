@@ -3,7 +3,8 @@ import type { TaktAnalysis } from '@/domain/line/takt';
 import { calculateWorkingTimeMs } from '@/domain/line/workingTime';
 import { formatPercent } from '@/domain/numbers/formatNumber';
 import { MS_PER_HOUR } from '@/domain/numbers/units';
-import { formatLongLeadTime, shortenName, type LineFormat } from '@/locales/lineFormat';
+import { shortenName } from '@/locales/formatText';
+import { formatLongLeadTime, type LineFormat } from '@/locales/lineFormat';
 import type { CalculationRow } from './CalculationTable';
 import { listEffectiveTimeTerms } from './elementCalculation';
 

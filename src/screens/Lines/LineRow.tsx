@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { CardRow } from '@/components/CardRow';
@@ -10,7 +10,8 @@ import type { LineResolution } from '@/domain/line/resolveLine';
 import type { Line } from '@/domain/line/schema';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { useLineResolution } from '@/hooks/useLineResolution';
-import { shortenName } from '@/locales/lineFormat';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { shortenName } from '@/locales/formatText';
 import type { Translate } from '@/locales/translate';
 import { SPACING } from '@/theme/metrics';
 import { LineThumbnail } from './LineThumbnail';
@@ -43,8 +44,8 @@ export const LineRow = memo(function LineRow({
   onOpenMenu,
 }: LineRowProps): ReactNode {
   const { t, formatOutput } = useLineFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL;
+  const { scaledWidth } = useScreenLayout();
+  const isWide = scaledWidth >= MIN_WIDTH_FOR_THUMBNAIL;
   const resolution = useLineResolution(line);
   const resolvedLine = resolution.status === 'ready' ? resolution : undefined;
   const isTaktMissed = resolvedLine?.takt?.isMet === false;

@@ -7,10 +7,10 @@ import { Icon } from '@/components/Icon';
 import { TaktStatus } from '@/components/TaktStatus';
 import type { LineAnalysis } from '@/domain/line/analyzeLine';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
-import { formatNumber } from '@/domain/numbers/formatNumber';
+import { formatPercentFigure } from '@/domain/numbers/formatNumber';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useLineFormat } from '@/hooks/useLineFormat';
-import { joinFacts } from '@/locales/lineFormat';
+import { joinFacts } from '@/locales/formatText';
 import { SPACING } from '@/theme/metrics';
 
 type Metric = {
@@ -82,7 +82,7 @@ export function ComparisonCard(props: ComparisonProps): ReactNode {
       label: t('lines.figures.balance'),
       unit: '%',
       field: 'balanceRatio',
-      formatValue: (ratio) => formatNumber(ratio * 100, 1, language),
+      formatValue: (ratio) => formatPercentFigure(ratio, language),
     },
   ];
   return (

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { MISSING_VALUE } from '@/components/Figure';
 import { getFilledColor } from '@/components/PhaseCard';
 import { formatDuration } from '@/domain/numbers/formatDuration';
 import { UNIT_SYMBOLS } from '@/domain/numbers/units';
@@ -10,13 +9,12 @@ import type { Progress } from '@/domain/recorder/schema';
 import type { Unit } from '@/domain/study/schema';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
+import { MISSING_VALUE } from '@/locales/formatText';
 import type { ColorName } from '@/theme/colors';
-import { TEXT_STYLES } from '@/theme/textStyles';
+import { FIGURE_WIDTH_EM, TEXT_STYLES } from '@/theme/textStyles';
 
 export const CLOCK_INTERVAL_MS = 47;
 
-/** IBM Plex Mono's advance width, relative to the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
 const MILLISECONDS_SIZE_RATIO = 0.6;
 const UNIT_SIZE_RATIO = 0.3;
 const COMPACT_SIZE_RATIO = 0.8;
@@ -40,7 +38,7 @@ export function ClockFigure({ progress, reading, unit, align }: ClockFigureProps
   const hasTime = !progress.isUntimed || progress.phase === 'interrupted';
 
   const sizeRatio = isCompact ? COMPACT_SIZE_RATIO : 1;
-  const widthRatio = CHARACTER_WIDTH_RATIO * (figure.length + suffix.length * suffixRatio);
+  const widthRatio = FIGURE_WIDTH_EM * (figure.length + suffix.length * suffixRatio);
   const fontSize = Math.min(
     TEXT_STYLES.figureClock.fontSize * sizeRatio,
     Math.floor(cardContentWidth / widthRatio),

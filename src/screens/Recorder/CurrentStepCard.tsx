@@ -9,7 +9,7 @@ import { useClockReading } from '@/hooks/useClockReading';
 import type { RecordingView } from '@/hooks/useRecordingView';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeCycle, describeStep } from '@/locales/describeProgress';
+import { describeCycleIndex, describeStep } from '@/locales/describeProgress';
 import { SPACING } from '@/theme/metrics';
 import { CLOCK_INTERVAL_MS, ClockFigure } from './ClockFigure';
 import { StepTitle } from './StepTitle';
@@ -92,7 +92,9 @@ export function CurrentStepCard({ view, usualMs }: CurrentStepProps): ReactNode 
   const isReduced = useScreenLayout().isCompact && study.mode === 'steptimer';
 
   const labels = [
-    progress.phase === 'ready' ? t('recorder.ready') : describeCycle(progress, study.mode, t),
+    progress.phase === 'ready'
+      ? t('recorder.ready')
+      : describeCycleIndex(progress.cycleIndex, study.mode, t),
   ];
   if (study.mode === 'time') labels.push(describeStep(progress, steps.length, t));
   return (

@@ -6,7 +6,7 @@ import { Duration } from '@/components/Duration';
 import { FigureStrip } from '@/components/FigureStrip';
 import { listContentStyles } from '@/components/Screen';
 import { formatDuration } from '@/domain/numbers/formatDuration';
-import { formatNumber } from '@/domain/numbers/formatNumber';
+import { formatPercentFigure } from '@/domain/numbers/formatNumber';
 import { listRecordedTimes, type RecordedTimeRow } from '@/domain/recorder/recordedTimes';
 import type { RevisionAnalysis } from '@/domain/study/analyzeRevision';
 import type { Revision, TimeEntry, Unit } from '@/domain/study/schema';
@@ -85,7 +85,7 @@ export const LapList = memo(function LapList({
     },
     {
       label: t('recorder.accuracy'),
-      value: accuracy && `±${formatNumber(accuracy.epsilonRatio * 100, 1, language)}`,
+      value: accuracy && `±${formatPercentFigure(accuracy.epsilonRatio, language)}`,
       unit: '%',
     },
   ];

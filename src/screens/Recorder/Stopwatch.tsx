@@ -8,11 +8,11 @@ import type { Recording } from '@/domain/recorder/schema';
 import type { Unit } from '@/domain/study/schema';
 import { useClockReading } from '@/hooks/useClockReading';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeCycle } from '@/locales/describeProgress';
+import { describeCycleIndex } from '@/locales/describeProgress';
 import { SPACING } from '@/theme/metrics';
+import type { RecorderBodyProps } from './bodyProps';
 import { CLOCK_INTERVAL_MS, ClockFigure } from './ClockFigure';
 import { LapList } from './LapList';
-import type { RecorderBodyProps } from './bodyProps';
 
 function LapClock({ recording, unit }: { recording: Recording; unit: Unit }): ReactNode {
   const { t, language } = useTranslation();
@@ -37,7 +37,7 @@ export function Stopwatch({
   const { t } = useTranslation();
   const { recording, study } = view;
   const { progress } = recording;
-  const labels = [describeCycle(progress, study.mode, t)];
+  const labels = [describeCycleIndex(progress.cycleIndex, study.mode, t)];
   if (progress.phase === 'ready') labels.unshift(t('recorder.ready'));
   else if (progress.phase === 'interrupted') labels.unshift(t('recorder.interruption'));
   else if (progress.isUntimed) labels.push(t('recorder.untimed'));

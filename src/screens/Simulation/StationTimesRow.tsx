@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Figure } from '@/components/Figure';
-import { formatNumber, formatPercent } from '@/domain/numbers/formatNumber';
+import { formatPercent, formatPercentFigure } from '@/domain/numbers/formatNumber';
 import { formatCompactDuration } from '@/domain/simulation/formatTimes';
 import type { SimRun, StationTimes } from '@/domain/simulation/schema';
 import { getStateRatio, STATION_STATES, type StationState } from '@/domain/simulation/simRun';
@@ -98,7 +98,7 @@ export const StationTimesRow = memo(function StationTimesRow({
         {cells.map(({ state, ratio, duration }) => (
           <View key={state} style={styles.cell}>
             <Figure
-              value={formatNumber(ratio * 100, 1, language)}
+              value={formatPercentFigure(ratio, language)}
               preset="figure"
               color={ratio > 0 ? 'textPrimary' : 'textMuted'}
               {...CELL_TEXT_PROPS}

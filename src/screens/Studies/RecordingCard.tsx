@@ -8,7 +8,7 @@ import { RecordingStatus } from '@/components/RecordingStatus';
 import { isRecordingActive } from '@/domain/recorder/recording';
 import { useRecordingView } from '@/hooks/useRecordingView';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeCycle, describeStep } from '@/locales/describeProgress';
+import { describeCycleIndex, describeStep } from '@/locales/describeProgress';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
 export function RecordingCard(): ReactNode {
@@ -27,7 +27,7 @@ export function RecordingCard(): ReactNode {
     <Card variant="highlighted" style={styles.card}>
       <RecordingStatus
         recording={recording}
-        label={`${phaseLabel} · ${describeCycle(progress, study.mode, t)}`}
+        label={`${phaseLabel} · ${describeCycleIndex(progress.cycleIndex, study.mode, t)}`}
       />
       <AppText preset="featured" numberOfLines={2}>
         {study.name}

@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Fab } from '@/components/Fab';
@@ -12,6 +12,7 @@ import { StopwatchIllustration } from '@/components/StopwatchIllustration';
 import { RenameStudySheet } from '@/components/study/RenameStudySheet';
 import type { Study } from '@/domain/study/schema';
 import { findStudies } from '@/domain/study/studyList';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
 import { SPACING } from '@/theme/metrics';
@@ -26,7 +27,7 @@ const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
 
 export function StudiesScreen(): ReactNode {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const { scaledHeight } = useScreenLayout();
   const navigation = useNavigation();
   const studies = useDatabase((database) => database.studies);
   /** Undefined while the search is closed. */
@@ -84,7 +85,7 @@ export function StudiesScreen(): ReactNode {
     </EmptyState>
   ) : (
     <EmptyState
-      illustration={height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <StopwatchIllustration />}
+      illustration={scaledHeight >= MIN_HEIGHT_FOR_ILLUSTRATION && <StopwatchIllustration />}
       title={t('studies.empty.title')}
       message={t('studies.empty.message')}
     >

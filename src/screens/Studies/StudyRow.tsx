@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { CardRow } from '@/components/CardRow';
@@ -10,8 +10,10 @@ import { RowMenuButton } from '@/components/RowMenuButton';
 import type { Study } from '@/domain/study/schema';
 import { getCurrentRevision } from '@/domain/study/study';
 import { summarizeRevision } from '@/domain/study/summarizeRevision';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
+import { useSummaryOptions } from '@/hooks/useSummaryOptions';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useDatabase } from '@/store/databaseStore';
+import { describeCycleCount } from '@/locales/describeProgress';
 import { SPACING } from '@/theme/metrics';
 
 /** In a narrower window the name needs the icon's space. */
@@ -33,16 +35,13 @@ export const StudyRow = memo(function StudyRow({
   onOpenMenu,
 }: StudyRowProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const iqrFactor = useDatabase((database) => database.settings.iqrFactor);
+  const { scaledWidth } = useScreenLayout();
+  const summaryOptions = useSummaryOptions(study);
   const revision = getCurrentRevision(study);
-  const { cycleCount, realCycleMs } = summarizeRevision(revision, {
-    method: study.method,
-    iqrFactor,
-  });
-  const countKey = study.mode === 'simple' ? 'common.lapCount' : 'common.cycleCount';
-  const countText = cycleCount === 0 ? t('studies.noTimes') : t(countKey, { count: cycleCount });
-  const isWide = width / fontScale >= MIN_WIDTH_FOR_ICON;
+  const { cycleCount, realCycleMs } = summarizeRevision(revision, summaryOptions);
+  const countText =
+    cycleCount === 0 ? t('studies.noTimes') : describeCycleCount(cycleCount, study.mode, t);
+  const isWide = scaledWidth >= MIN_WIDTH_FOR_ICON;
 
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>

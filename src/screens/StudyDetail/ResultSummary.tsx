@@ -5,6 +5,7 @@ import type { RevisionAnalysis } from '@/domain/study/analyzeRevision';
 import type { Study } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeAccuracy } from '@/locales/describeAccuracy';
+import { describeCycleCount } from '@/locales/describeProgress';
 import { SPACING } from '@/theme/metrics';
 import { ExplainedText } from './ExplainedText';
 
@@ -26,7 +27,7 @@ export function ResultSummary({ study, analysis }: ResultSummaryProps): ReactNod
       ? t('studyDetail.result.removedCount', { count: removedCount })
       : t('studyDetail.result.noneRemoved');
   const facts = [
-    t(study.mode === 'simple' ? 'common.lapCount' : 'common.cycleCount', { count: cycleCount }),
+    describeCycleCount(cycleCount, study.mode, t),
     ...(study.method === 'iqr' ? [removal] : []),
     describeAccuracy(cycleAccuracy, language, study.mode === 'simple'),
   ];

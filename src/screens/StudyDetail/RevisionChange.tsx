@@ -4,8 +4,8 @@ import { Icon } from '@/components/Icon';
 import type { RevisionProps } from '@/components/study/revisionProps';
 import { calculateChangeFromPrevious } from '@/domain/study/previousRevision';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
+import { useSummaryOptions } from '@/hooks/useSummaryOptions';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useDatabase } from '@/store/databaseStore';
 
 const DIRECTIONS = {
   shorter: { icon: 'arrow-down-right', color: 'success' },
@@ -15,8 +15,8 @@ const DIRECTIONS = {
 export function RevisionChange({ study, revision }: RevisionProps): ReactNode {
   const { t } = useTranslation();
   const { formatWithUnit } = useDurationFormatter(study.unit);
-  const iqrFactor = useDatabase((database) => database.settings.iqrFactor);
-  const change = calculateChangeFromPrevious(study, revision, { method: study.method, iqrFactor });
+  const summaryOptions = useSummaryOptions(study);
+  const change = calculateChangeFromPrevious(study, revision, summaryOptions);
   if (!change) return null;
 
   const duration = formatWithUnit(Math.abs(change.deltaMs));

@@ -7,6 +7,7 @@ import { formatDurationWithUnit } from '@/domain/numbers/formatDuration';
 import type { Recording } from '@/domain/recorder/schema';
 import type { Revision, Study } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
+import { describeCycleIndex } from '@/locales/describeProgress';
 import { useDatabase } from '@/store/databaseStore';
 import {
   discardUnfinishedTime,
@@ -68,7 +69,7 @@ export function StoppedRecordingNotice({
 
   const stepName =
     study.mode === 'simple'
-      ? t('times.lap.name', { number: measurement.cycleIndex + 1 })
+      ? describeCycleIndex(measurement.cycleIndex, study.mode, t)
       : (revision.steps.find(({ id }) => id === measurement.stepId)?.name ?? '');
   const duration = formatDurationWithUnit(measurement.durationMs, study.unit, language);
   return (

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 
 /** In points at a text scale of 1. */
 const MIN_REGULAR_HEIGHT = 700;
@@ -11,9 +11,9 @@ type StudyDetailLayout = {
 };
 
 export function useStudyDetailLayout(): StudyDetailLayout {
-  const { height, fontScale } = useWindowDimensions();
+  const { scaledHeight } = useScreenLayout();
   return {
-    isShort: height / fontScale < MIN_REGULAR_HEIGHT,
-    isResultCompact: height / fontScale < MIN_HEIGHT_FOR_FULL_RESULT,
+    isShort: scaledHeight < MIN_REGULAR_HEIGHT,
+    isResultCompact: scaledHeight < MIN_HEIGHT_FOR_FULL_RESULT,
   };
 }

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
 import type { Marking } from '@/domain/video/markingProgress';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { RevisionAddress } from '@/store/timeActions';
+import type { RevisionAddress } from '@/store/studyUpdates';
 import type { Playback } from './playback';
 import type { MarkCommands } from './useMarkCommands';
 

@@ -9,7 +9,7 @@ import { FRAME_RATE_RANGE } from '@/domain/video/schema';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { RevisionAddress } from '@/store/timeActions';
+import type { RevisionAddress } from '@/store/studyUpdates';
 import { saveFrameRate } from '@/store/videoActions';
 import { SPACING } from '@/theme/metrics';
 import type { Playback } from './playback';

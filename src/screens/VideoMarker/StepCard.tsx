@@ -13,7 +13,7 @@ import { findSegmentAt, type Segment } from '@/domain/video/timeline';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeCycle, describeStep } from '@/locales/describeProgress';
+import { describeCycleIndex, describeStep } from '@/locales/describeProgress';
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 import { getTimeName } from './describeTime';
@@ -110,7 +110,7 @@ export function StepCard({ playback, marking, segments, unit }: StepCardProps): 
           label={
             isInterrupted
               ? t('recorder.continuesWith', { stepName })
-              : `${describeCycle(progress, 'video', t)} · ${stepLabel}`
+              : `${describeCycleIndex(progress.cycleIndex, 'video', t)} · ${stepLabel}`
           }
           name={isInterrupted ? t('recorder.interruption') : stepName}
           color={color}

@@ -11,7 +11,7 @@ import { findUndoneEntry, hasUserInput } from '@/domain/video/undoMark';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getDatabase } from '@/store/databaseStore';
 import { getServices } from '@/store/services';
-import type { RevisionAddress } from '@/store/timeActions';
+import type { RevisionAddress } from '@/store/studyUpdates';
 import { removeLastMark, saveMark, saveMarkPosition } from '@/store/videoActions';
 import type { Playback } from './playback';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useCancellableTask } from '@/components/useCancellableTask';
-import type { RevisionAddress } from '@/store/timeActions';
+import type { RevisionAddress } from '@/store/studyUpdates';
 import { importVideo, type ImportProblem } from '@/store/videoImport';
 
 export type VideoImport = {

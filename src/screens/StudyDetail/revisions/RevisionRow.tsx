@@ -15,10 +15,11 @@ import { showToast } from '@/components/toast';
 import { summarizeRevision } from '@/domain/study/summarizeRevision';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
+import { useSummaryOptions } from '@/hooks/useSummaryOptions';
 import { useTranslation } from '@/hooks/useTranslation';
+import { describeCycleCount } from '@/locales/describeProgress';
 import { formatDate } from '@/locales/formatDate';
 import type { StackScreenProps } from '@/navigation/routes';
-import { useDatabase } from '@/store/databaseStore';
 import { deleteRevision, saveRevisionNote } from '@/store/revisionActions';
 
 export function RevisionRow({
@@ -29,7 +30,7 @@ export function RevisionRow({
   const { t, language } = useTranslation();
   const fields = useFieldSchemas();
   const navigation = useNavigation<StackScreenProps<'StudyDetail'>['navigation']>();
-  const iqrFactor = useDatabase((database) => database.settings.iqrFactor);
+  const summaryOptions = useSummaryOptions(study);
   const isBeingRecorded = useIsBeingRecorded(study.id);
   const [sheetName, setSheetName] = useState<'menu' | 'note'>();
   const closeSheet = (): void => setSheetName(undefined);
@@ -38,10 +39,8 @@ export function RevisionRow({
   const name = t('revisions.name', { number });
   const address = { studyId: study.id, revisionId: revision.id };
   const isCurrent = revision.id === study.currentRevisionId;
-  const summary = summarizeRevision(revision, { method: study.method, iqrFactor });
-  const count = t(study.mode === 'simple' ? 'common.lapCount' : 'common.cycleCount', {
-    count: summary.cycleCount,
-  });
+  const summary = summarizeRevision(revision, summaryOptions);
+  const count = describeCycleCount(summary.cycleCount, study.mode, t);
 
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -10,8 +10,8 @@ import { listContentStyles } from '@/components/Screen';
 import type { RevisionProps } from '@/components/study/revisionProps';
 import { compareRevisions, type StepComparison } from '@/domain/revisions/compareRevisions';
 import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
+import { useSummaryOptions } from '@/hooks/useSummaryOptions';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useDatabase } from '@/store/databaseStore';
 import { SPACING } from '@/theme/metrics';
 import { NewRevisionSheet } from '../NewRevisionSheet';
 import type { StudyTabProps } from '../tabProps';
@@ -44,16 +44,14 @@ function useRevisionPair({ study: { revisions }, revision }: RevisionProps) {
 
 export function RevisionsTab({ study, revision, header, initialOffset }: StudyTabProps): ReactNode {
   const { t } = useTranslation();
-  const iqrFactor = useDatabase((database) => database.settings.iqrFactor);
+  const summaryOptions = useSummaryOptions(study);
   const isBeingRecorded = useIsBeingRecorded(study.id);
   const [isStartingRevision, setIsStartingRevision] = useState(false);
   const { pair, selectRevision } = useRevisionPair({ study, revision });
   const scrollProps = useTabScroll<StepComparison>(study.id, initialOffset);
 
   const comparison =
-    study.revisions.length > 1
-      ? compareRevisions(pair.old, pair.new, { method: study.method, iqrFactor })
-      : undefined;
+    study.revisions.length > 1 ? compareRevisions(pair.old, pair.new, summaryOptions) : undefined;
   // The implicit step of a stopwatch study would repeat the total.
   const steps = comparison && study.mode !== 'simple' ? comparison.steps : [];
   const scaleMs = max(steps.flatMap(({ oldMs, newMs }) => [oldMs, newMs])) ?? 0;

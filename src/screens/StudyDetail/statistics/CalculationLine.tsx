@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Figure, MISSING_VALUE } from '@/components/Figure';
+import { Figure } from '@/components/Figure';
+import { MISSING_VALUE } from '@/locales/formatText';
 import { SPACING } from '@/theme/metrics';
 
 type CalculationLineProps = {

@@ -2,13 +2,14 @@ import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Polyline } from 'react-native-svg';
+import { createLinearScale } from '@/domain/numbers/linearScale';
 import { isOutlier, type Statistics } from '@/domain/statistics/calculateStatistics';
 import type { CycleTimes } from '@/domain/study/analysis/collectTimes';
 import { useContainerWidth } from '@/hooks/useContainerWidth';
 import { getSeriesColor } from '@/theme/colors';
 import { TEXT_STYLES } from '@/theme/textStyles';
 import { useTheme } from '@/theme/useTheme';
-import { createCirclesPath, createLinearScale } from './plotGeometry';
+import { createCirclesPath } from './plotGeometry';
 
 export const CHART_HEIGHT = 150;
 /** Aligns the outer grid lines with the middle of their labels. */

@@ -7,6 +7,7 @@ import type { RevisionAnalysis } from '@/domain/study/analyzeRevision';
 import type { Study } from '@/domain/study/schema';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
+import { describeCycleIndex } from '@/locales/describeProgress';
 import { SPACING } from '@/theme/metrics';
 import { CHART_HEIGHT, CycleChart } from './CycleChart';
 import { PlotLegend } from './PlotLegend';
@@ -39,7 +40,6 @@ export function CycleChartCard({ study, analysis }: CycleChartCardProps): ReactN
     max: formatWithUnit(maxMs),
     mean: formatWithUnit(meanMs),
   });
-  const cycleKey = study.mode === 'simple' ? 'times.lap.name' : 'times.cycle.name';
 
   return (
     <Card style={styles.card}>
@@ -64,7 +64,7 @@ export function CycleChartCard({ study, analysis }: CycleChartCardProps): ReactN
           <View style={styles.cycleAxis}>
             {indexRange.map((cycleIndex) => (
               <AppText key={cycleIndex} preset="micro" color="textMuted">
-                {t(cycleKey, { number: cycleIndex + 1 })}
+                {describeCycleIndex(cycleIndex, study.mode, t)}
               </AppText>
             ))}
           </View>

@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
+import { createLinearScale } from '@/domain/numbers/linearScale';
 import type { Statistics } from '@/domain/statistics/calculateStatistics';
 import { layoutDots } from '@/domain/statistics/layoutDots';
 import type { Unit } from '@/domain/study/schema';
@@ -8,7 +9,7 @@ import { useContainerWidth } from '@/hooks/useContainerWidth';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useTheme } from '@/theme/useTheme';
-import { createCirclesPath, createLinearScale } from './plotGeometry';
+import { createCirclesPath } from './plotGeometry';
 
 const HEIGHT = 36;
 const AXIS_Y = HEIGHT / 2;

@@ -3,13 +3,14 @@ import sum from 'lodash/sum';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Figure, MISSING_VALUE } from '@/components/Figure';
+import { Figure } from '@/components/Figure';
 import type { Statistics } from '@/domain/statistics/calculateStatistics';
 import type { Unit } from '@/domain/study/schema';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
+import { MISSING_VALUE } from '@/locales/formatText';
 import { SIZE, SPACING } from '@/theme/metrics';
-import { TEXT_STYLES } from '@/theme/textStyles';
+import { FIGURE_WIDTH_EM, TEXT_STYLES } from '@/theme/textStyles';
 import { ExplanationTrigger } from '../ExplanationTrigger';
 
 const FIGURES = [
@@ -21,8 +22,7 @@ const FIGURES = [
   { name: 'spread', field: 'standardDeviationMs', topic: 'spread' },
 ] as const;
 
-/** A monospaced character is 0.6 em wide. */
-const CHARACTER_WIDTH = TEXT_STYLES.figureSmall.fontSize * 0.6;
+const CHARACTER_WIDTH = TEXT_STYLES.figureSmall.fontSize * FIGURE_WIDTH_EM;
 /** The width of a label, in characters of a figure. */
 const MIN_CELL_LENGTH = 5.5;
 /** The screen's margins and the card's padding. */

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CardRow } from '@/components/CardRow';
 import { Duration } from '@/components/Duration';
 import { ListRow } from '@/components/ListRow';
@@ -8,7 +8,9 @@ import { formatTrimmedNumber } from '@/domain/numbers/formatNumber';
 import type { StepSummary } from '@/domain/study/analysis/summarizeStep';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
+import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinFacts } from '@/locales/formatText';
 import { useTheme } from '@/theme/useTheme';
 import { describeOccurrence } from './describeOccurrence';
 import { StepSettingsSheet } from './StepSettingsSheet';
@@ -30,7 +32,7 @@ export function StepRatingRow({
   ...position
 }: StepRatingRowProps): ReactNode {
   const { t, language } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { scaledWidth } = useScreenLayout();
   const { colors } = useTheme();
   const { formatWithUnit } = useDurationFormatter(study.unit);
   const isBeingRecorded = useIsBeingRecorded(study.id);
@@ -50,10 +52,10 @@ export function StepRatingRow({
     <CardRow {...position}>
       <ListRow
         title={step.name}
-        subtitle={facts.join('\u00A0· ')}
+        subtitle={joinFacts(facts)}
         leading={<View style={[styles.marker, { backgroundColor }]} />}
         trailing={<Duration durationMs={valueMs === null ? null : basicTimeMs} unit={study.unit} />}
-        hasChevron={!isBeingRecorded && width / fontScale >= MIN_WIDTH_FOR_CHEVRON}
+        hasChevron={!isBeingRecorded && scaledWidth >= MIN_WIDTH_FOR_CHEVRON}
         isDisabled={isBeingRecorded}
         onPress={() => setIsEditing(true)}
       />

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { MISSING_VALUE } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
 import { getRowNamespace } from '@/components/times/cycleLabels';
 import { INCOMPLETE_PREFIX, MARKER_ICONS, type TimeMarker } from '@/components/times/timeMarkers';
 import { useTranslation } from '@/hooks/useTranslation';
+import { MISSING_VALUE } from '@/locales/formatText';
 import { SPACING } from '@/theme/metrics';
 
 const LAP_MARKERS: TimeMarker[] = ['outlier', 'interrupted', 'corrected', 'typed', 'noted'];

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { CardRow } from '@/components/CardRow';
-import { Figure, MISSING_VALUE } from '@/components/Figure';
+import { Figure } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
 import { describeCell, describeCycle, getRowNamespace } from '@/components/times/cycleLabels';
@@ -10,6 +10,7 @@ import type { Step } from '@/domain/study/schema';
 import { getGridCell, type GridRow } from '@/domain/times/timeGrid';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
+import { MISSING_VALUE } from '@/locales/formatText';
 import { SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { ColumnViewport } from './ColumnViewport';

@@ -1,13 +1,12 @@
 import clamp from 'lodash/clamp';
 import { SIZE, SPACING } from '@/theme/metrics';
-import { TEXT_STYLES } from '@/theme/textStyles';
+import { FIGURE_WIDTH_EM, TEXT_STYLES } from '@/theme/textStyles';
 
 /** Beyond this text scale, a narrow phone would have no room left for a step's column. */
 export const MAX_GRID_FONT_SCALE = 1.4;
 export const OUTLIER_ICON_SIZE = 12;
 
-/** IBM Plex Mono advances by 0.6 em per character. */
-const CHARACTER_WIDTH = TEXT_STYLES.figure.fontSize * 0.6;
+const CHARACTER_WIDTH = TEXT_STYLES.figure.fontSize * FIGURE_WIDTH_EM;
 const CELL_PADDING = OUTLIER_ICON_SIZE + SPACING.md;
 const MIN_CYCLE_COLUMN_WIDTH = 52;
 const MIN_SUM_CHARACTER_COUNT = 5;
