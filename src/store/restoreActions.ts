@@ -8,7 +8,7 @@ import { isRecordingActive } from '@/domain/recorder/recording';
 import { TaskCancelledError, type TaskOptions } from '@/domain/task';
 import { getVideoPath } from '@/domain/video/paths';
 import type { PickedDocument } from '@/services/documentPicker';
-import type { FileReader } from '@/services/files';
+import type { FileReader, FileWriter } from '@/services/files';
 import { getDatabase, replaceDatabase } from './databaseStore';
 import { DiskFullError } from './exportFiles';
 import { ensureSpaceFor, hasSpaceFor } from './freeSpace';
@@ -51,7 +51,8 @@ async function writeGeneration(
   const generationId = device.createUuid();
   const settings = { ...records.settings, lastBackupAt: createdAt };
   try {
-    const openWriter = (fileName: string) => files.openWriter(getVideoPath(generationId, fileName));
+    const openWriter = (fileName: string): Promise<FileWriter> =>
+      files.openWriter(getVideoPath(generationId, fileName));
     await extractVideos(file, backup, openWriter, copying);
     assertMayContinue(options);
     const database = { ...getDatabase(), ...records, settings };

@@ -42,7 +42,11 @@ export function chooseTickInterval(maxValue: number): number {
 }
 
 /** The gap is cut from the bottom of a segment, so that the bar's top stays at its true value. */
-function stackSegments(segments: readonly BarSegment[], bar: Rectangle, pixelsPerMs: number) {
+function stackSegments(
+  segments: readonly BarSegment[],
+  bar: Rectangle,
+  pixelsPerMs: number,
+): SegmentLayout[] {
   let y = bar.y + bar.height;
   return segments.map((segment, segmentIndex): SegmentLayout => {
     const fullHeight = segment.durationMs * pixelsPerMs;

@@ -39,7 +39,8 @@ export function createMoveCheck(
     if (lockedTask !== undefined) return { type: 'locked', task: lockedTask };
     const fixedTask = fixedTasks.find((task) => stationIndexes[task] === stationIndex);
     if (fixedTask !== undefined) return { type: 'fixedStation', task: fixedTask };
-    const getIndex = (task: number) => (moved.has(task) ? stationIndex : stationIndexes[task]);
+    const getIndex = (task: number): number =>
+      moved.has(task) ? stationIndex : stationIndexes[task];
     const pair = crossingPairs.find(
       ([predecessor, task]) => getIndex(predecessor) > getIndex(task),
     );

@@ -78,7 +78,7 @@ export function analyzeLine(elements: readonly ElementModel[]): LineAnalysis {
     queueMs:
       index > firstIndex && index < bottleneckIndex ? calculateQueueMs(element, lineCycleMs) : 0,
   }));
-  const selectByType = (type: ElementModel['type']) =>
+  const selectByType = (type: ElementModel['type']): ElementAnalysis[] =>
     analyses.filter((_, index) => elements[index].type === type);
   const stations = selectByType('station');
   const stationEffectiveSumMs = sumBy(stations, 'effectiveTimeMs');

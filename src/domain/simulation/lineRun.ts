@@ -28,7 +28,12 @@ function createStages(elements: readonly FlowElement[]): Stage[] {
   return elements.map(({ model, failures }) => createStage(model, failures));
 }
 
-async function runStages(stages: readonly Stage[], { periodMs, checkpoint }: RunContext) {
+type StageRun = { links: Link[]; enteredPartCount: number; outputPartCounts: number[] };
+
+async function runStages(
+  stages: readonly Stage[],
+  { periodMs, checkpoint }: RunContext,
+): Promise<StageRun> {
   const outputRecorder = createOutputRecorder(periodMs);
   stages[stages.length - 1].observePart = outputRecorder.observePart;
   const links = createLinks(stages, periodMs);
@@ -44,7 +49,10 @@ async function runStages(stages: readonly Stage[], { periodMs, checkpoint }: Run
 }
 
 /** Returns the sender's uptime over the whole period, for a run that has ended. */
-async function calculateUptimeMs({ senderCursor }: Link, { periodMs, checkpoint }: RunContext) {
+async function calculateUptimeMs(
+  { senderCursor }: Link,
+  { periodMs, checkpoint }: RunContext,
+): Promise<number> {
   for (let stepCount = 1; senderCursor.upUntilMs < periodMs; stepCount += 1) {
     skipDowntime(senderCursor);
     if (stepCount % STEPS_PER_CHECKPOINT === 0) await checkpoint(1);

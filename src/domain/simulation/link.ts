@@ -39,7 +39,7 @@ function readCursors(link: Link): void {
  * Link n leads into stage n, and link n + 1 out of it.
  */
 export function createLinks(stages: readonly Stage[], periodMs: number): Link[] {
-  const createEndStage = () =>
+  const createEndStage = (): Stage =>
     createStage({ type: 'conveyor', slotCount: 1, transportMs: 0, stops: [] }, []);
   const links: Link[] = [];
   for (const receiver of [...stages, createEndStage()]) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dateTimeSchema, idSchema, nameSchema } from '../commonSchemas';
 import { LIMITS } from '../limits';
+import type { ElementModel } from '../line/model';
 import { elementModelSchema, MAX_PERIOD_HOURS } from './input';
 
 /** The charts divide every period into this many equal buckets, whatever the part count. */
@@ -70,7 +71,8 @@ export const simRunSchema = z
     results: resultSchema,
   })
   .refine(({ failures, lineSnapshot: { elements }, results }) => {
-    const getType = (elementIndex: number) => elements[elementIndex]?.model.type;
+    const getType = (elementIndex: number): ElementModel['type'] | undefined =>
+      elements[elementIndex]?.model.type;
     return (
       failures.every(({ elementId }) => elements.some(({ id }) => id === elementId)) &&
       results.stations.every(({ elementIndex }) => getType(elementIndex) === 'station') &&

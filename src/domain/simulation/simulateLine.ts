@@ -19,7 +19,8 @@ function selectFlowElements({ elements, failures, periodMs }: SimulationInput): 
 
 /** Buffers and conveyors that never hold a part and are never down act as direct transfers. */
 function hasStorageEffect(elements: FlowElement[], fillLevels: FillLevels[]): boolean {
-  const canBeDown = ({ model, failures }: FlowElement) => model.stops.length + failures.length > 0;
+  const canBeDown = ({ model, failures }: FlowElement): boolean =>
+    model.stops.length + failures.length > 0;
   return (
     elements.some((element) => !isStation(element) && canBeDown(element)) ||
     fillLevels.some(hasHeldParts)

@@ -1,5 +1,5 @@
 import { appendItem, getAllItems, updateItems } from '../pagedList';
-import { appendTime, getNextCycleIndex, getTimeKind } from '../study/appendTime';
+import { appendTime, getNextCycleIndex, getTimeKind, type NewTimeEntry } from '../study/appendTime';
 import type { Revision, StudyMode, TimeEntry } from '../study/schema';
 import { getActiveSteps } from '../study/study';
 
@@ -77,7 +77,7 @@ export function setCycleDeleted(revision: Revision, cycleId: string, deleted: bo
   return { ...revision, cycles };
 }
 
-function createTypedFields(mode: StudyMode, { stepId, durationMs }: TypedTime) {
+function createTypedFields(mode: StudyMode, { stepId, durationMs }: TypedTime): NewTimeEntry {
   return { stepId, kind: getTimeKind(mode), durationMs, startMs: 0, isTyped: true };
 }
 

@@ -5,7 +5,7 @@ import { createHeading, createParagraph } from './blocks';
 import type { Block } from './paginate';
 import type { SectionContext } from './sectionContext';
 import { createStepColumn } from './studyResults';
-import { createTable, type Column, type TableRow } from './table';
+import { createTable, type Column, type TableCell, type TableRow } from './table';
 
 export async function createComparisonSection(
   { comparison, revision }: StudyReport,
@@ -14,7 +14,10 @@ export async function createComparisonSection(
   if (!comparison) return [];
   const { t, formatTime, formatRatio } = context;
   const { previousRevision, steps, total, hasUntimedSteps } = comparison;
-  const createCells = (name: string, { oldMs, newMs, deltaMs, deltaRatio }: DurationChange) => {
+  const createCells = (
+    name: string,
+    { oldMs, newMs, deltaMs, deltaRatio }: DurationChange,
+  ): TableCell[] => {
     const sign = deltaMs !== null && deltaMs > 0 ? '+' : '';
     const className = deltaMs !== null && deltaMs < 0 ? 'faster' : sign && 'slower';
     const deltas = [

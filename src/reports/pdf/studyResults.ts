@@ -92,7 +92,11 @@ export async function createStatisticsSection(
   context: SectionContext,
 ): Promise<Block[]> {
   const { t, formatTime, settings } = context;
-  const createCells = (name: string, statistics: Statistics | null, accuracy: Accuracy | null) => [
+  const createCells = (
+    name: string,
+    statistics: Statistics | null,
+    accuracy: Accuracy | null,
+  ): string[] => [
     name,
     String(statistics?.sampleCount ?? 0),
     ...(['sumMs', 'meanMs', 'medianMs', 'minMs', 'maxMs', 'standardDeviationMs'] as const).map(

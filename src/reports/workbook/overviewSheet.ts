@@ -43,8 +43,11 @@ type KeyFigure =
 function buildKeyFigureCells(report: LineReport, { t }: ReportContext): Record<KeyFigure, Cell> {
   const { line, analysis, takt, unit } = report;
   const durations = createDurationCells(unit);
-  const getRange = (key: ElementColumnKey, firstIndex = 0, lastIndex = line.elements.length - 1) =>
-    `${getElementAddress(key, firstIndex)}:${getElementAddress(key, lastIndex)}`;
+  const getRange = (
+    key: ElementColumnKey,
+    firstIndex = 0,
+    lastIndex = line.elements.length - 1,
+  ): string => `${getElementAddress(key, firstIndex)}:${getElementAddress(key, lastIndex)}`;
   const flow = getFlowRange(line.elements);
   const [lineCycle, demand] = [getFigureAddress('lineCycle'), getFigureAddress('demand')];
   const isStation = `${getRange('type')},"${t('lines.types.station')}"`;

@@ -30,7 +30,8 @@ export function PredecessorSheet({ editor, task, onClose }: PredecessorSheetProp
     sortBy(xor([...tasks.keys()], [task]), (other) => !predecessors.includes(other)),
   );
   const stationNames = new Map(editor.view.stations.map(({ bar }) => [bar.key, bar.name]));
-  const getStationName = (other: number) => stationNames.get(editor.plan.stationIdByTask[other]);
+  const getStationName = (other: number): string | undefined =>
+    stationNames.get(editor.plan.stationIdByTask[other]);
 
   function setPredecessors(nextPredecessors: number[]): void {
     const predecessorsByTask = [...constraints.predecessorsByTask];

@@ -16,13 +16,13 @@ export function StationMenu({ editor, stationIndex, onClose }: StationMenuProps)
 
   function createAddItem(label: string, side: 'before' | 'after'): MenuItem {
     const neighbor = { stationId: station.id, side };
-    const onPress = () =>
+    const onPress = (): Promise<boolean> =>
       runAction(() => editor.applyPlan(addStation(plan, neighbor, editor.newStationContext)));
     return { label, icon: 'plus', onPress };
   }
 
   function createRemoveItem(label: string, emptiedPlan: Plan): MenuItem {
-    const onPress = () =>
+    const onPress = (): void =>
       editor.applyPlan(removeEmptyStations(emptiedPlan, ({ id }) => id === station.id));
     return { label, icon: 'trash-2', isDestructive: true, onPress };
   }

@@ -1,10 +1,11 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, type ButtonVariant } from '@/components/Button';
 import type { KeyInput } from '@/domain/recorder/journal';
 import type { RecordingView } from '@/hooks/useRecordingView';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
+import type { TranslationKey } from '@/locales/translate';
 import { useCaptureStore } from '@/store/recorder/capture';
 import { sendInput } from '@/store/recorder/recorderActions';
 
@@ -19,26 +20,28 @@ function sendVolumeUp(phase: KeyInput['phase']): void {
   sendInput({ type: 'key', key: 'volumeUp', phase });
 }
 
-function getAppearance({ recording, study }: RecordingView) {
+type Appearance = { variant: ButtonVariant; labelKey: TranslationKey; hintKey: TranslationKey };
+
+function getAppearance({ recording, study }: RecordingView): Appearance {
   switch (recording.progress.phase) {
     case 'running':
       return {
         variant: 'accent',
         labelKey: NEXT_LABEL_KEYS[study.mode],
         hintKey: 'recorder.hints.next',
-      } as const;
+      };
     case 'interrupted':
       return {
         variant: 'warning',
         labelKey: 'recorder.endInterruption',
         hintKey: 'recorder.hints.endInterruption',
-      } as const;
+      };
     default:
       return {
         variant: 'primary',
         labelKey: 'recorder.start',
         hintKey: 'recorder.hints.start',
-      } as const;
+      };
   }
 }
 

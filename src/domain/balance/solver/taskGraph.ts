@@ -26,7 +26,12 @@ export type TaskGraph = {
 
 type Precedence = Pick<Problem, 'taskTimesMs' | 'precedencePairs' | 'lockedStationIndexByTask'>;
 
-function orientGraph({ taskTimesMs, precedencePairs }: Precedence, direction: Direction) {
+type OrientedGraph = { successorsByTask: number[][]; successorsFirstOrder: number[] };
+
+function orientGraph(
+  { taskTimesMs, precedencePairs }: Precedence,
+  direction: Direction,
+): OrientedGraph {
   const pairs = direction === 'forward' ? precedencePairs : reversePairs(precedencePairs);
   const successorsByTask = listSuccessors(taskTimesMs.length, pairs);
   return { successorsByTask, successorsFirstOrder: sortTopologically(successorsByTask).reverse() };

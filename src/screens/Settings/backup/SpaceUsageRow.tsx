@@ -16,7 +16,7 @@ function useSpaceUsage(): SpaceUsage | undefined {
   const [usage, setUsage] = useState<SpaceUsage>();
   useFocusEffect(
     useCallback(() => {
-      const updateUsage = () =>
+      const updateUsage = (): void =>
         void runAction(async () => setUsage(await measureSpaceUsage(getDatabase())));
       updateUsage();
       return useDatabaseStore.subscribe(({ database }, { database: previous }) => {

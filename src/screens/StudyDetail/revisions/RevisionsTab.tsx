@@ -20,8 +20,13 @@ import { ComparisonHeader, type RevisionPair } from './ComparisonHeader';
 import { ComparisonRow } from './ComparisonRow';
 import { RevisionRow } from './RevisionRow';
 
+type RevisionSelection = {
+  pair: RevisionPair;
+  selectRevision: (side: keyof RevisionPair, revisionId: string) => void;
+};
+
 /** By default, the shown revision against its predecessor; the first one against the newest. */
-function useRevisionPair({ study: { revisions }, revision }: RevisionProps) {
+function useRevisionPair({ study: { revisions }, revision }: RevisionProps): RevisionSelection {
   const [selectedIds, setSelectedIds] = useState<{ old: string; new: string }>();
   const [selectedOld, selectedNew] = [selectedIds?.old, selectedIds?.new].map((revisionId) =>
     revisions.find(({ id }) => id === revisionId),

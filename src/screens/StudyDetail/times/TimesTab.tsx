@@ -4,7 +4,12 @@ import { EmptyState } from '@/components/EmptyState';
 import { getRowNamespace } from '@/components/times/cycleLabels';
 import { useTimeCommands } from '@/components/times/useTimeCommands';
 import type { Step } from '@/domain/study/schema';
-import { getGridCell, getTimeGrid, listTimesOutsideCycles } from '@/domain/times/timeGrid';
+import {
+  getGridCell,
+  getTimeGrid,
+  listTimesOutsideCycles,
+  type GridRow,
+} from '@/domain/times/timeGrid';
 import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useStudyDetailLayout } from '../layout';
@@ -40,7 +45,7 @@ export function TimesTab({ study, revision, header, initialOffset }: StudyTabPro
   const namespace = getRowNamespace(isStopwatch);
   const grid = getTimeGrid(revision, options.showsDeleted);
   // A sheet keeps its row when the row's last time is deleted.
-  const findRow = (cycleId: string | undefined) =>
+  const findRow = (cycleId: string | undefined): GridRow | undefined =>
     cycleId === undefined
       ? undefined
       : getTimeGrid(revision, true).rows.find(({ cycle }) => cycle.id === cycleId);

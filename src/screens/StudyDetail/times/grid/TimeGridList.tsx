@@ -84,7 +84,10 @@ export function TimeGridList(props: TimeGridListProps): ReactNode {
     return rows.length === 0 ? [] : [COLUMN_HEADER, ...rows];
   }, [grid.rows, options.isNewestFirst]);
 
-  function getItemLayout(_items: unknown, index: number) {
+  function getItemLayout(
+    _items: unknown,
+    index: number,
+  ): Record<'index' | 'offset' | 'length', number> {
     const gridHeaderHeight = getGridHeaderHeight(layout);
     if (index === 0) return { index, offset: headerHeight, length: gridHeaderHeight };
     const length = layout.rowHeight + DIVIDER_HEIGHT;
