@@ -1,4 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { requestConfirmation } from '@/components/confirmation';
+import { runAction } from '@/components/runAction';
+import { showToast } from '@/components/toast';
+import { LimitError } from '@/domain/limits';
+import { TaskCancelledError } from '@/domain/task';
+import { flushDatabase, getDatabase } from '@/store/databaseStore';
+import { updateSettings } from '@/store/settingsActions';
+import { RecordingActiveError } from '@/store/studyUpdates';
 import { buildDatabase, buildStudy } from '@test/builders';
 import { rejectWrite } from '@test/fakes/memoryStorage';
 import { createFakeServices } from '@test/fakes/services';
@@ -10,14 +17,7 @@ import {
   runAndSettle,
 } from '@test/renderApp';
 import { seedStorage } from '@test/seedStorage';
-import { requestConfirmation } from '@/components/confirmation';
-import { runAction } from '@/components/runAction';
-import { showToast } from '@/components/toast';
-import { LimitError } from '@/domain/limits';
-import { TaskCancelledError } from '@/domain/task';
-import { flushDatabase, getDatabase } from '@/store/databaseStore';
-import { updateSettings } from '@/store/settingsActions';
-import { RecordingActiveError } from '@/store/studyUpdates';
+import { screen } from '@testing-library/react-native';
 
 describe('launch', () => {
   test('a first launch takes the language of the device', async () => {
@@ -79,7 +79,7 @@ describe('launch', () => {
     const { relaunch, services } = await dismissDamagedRecordNotice();
     const { values } = services.storage;
     const recorderKey = [...values.keys()].find((key) => key.endsWith('/recorder'));
-    await relaunch({ whileClosed: () => values.set(recorderKey, '{') });
+    await relaunch({ beforeLaunch: () => values.set(recorderKey, '{') });
     expect(screen.getByText('2 records could not be read')).toBeVisible();
   });
 });

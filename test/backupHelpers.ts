@@ -14,7 +14,7 @@ import { buildSimRun } from './simulationBuilders';
 
 export const VIDEO_NAME = 'clip.mp4';
 
-export function buildVideoStudy(fileName = VIDEO_NAME) {
+export function buildStudyWithVideoFile(fileName = VIDEO_NAME) {
   const study = buildStudy({ name: 'Filmed', mode: 'video', cyclesMs: [[400, 800, 1_200]] });
   return { ...study, revisions: [{ ...study.revisions[0], video: { fileName } }] };
 }
@@ -33,7 +33,7 @@ export async function buildBackupData() {
   const simRun = await buildSimRun(line, { studies: [study], periodH: 0.1 });
   return {
     database: buildDatabase({
-      studies: [study, buildVideoStudy()],
+      studies: [study, buildStudyWithVideoFile()],
       lines: [line],
       simRuns: [simRun],
     }),

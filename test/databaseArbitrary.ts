@@ -84,7 +84,7 @@ function linkLine(line, studies) {
 function linkSimRun(run, lineId) {
   const { elements } = run.lineSnapshot;
   const elementIndex = elements.findIndex(({ model }) => model.type === 'station');
-  const pointAtStation = (rows, fields) =>
+  const assignStationReferences = (rows, fields) =>
     elementIndex < 0 ? [] : rows.map((row) => ({ ...row, ...fields }));
   for (const stop of elements.flatMap(({ model }) => model.stops)) {
     stop.interval = Math.max(1, stop.interval);
@@ -92,11 +92,11 @@ function linkSimRun(run, lineId) {
   return {
     ...assignNewId(run),
     lineId,
-    failures: pointAtStation(run.failures, { elementId: elements[elementIndex]?.id }),
+    failures: assignStationReferences(run.failures, { elementId: elements[elementIndex]?.id }),
     results: {
       ...run.results,
-      stations: pointAtStation(run.results.stations, { elementIndex }),
-      fillLevels: pointAtStation(run.results.fillLevels, { elementIndex }),
+      stations: assignStationReferences(run.results.stations, { elementIndex }),
+      fillLevels: assignStationReferences(run.results.fillLevels, { elementIndex }),
     },
   };
 }

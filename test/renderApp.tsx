@@ -24,9 +24,9 @@ export async function renderApp({ database, services = createFakeServices(), rou
   if (route) await navigateTo(...route);
   return {
     services,
-    async relaunch({ whileClosed = () => {} } = {}) {
+    async relaunch({ beforeLaunch = () => {} } = {}) {
       screen.unmount();
-      whileClosed();
+      beforeLaunch();
       await renderApp({ services });
     },
   };

@@ -9,7 +9,7 @@ import { CAPTURED_IMAGE_URI, createFakePrinting } from './fakes/printing';
 import { buildLine, buildStation } from './lineBuilders';
 
 /** Each would break a formula, a link, a sheet name, a file name or markup if it were not text. */
-export const AWKWARD_NAMES = [
+export const EDGE_CASE_NAMES = [
   '=1+1',
   '<b>A&B</b>',
   'O\'Neil "x"; y',
@@ -40,7 +40,7 @@ export function editRevision(
   { steps = {}, cycles = {}, entries = {}, addedEntries = [], ...fields },
 ) {
   const revision = getCurrentRevision(study);
-  const override = (items, fieldsByIndex) =>
+  const overrideFields = (items, fieldsByIndex) =>
     items.map((item, index) => ({ ...item, ...fieldsByIndex[index] }));
   const cycleItems = getAllItems(revision.cycles);
   const newEntries = addedEntries.map(({ stepIndex, cycleIndex, ...entryFields }) => ({
@@ -55,10 +55,10 @@ export function editRevision(
   return replaceRevision(study, {
     ...revision,
     ...fields,
-    steps: override(revision.steps, steps),
-    cycles: createPagedList(override(cycleItems, cycles)),
+    steps: overrideFields(revision.steps, steps),
+    cycles: createPagedList(overrideFields(cycleItems, cycles)),
     timeEntries: createPagedList([
-      ...override(getAllItems(revision.timeEntries), entries),
+      ...overrideFields(getAllItems(revision.timeEntries), entries),
       ...newEntries,
     ]),
   });

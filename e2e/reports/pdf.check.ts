@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import range from 'lodash/range';
 import { buildStudy } from '@test/builders';
 import {
-  AWKWARD_NAMES,
+  EDGE_CASE_NAMES,
   buildCyclesMs,
   buildLineOfStudies,
   editRevision,
@@ -27,20 +27,20 @@ function buildThirtyStudyLine() {
   return { line: buildLineOfStudies(studies), studies };
 }
 
-function buildAwkwardLine() {
+function buildEdgeCaseLine() {
   const cyclesMs = buildCyclesMs(
     5,
-    AWKWARD_NAMES.map(() => 9_000_000),
+    EDGE_CASE_NAMES.map(() => 9_000_000),
   );
   const longNote = 'Überprüfungsverfahren WMW '.repeat(76);
-  const studies = AWKWARD_NAMES.map((name) =>
+  const studies = EDGE_CASE_NAMES.map((name) =>
     editRevision(
       buildStudy({
         name,
         unit: 'mmss',
         part: name,
         note: longNote,
-        stepNames: AWKWARD_NAMES,
+        stepNames: EDGE_CASE_NAMES,
         cyclesMs,
       }),
       {
@@ -49,7 +49,7 @@ function buildAwkwardLine() {
       },
     ),
   );
-  return { line: buildLineOfStudies(studies, { name: AWKWARD_NAMES[5] }), studies };
+  return { line: buildLineOfStudies(studies, { name: EDGE_CASE_NAMES[5] }), studies };
 }
 
 function getOptions(page, language = 'en') {
@@ -81,11 +81,11 @@ function findHeadingPageNumber(pages, { number, title }) {
 
 /** Runs in the page. Returns the text of everything that does not fit its box. */
 function findOverflowingTexts() {
-  const overflows = (element) =>
+  const hasOverflow = (element) =>
     element.scrollWidth > element.clientWidth + 1 ||
     (element.matches('.wrap, .block') && element.scrollHeight > element.clientHeight + 4);
   return [...document.querySelectorAll('.block, td, .tile div, .tile label, :not(th) > .wrap')]
-    .filter(overflows)
+    .filter(hasOverflow)
     .map((element) => element.textContent.slice(0, 80));
 }
 
@@ -146,7 +146,7 @@ for (const [studyCount, buildExample, sectionCount] of [
 for (const language of ['en', 'de']) {
   for (const [name, buildExample] of Object.entries({
     example: buildSimulatedExample,
-    awkward: buildAwkwardLine,
+    'edge-case': buildEdgeCaseLine,
     largest: buildLargestLine,
   })) {
     test(`no text of the ${name} line is cut off in '${language}'`, async ({ page }) => {
@@ -157,10 +157,10 @@ for (const language of ['en', 'de']) {
 }
 
 test('awkward names stay text', async ({ page }) => {
-  await printLine(page, 'line-awkward-en.pdf', buildAwkwardLine());
+  await printLine(page, 'line-edge-case-en.pdf', buildEdgeCaseLine());
   expect(await page.locator('.entry.chapter .wrap').allTextContents()).toEqual([
     'Line analysis',
-    ...AWKWARD_NAMES,
+    ...EDGE_CASE_NAMES,
   ]);
 });
 

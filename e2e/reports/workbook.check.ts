@@ -11,7 +11,7 @@ import {
   buildThreeStationLine,
 } from '@test/lineBuilders';
 import {
-  AWKWARD_NAMES,
+  EDGE_CASE_NAMES,
   buildLineOfStudies,
   editRevision,
   renderLineFile,
@@ -196,7 +196,7 @@ test.describe('a line with awkward names', () => {
   let bytes, workbook;
 
   test.beforeAll(async () => {
-    const studies = AWKWARD_NAMES.map((name, index) =>
+    const studies = EDGE_CASE_NAMES.map((name, index) =>
       buildStudy({ name, stepNames: [name], cyclesMs: [[20_000 - index]] }),
     );
     bytes = await renderLineFile({ line: buildLineOfStudies(studies), studies }, 'xlsx');
@@ -208,7 +208,7 @@ test.describe('a line with awkward names', () => {
   test('keeps every name as text', () => {
     const titles = workbook.SheetNames.slice(1).map((sheetName) => workbook.Sheets[sheetName].A1);
     expect(titles.map(({ v, f }) => [v, f])).toEqual(
-      AWKWARD_NAMES.map((name) => [name, undefined]),
+      EDGE_CASE_NAMES.map((name) => [name, undefined]),
     );
   });
 

@@ -40,16 +40,16 @@ export function LineProblemState({ lineId, problem }: LineProblemStateProps): Re
       />
       <RowGroup>
         {problem.stations.map(({ station: { id, name, studyId }, problem: stationProblem }) => {
-          const isStudyAtFault = studyId !== undefined && stationProblem !== 'missingStudy';
+          const isStudyProblem = studyId !== undefined && stationProblem !== 'missingStudy';
           return (
             <ListRow
               key={id}
-              icon={isStudyAtFault ? 'clock' : 'edit-2'}
+              icon={isStudyProblem ? 'clock' : 'edit-2'}
               title={name}
               subtitle={t(`lines.problems.${stationProblem}`)}
               hasChevron
               onPress={() =>
-                isStudyAtFault
+                isStudyProblem
                   ? navigation.navigate('StudyDetail', { studyId })
                   : navigation.navigate('LineEditor', { lineId, initialSheet: { elementId: id } })
               }

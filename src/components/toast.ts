@@ -15,11 +15,11 @@ let hasUndo = false;
 
 export function showToast(content: ToastContent): void {
   hasUndo = content.onUndo !== undefined;
-  const needsAttention = content.onUndo || content.tone === 'error' || content.tone === 'warning';
+  const hasLongDuration = content.onUndo || content.tone === 'error' || content.tone === 'warning';
   Toast.show({
     type: 'app',
     props: content,
-    visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    visibilityTime: hasLongDuration ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(content.message);
 }

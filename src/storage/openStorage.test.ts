@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import omit from 'lodash/omit';
 import range from 'lodash/range';
-import { buildDatabase, buildStudy, createTestId } from '@test/builders';
-import { createMemoryStorage, rejectWrite } from '@test/fakes/memoryStorage';
-import { waitForPendingWork } from '@test/launchStores';
 import { putRow } from '@/domain/database';
 import { updateItems } from '@/domain/pagedList';
 import { replaceRevision } from '@/domain/study/study';
+import { buildDatabase, buildStudy, createTestId } from '@test/builders';
+import { createMemoryStorage, rejectWrite } from '@test/fakes/memoryStorage';
+import { waitForPendingWork } from '@test/launchStores';
 import { NewerSchemaError } from './generations';
 import { openStorage, replaceGeneration } from './openStorage';
 
@@ -16,7 +16,7 @@ function buildStudyWithCycles(cycleCount) {
   return buildStudy({ cyclesMs: range(cycleCount).map((index) => [1_000 + index, 2_000, 3_000]) });
 }
 
-function open(storage) {
+function openTestStorage(storage) {
   return openStorage(storage, buildDatabase(), createTestId);
 }
 
@@ -40,13 +40,13 @@ function updateEntries(database, studyId, update) {
 }
 
 test('an empty storage opens as the defaults', async () => {
-  expect((await open(createMemoryStorage())).database).toEqual(buildDatabase());
+  expect((await openTestStorage(createMemoryStorage())).database).toEqual(buildDatabase());
 });
 
 test('no value exceeds 256 KB, and long values come back whole', async () => {
   const study = buildStudyWithCycles(40);
   const storage = await createSeededStorage([study]);
-  const { database, writeDatabase } = await open(storage);
+  const { database, writeDatabase } = await openTestStorage(storage);
   const note = '検'.repeat(999) + '🔧'.repeat(500);
   const notedDatabase = updateEntries(database, study.id, (entry) => ({ ...entry, note }));
   await writeDatabase(notedDatabase);
@@ -55,13 +55,13 @@ test('no value exceeds 256 KB, and long values come back whole', async () => {
     expect(Buffer.byteLength(value)).toBeLessThanOrEqual(256 * 1024);
     expect(value.isWellFormed()).toBe(true);
   }
-  expect((await open(storage)).database).toEqual(notedDatabase);
+  expect((await openTestStorage(storage)).database).toEqual(notedDatabase);
 });
 
 test('deleting a study removes all of its keys', async () => {
   const study = buildStudyWithCycles(40);
   const storage = await createSeededStorage([study]);
-  const { database, writeDatabase } = await open(storage);
+  const { database, writeDatabase } = await openTestStorage(storage);
   await writeDatabase({ ...database, studies: {} });
   expect([...storage.values].join()).not.toContain(study.currentRevisionId);
 });
@@ -70,7 +70,7 @@ test('a newer schema version is refused and left untouched', async () => {
   const storage = await createSeededStorage([buildStudy()]);
   storage.values.set('centitakt/manifest', '{"schemaVersion":2,"generationId":"other"}');
   const expectedValues = new Map(storage.values);
-  await expect(open(storage)).rejects.toThrow(NewerSchemaError);
+  await expect(openTestStorage(storage)).rejects.toThrow(NewerSchemaError);
   expect(storage.values).toEqual(expectedValues);
 });
 
@@ -78,12 +78,12 @@ test('an unreadable manifest loses no data', async () => {
   const study = buildStudyWithCycles(2);
   const storage = await createSeededStorage([study]);
   storage.values.set('centitakt/manifest', '{"schemaVer');
-  expect((await open(storage)).database.studies[study.id]).toEqual(study);
+  expect((await openTestStorage(storage)).database.studies[study.id]).toEqual(study);
 });
 
 test('the write after a failed one includes its changes', async () => {
   const storage = await createSeededStorage([]);
-  const { database, writeDatabase } = await open(storage);
+  const { database, writeDatabase } = await openTestStorage(storage);
   const { interceptWrite } = storage;
   const firstUpdate = { ...database, studies: putRow({}, buildStudy()) };
   storage.interceptWrite = rejectWrite;
@@ -92,7 +92,7 @@ test('the write after a failed one includes its changes', async () => {
   storage.interceptWrite = interceptWrite;
   const secondUpdate = { ...firstUpdate, settings: { ...database.settings, iqrFactor: 3 } };
   await writeDatabase(secondUpdate);
-  expect((await open(storage)).database).toEqual(secondUpdate);
+  expect((await openTestStorage(storage)).database).toEqual(secondUpdate);
 });
 
 test('a kill at any write leaves the data before or after the transaction', async () => {
@@ -102,7 +102,7 @@ test('a kill at any write leaves the data before or after the transaction', asyn
 
   const property = fc.asyncProperty(fc.nat(35), async (survivingWriteCount) => {
     const storage = createMemoryStorage(new Map(seededValues));
-    const { database, writeDatabase } = await open(storage);
+    const { database, writeDatabase } = await openTestStorage(storage);
     const edited = updateEntries(database, editedStudy.id, (entry) => ({
       ...entry,
       deleted: true,
@@ -114,7 +114,7 @@ test('a kill at any write leaves the data before or after the transaction', asyn
     void writeDatabase({ ...edited, studies });
     await waitForPendingWork();
 
-    const reopened = await open(createMemoryStorage(storage.values));
+    const reopened = await openTestStorage(createMemoryStorage(storage.values));
     expect([database.studies, studies]).toContainEqual(reopened.database.studies);
     expect(reopened.damagedRecords).toEqual([]);
   });
@@ -137,26 +137,30 @@ describe('damaged records', () => {
   test('an invalid study does not keep the others from loading', async () => {
     const storage = await createSeededStorage([study, otherStudy]);
     storage.values.set(studyKey, '{"id":');
-    expect((await open(storage)).database.studies).toEqual({ [otherStudy.id]: otherStudy });
+    expect((await openTestStorage(storage)).database.studies).toEqual({
+      [otherStudy.id]: otherStudy,
+    });
   });
 
   test('an invalid study is reported with the records that depend on it', async () => {
     const storage = await createSeededStorage([study]);
     storage.values.set(studyKey, '{"id":');
-    const tableNames = (await open(storage)).damagedRecords.map(({ key }) => key.split('/')[0]);
+    const tableNames = (await openTestStorage(storage)).damagedRecords.map(
+      ({ key }) => key.split('/')[0],
+    );
     expect(tableNames.sort()).toEqual(['cycles', 'revisions', 'studies', 'timeEntries']);
   });
 
   test('an invalid time does not keep the rest of its page from loading', async () => {
-    const { database } = await open(await createStorageWithDamagedTime());
+    const { database } = await openTestStorage(await createStorageWithDamagedTime());
     expect(database.studies[study.id].revisions[0].timeEntries.itemCount).toBe(5);
   });
 
   test('an invalid time survives a rewrite of its page', async () => {
     const storage = await createStorageWithDamagedTime();
-    const { database, writeDatabase } = await open(storage);
+    const { database, writeDatabase } = await openTestStorage(storage);
     await writeDatabase(updateEntries(database, study.id, (entry) => ({ ...entry, note: 'n' })));
-    const { damagedRecords } = await open(storage);
+    const { damagedRecords } = await openTestStorage(storage);
     expect(damagedRecords.map(({ text }) => JSON.parse(text).durationMs)).toEqual(['x']);
   });
 
@@ -164,7 +168,7 @@ describe('damaged records', () => {
     const longStudy = buildStudyWithCycles(20);
     const storage = await createSeededStorage([longStudy]);
     storage.values.delete(`${SEED_PREFIX}timeEntries/${longStudy.currentRevisionId}/0`);
-    const { database, damagedRecords } = await open(storage);
+    const { database, damagedRecords } = await openTestStorage(storage);
     expect(damagedRecords).toHaveLength(1);
     expect(database.studies[longStudy.id].revisions[0].timeEntries.itemCount).toBe(28);
   });
@@ -172,9 +176,9 @@ describe('damaged records', () => {
   test('an unreadable log survives the next transaction', async () => {
     const storage = await createSeededStorage([]);
     storage.values.set(`${SEED_PREFIX}log`, '{"settings":{"lang');
-    const { database, writeDatabase } = await open(storage);
+    const { database, writeDatabase } = await openTestStorage(storage);
     await writeDatabase({ ...database, studies: putRow({}, buildStudy()) });
-    expect((await open(storage)).damagedRecords).toEqual([
+    expect((await openTestStorage(storage)).damagedRecords).toEqual([
       { key: 'log', text: '{"settings":{"lang' },
     ]);
   });

@@ -1,8 +1,9 @@
 import { strToU8 } from 'fflate';
 import isEqual from 'lodash/isEqual';
+import { TaskCancelledError } from '@/domain/task';
 import {
   buildBackupData,
-  buildVideoStudy,
+  buildStudyWithVideoFile,
   createBackup,
   launchWithData,
   readStoredData,
@@ -14,7 +15,6 @@ import { createMemoryFiles } from '@test/fakes/memoryFiles';
 import { createMemoryStorage, rejectWrite } from '@test/fakes/memoryStorage';
 import { createFakeServices } from '@test/fakes/services';
 import { waitForPendingWork } from '@test/launchStores';
-import { TaskCancelledError } from '@/domain/task';
 import { getDatabase } from './databaseStore';
 import { DiskFullError } from './exportFiles';
 import { InsufficientSpaceError } from './freeSpace';
@@ -36,7 +36,7 @@ beforeEach(async () => {
   }));
   // The old video has the name of the new one, and must still not be overwritten.
   services = await launchWithData({
-    database: buildDatabase({ studies: [buildStudy({ name: 'Old' }), buildVideoStudy()] }),
+    database: buildDatabase({ studies: [buildStudy({ name: 'Old' }), buildStudyWithVideoFile()] }),
     videos: { [VIDEO_NAME]: strToU8('old') },
   });
   oldData = await readStoredData();
@@ -48,16 +48,16 @@ afterEach(() => jest.restoreAllMocks());
 function observeWrites(onWrite) {
   const { storage, files } = services;
   const { openWriter, remove } = files;
-  const observe = async (promise) => {
+  const observeResult = async (promise) => {
     const result = await promise;
     await onWrite();
     return result;
   };
-  storage.interceptWrite = (write) => observe(write());
-  files.remove = (path) => observe(remove(path));
+  storage.interceptWrite = (write) => observeResult(write());
+  files.remove = (path) => observeResult(remove(path));
   files.openWriter = async (path) => {
-    const writer = await observe(openWriter(path));
-    return { ...writer, appendBytes: (bytes) => observe(writer.appendBytes(bytes)) };
+    const writer = await observeResult(openWriter(path));
+    return { ...writer, appendBytes: (bytes) => observeResult(writer.appendBytes(bytes)) };
   };
 }
 
@@ -80,8 +80,8 @@ test('a kill after any write leaves all the old data or all the new, and no stra
   const outcomes = [];
   for (const disk of disks) {
     const data = JSON.parse(JSON.stringify(await readStoredData(disk)));
-    const matches = (expected) => isEqual(data, JSON.parse(JSON.stringify(expected)));
-    outcomes.push(matches(oldData) ? 'old' : matches(newData) ? 'new' : 'mixed');
+    const matchesData = (expected) => isEqual(data, JSON.parse(JSON.stringify(expected)));
+    outcomes.push(matchesData(oldData) ? 'old' : matchesData(newData) ? 'new' : 'mixed');
   }
   expect(outcomes.join(' ')).toMatch(/^(old ){15,}(new ){5,}new$/);
 });

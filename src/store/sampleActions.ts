@@ -18,7 +18,7 @@ function listSampleIds(table: Record<string, { id: string; isSample?: boolean }>
 /** Deletes every sample record in one transaction. The user's own lines keep their cycle times. */
 export function deleteSample(): void {
   updateDatabase((database) => {
-    const withoutLines = listSampleIds(database.lines).reduce(removeLine, database);
-    return listSampleIds(database.studies).reduce(removeStudy, withoutLines);
+    const databaseWithoutLines = listSampleIds(database.lines).reduce(removeLine, database);
+    return listSampleIds(database.studies).reduce(removeStudy, databaseWithoutLines);
   });
 }

@@ -44,7 +44,7 @@ test('acceptance check 3: after a kill at 10 s, a relaunch at 20 s shows 20 s', 
   const { relaunch, services } = await createStudyWithThreeSteps();
   await pressVolumeKey('volumeDown');
   await advanceClock(10_000);
-  await relaunch({ whileClosed: () => services.recorderInput.clock.advance(10_000) });
+  await relaunch({ beforeLaunch: () => services.recorderInput.clock.advance(10_000) });
 
   expect(getCurrentRoute().name).toBe('Recorder');
   expect(screen.getByRole('timer')).toHaveTextContent('20.00 s');

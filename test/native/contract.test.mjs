@@ -48,7 +48,8 @@ function getDeclaration(source, heading) {
   return source.slice(startIndex).split(/^[})]/m)[0];
 }
 
-const exclude = (names, excludedNames) => names.filter((name) => !excludedNames.includes(name));
+const excludeNames = (names, excludedNames) =>
+  names.filter((name) => !excludedNames.includes(name));
 
 const service = getExportedType(SERVICE_PATH, 'RecorderInputService');
 const displayState = getExportedType(SERVICE_PATH, 'DisplayState');
@@ -90,7 +91,7 @@ for (const [language, platform] of Object.entries(PLATFORMS)) {
     const getRecordFields = (name) =>
       findAll(getDeclaration(recordSource, ` ${name}`), /@Field var (\w+)/g);
     // Every Expo module inherits addListener.
-    const functionNames = exclude(getFieldNames(service), ['addListener']);
+    const functionNames = excludeNames(getFieldNames(service), ['addListener']);
 
     test('the module name', () => {
       assert.deepEqual(
@@ -121,14 +122,14 @@ for (const [language, platform] of Object.entries(PLATFORMS)) {
     test('the fields of a display state', () => {
       assert.deepEqual(
         getRecordFields('DisplayStateRecord'),
-        exclude(getFieldNames(displayState), platform.unusedDisplayFields),
+        excludeNames(getFieldNames(displayState), platform.unusedDisplayFields),
       );
     });
 
     test('the label names', () => {
       assert.deepEqual(
         findAll(platform.labelSource, /get(?:Value|Label)\("(\w+)"/g),
-        exclude(labelNames, platform.unusedLabels),
+        excludeNames(labelNames, platform.unusedLabels),
       );
     });
 
@@ -156,7 +157,7 @@ describe('the Kotlin enums have the values of the TypeScript unions', () => {
   const source = readModuleFile('JournalEntry.kt') + readModuleFile('DisplayState.kt');
   const expectedValuesByEnum = {
     VolumeKey: getFieldValues(input, 'key'),
-    KeyPhase: exclude(getFieldValues(input, 'phase'), ['volumeChange']),
+    KeyPhase: excludeNames(getFieldValues(input, 'phase'), ['volumeChange']),
     RecorderAction: getFieldValues(input, 'action'),
     Phase: getFieldValues(displayState, 'phase'),
   };

@@ -35,9 +35,9 @@ export function calculateChartColumns(input: ColumnInput): ChartColumns {
   const axisWidth = getLabelWidth(tickLength);
   const plotWidth = width - axisWidth;
   const namedWidth = Math.max(MIN_NAMED_SLOT_WIDTH * labelScale, getLabelWidth(valueLength));
-  const crowdedOverflow = fitsWidth ? 'number' : 'scroll';
+  const overflowMode = fitsWidth ? 'number' : 'scroll';
   const maxNamedCount = Math.max(1, Math.floor(plotWidth / namedWidth));
-  const overflow = barCount > maxNamedCount ? crowdedOverflow : 'none';
+  const overflow = barCount > maxNamedCount ? overflowMode : 'none';
   const visibleCount =
     overflow === 'scroll'
       ? clamp(Math.round(plotWidth / (namedWidth + SCROLLING_EXTRA_WIDTH)), 1, maxNamedCount)

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { balanceLine, NoAssignmentError } from './balanceLine';
 
 const PARAMETERS = { seed: 20270111, numRuns: 400 };
-const TIMEOUT = { timeoutMs: 60_000 };
+const SEARCH_OPTIONS = { timeoutMs: 60_000 };
 
 /** The cost of `assignment`, or Infinity if it is invalid. Shares no code with the solver. */
 function evaluateAssignment(input, assignment) {
@@ -97,7 +97,7 @@ async function solveInput(input, options) {
 describe.each(['minCycleTime', 'minStationCount'])('balanceLine for %s', (type) => {
   it('finds and proves the cost of exhaustive search, or that no assignment exists', async () => {
     const property = fc.asyncProperty(createInputArbitrary(type), async (input) => {
-      const { cost, isProven } = await solveInput(input, TIMEOUT);
+      const { cost, isProven } = await solveInput(input, SEARCH_OPTIONS);
       expect(cost).toBeCloseTo(searchExhaustively(input), 6);
       expect(isProven).toBe(true);
     });

@@ -1,7 +1,7 @@
 import { balanceLine, NoAssignmentError } from './balanceLine';
 import { CircularPrecedenceError } from './precedence';
 
-const TIMEOUT = { timeoutMs: 60_000 };
+const SEARCH_OPTIONS = { timeoutMs: 60_000 };
 
 function createChain(taskCount) {
   return Array.from({ length: taskCount - 1 }, (_, task) => [task, task + 1]);
@@ -30,7 +30,7 @@ describe('balanceLine', () => {
         precedencePairs: createChain(5),
         objective: { type: 'minCycleTime', stationCount: 2 },
       },
-      TIMEOUT,
+      SEARCH_OPTIONS,
     );
     expect(result).toEqual({ stationIndexByTask: [0, 0, 0, 1, 1], isProvenOptimal: true });
   });
@@ -39,7 +39,7 @@ describe('balanceLine', () => {
     const taskTimesMs = [2, 5, 4, 7, 1, 3, 8];
     const { stationIndexByTask } = await balanceLine(
       { taskTimesMs, precedencePairs: [], objective: { type: 'minStationCount', cycleMs: 10 } },
-      TIMEOUT,
+      SEARCH_OPTIONS,
     );
     expect(sumLoadsMs(taskTimesMs, stationIndexByTask)).toEqual([10, 10, 10]);
   });
@@ -55,7 +55,7 @@ describe('balanceLine', () => {
           { loadFactor: 0.5, fixedMs: 0 },
         ],
       },
-      TIMEOUT,
+      SEARCH_OPTIONS,
     );
     expect(stationIndexByTask).toEqual([0, 1, 1]);
   });
@@ -68,7 +68,7 @@ describe('balanceLine', () => {
         objective: { type: 'minCycleTime', stationCount: 4 },
         initialStationIndexByTask: [0, 0, 1, 1, 2, 2],
       },
-      TIMEOUT,
+      SEARCH_OPTIONS,
     );
     expect(stationIndexByTask).toEqual([0, 0, 1, 1, 2, 3]);
   });
@@ -77,14 +77,14 @@ describe('balanceLine', () => {
     const taskTimesMs = Array.from({ length: 1_000 }, (_, task) => 2_000 + (task ** 3 % 28_001));
     const { stationIndexByTask } = await balanceLine(
       { taskTimesMs, precedencePairs: [], objective: { type: 'minCycleTime', stationCount: 2 } },
-      TIMEOUT,
+      SEARCH_OPTIONS,
     );
     const [firstMs, secondMs] = sumLoadsMs(taskTimesMs, stationIndexByTask);
     expect(Math.abs(firstMs - secondMs)).toBeLessThanOrEqual(1);
   });
 
   it('assigns nothing when there are no tasks', async () => {
-    const result = await balanceLine({ ...HARD_INPUT, taskTimesMs: [] }, TIMEOUT);
+    const result = await balanceLine({ ...HARD_INPUT, taskTimesMs: [] }, SEARCH_OPTIONS);
     expect(result).toEqual({ stationIndexByTask: [], isProvenOptimal: true });
   });
 
@@ -121,14 +121,14 @@ describe('balanceLine', () => {
         precedencePairs: [],
         objective: { type: 'minStationCount', cycleMs: 10 },
       },
-      TIMEOUT,
+      SEARCH_OPTIONS,
     );
     await expect(promise).rejects.toEqual(new NoAssignmentError(true));
   });
 
   it('names the tasks of a precedence cycle', async () => {
     const precedencePairs = [...createChain(5), [3, 1]];
-    const promise = balanceLine({ ...HARD_INPUT, precedencePairs }, TIMEOUT);
+    const promise = balanceLine({ ...HARD_INPUT, precedencePairs }, SEARCH_OPTIONS);
     await expect(promise).rejects.toEqual(new CircularPrecedenceError([1, 2, 3]));
   });
 
@@ -140,7 +140,7 @@ describe('balanceLine', () => {
     [{ objective: { type: 'minCycleTime', stationCount: 0 } }, 'stationCount is 0'],
     [{ objective: { type: 'minStationCount', cycleMs: 0 } }, 'cycleMs is 0'],
   ])('rejects %j', async (fields, expectedMessage) => {
-    await expect(balanceLine({ ...HARD_INPUT, ...fields }, TIMEOUT)).rejects.toThrow(
+    await expect(balanceLine({ ...HARD_INPUT, ...fields }, SEARCH_OPTIONS)).rejects.toThrow(
       expectedMessage,
     );
   });

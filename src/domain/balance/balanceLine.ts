@@ -54,8 +54,11 @@ async function runSearch<Result>(
 }
 
 /** In a tie the caller's assignment wins, so that no task moves without a gain. */
-function selectInitialAssignment(problem: Problem, given?: Assignment): Assignment | null {
-  const candidates = [given, createInitialAssignment(problem)].filter(
+function selectInitialAssignment(
+  problem: Problem,
+  inputAssignment?: Assignment,
+): Assignment | null {
+  const candidates = [inputAssignment, createInitialAssignment(problem)].filter(
     (assignment): assignment is Assignment =>
       !!assignment && isValidAssignment(problem, assignment),
   );
@@ -88,18 +91,20 @@ export async function balanceLine(
 ): Promise<BalanceResult> {
   const scheduler = createTaskScheduler(options);
   const problem = createProblem(input);
-  const given = input.initialStationIndexByTask;
+  const inputAssignment = input.initialStationIndexByTask;
   if (problem.taskTimesMs.length === 0) return { stationIndexByTask: [], isProvenOptimal: true };
   if (!hasConsistentLocks(problem)) throw new NoAssignmentError(true);
 
   const areStationsInterchangeable = !input.stations && !input.lockedStationIndexByTask;
-  let best = selectInitialAssignment(problem, given);
-  const search = improveAssignment(problem, best, (assignment) => {
-    best = areStationsInterchangeable ? compactStations(assignment) : assignment;
+  let bestAssignment = selectInitialAssignment(problem, inputAssignment);
+  const search = improveAssignment(problem, bestAssignment, (assignment) => {
+    bestAssignment = areStationsInterchangeable ? compactStations(assignment) : assignment;
   });
   const isProvenOptimal = (await runSearch(search, scheduler, options.timeoutMs)) === true;
-  if (!best) throw new NoAssignmentError(isProvenOptimal);
-  const stationIndexByTask = given ? await reduceMoves(problem, best, given) : best;
+  if (!bestAssignment) throw new NoAssignmentError(isProvenOptimal);
+  const stationIndexByTask = inputAssignment
+    ? await reduceMoves(problem, bestAssignment, inputAssignment)
+    : bestAssignment;
   options.onProgress?.(1);
   return { stationIndexByTask, isProvenOptimal };
 }

@@ -86,9 +86,12 @@ async function minimizeStationCount(
   const { tasks, constraints } = workspace;
   const stations = listStations(plan);
   // Two added stations in a row hold more than one takt of work, or one of them would do.
-  const usefulCount = Math.min(tasks.length, Math.ceil((2 * sumBy(tasks, 'durationMs')) / taktMs));
+  const maxAddedStationCount = Math.min(
+    tasks.length,
+    Math.ceil((2 * sumBy(tasks, 'durationMs')) / taktMs),
+  );
   const spareCount = Math.min(
-    usefulCount,
+    maxAddedStationCount,
     Math.floor(MAX_SPARE_SLOT_COUNT / (stations.length + 1)),
   );
   const spareSlots = Array.from({ length: spareCount }, () => null);
@@ -102,11 +105,12 @@ async function minimizeStationCount(
     const result = await balanceLine({ ...input, objective }, options);
     const optimized = applySlotAssignment(plan, slots, result.stationIndexByTask, options);
     assertWithinLimit('elementsPerLine', optimized.elements.length);
-    const hadEnoughSlots = spareCount >= Math.min(usefulCount, listStations(optimized).length - 1);
+    const hasSufficientSlots =
+      spareCount >= Math.min(maxAddedStationCount, listStations(optimized).length - 1);
     return {
       status: isEqual(optimized, plan) ? 'unchanged' : 'improved',
       plan: optimized,
-      isProvenOptimal: result.isProvenOptimal && hadEnoughSlots,
+      isProvenOptimal: result.isProvenOptimal && hasSufficientSlots,
     };
   } catch (error) {
     const longTasks = listLongTasks(input, taktMs);

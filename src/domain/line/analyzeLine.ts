@@ -43,9 +43,9 @@ function findBottleneckIndex(elements: readonly ElementModel[]): number {
   const timesMs = elements.map(calculateEffectiveTimeMs);
   let bottleneckIndex = firstIndex;
   for (let index = firstIndex + 1; index <= lastIndex; index += 1) {
-    const winsTie =
+    const hasTiePriority =
       elements[index].type === 'station' && elements[bottleneckIndex].type !== 'station';
-    const isBottleneck = winsTie
+    const isBottleneck = hasTiePriority
       ? !isLongerThan(timesMs[bottleneckIndex], timesMs[index])
       : isLongerThan(timesMs[index], timesMs[bottleneckIndex]);
     if (isBottleneck) bottleneckIndex = index;

@@ -1,5 +1,4 @@
-import type { NewTimeEntry } from '../study/appendTime';
-import { getTimeKind } from '../study/appendTime';
+import { getTimeKind, type NewTimeEntry } from '../study/appendTime';
 import type { StudyMode, UnfinishedMeasurement } from '../study/schema';
 import type { Command } from './classifyInput';
 import type { Progress } from './schema';
@@ -68,7 +67,7 @@ function moveToNextStep(progress: Progress, { stepIds }: Sequence): Progress {
   return { ...progress, currentStepIndex, cycleIndex };
 }
 
-function start(progress: Progress, atMs: number): Transition {
+function applyStart(progress: Progress, atMs: number): Transition {
   return { progress: startStep({ ...progress, startedAtMs: atMs }, atMs), times: [] };
 }
 
@@ -135,7 +134,7 @@ function discardMeasurement(progress: Progress, sequence: Sequence, atMs: number
   return { progress: { ...startStep(nextProgress, atMs), isUntimed: true }, times: [] };
 }
 
-function stop(progress: Progress, sequence: Sequence, atMs: number): Transition {
+function applyStop(progress: Progress, sequence: Sequence, atMs: number): Transition {
   const isOnlyLap = sequence.mode === 'simple' && progress.cycleIndex === sequence.firstCycleIndex;
   const storesRunningTime = sequence.mode === 'steptimer' || isOnlyLap;
   const stepTimes = getStepTimes(progress, sequence, atMs);
@@ -161,13 +160,13 @@ export function applyCommand(
     const { stepIndex } = command;
     if (sequence.mode !== 'steptimer' || !(stepIndex in sequence.stepIds)) return undefined;
     return phase === 'ready'
-      ? start({ ...progress, currentStepIndex: stepIndex }, atMs)
+      ? applyStart({ ...progress, currentStepIndex: stepIndex }, atMs)
       : selectStep(progress, sequence, stepIndex, atMs);
   }
   if (phase === 'ready') {
-    return type === 'start' || type === 'volumeDown' ? start(progress, atMs) : undefined;
+    return type === 'start' || type === 'volumeDown' ? applyStart(progress, atMs) : undefined;
   }
-  if (type === 'stop' || type === 'volumeDown') return stop(progress, sequence, atMs);
+  if (type === 'stop' || type === 'volumeDown') return applyStop(progress, sequence, atMs);
   if (phase === 'interrupted') {
     const endsInterruption = ['next', 'interrupt', 'volumeUp', 'volumeLongUp'].includes(type);
     return endsInterruption ? endInterruption(progress, sequence, atMs) : undefined;

@@ -9,7 +9,7 @@ import type { SimulationResult, StationTimes } from './schema';
 import { createStage, type Stage } from './stage';
 
 /** About a millisecond of work in an interpreter. */
-const STEPS_PER_CHECKPOINT = 4_000;
+const STEPS_PER_YIELD_CHECK = 4_000;
 
 /** An element that affects the flow, with the union of its failures. */
 export type FlowElement = { elementIndex: number; model: ElementModel; failures: Interval[] };
@@ -17,7 +17,7 @@ export type FlowElement = { elementIndex: number; model: ElementModel; failures:
 export type RunContext = {
   periodMs: number;
   /** Yields to the event loop if the time slice is used up. Throws once the task is cancelled. */
-  checkpoint: (runProgressRatio: number) => Promise<void>;
+  yieldIfDue: (runProgressRatio: number) => Promise<void>;
 };
 
 export function isStation({ model }: FlowElement): boolean {
@@ -32,7 +32,7 @@ type StageRun = { links: Link[]; enteredPartCount: number; outputPartCounts: num
 
 async function runStages(
   stages: readonly Stage[],
-  { periodMs, checkpoint }: RunContext,
+  { periodMs, yieldIfDue }: RunContext,
 ): Promise<StageRun> {
   const outputRecorder = createOutputRecorder(periodMs);
   stages[stages.length - 1].observePart = outputRecorder.observePart;
@@ -40,7 +40,7 @@ async function runStages(
   const flow = createPartFlow(links[0], periodMs);
   // The source is never down, so its only slot holds the time at which the last part entered.
   const sourceSlots = links[0].sender.slotFreeUptimesMs;
-  while (!advancePartFlow(flow, STEPS_PER_CHECKPOINT)) await checkpoint(sourceSlots[0] / periodMs);
+  while (!advancePartFlow(flow, STEPS_PER_YIELD_CHECK)) await yieldIfDue(sourceSlots[0] / periodMs);
   return {
     links,
     enteredPartCount: flow.partNumber - 1,
@@ -51,11 +51,11 @@ async function runStages(
 /** Returns the sender's uptime over the whole period, for a run that has ended. */
 async function calculateUptimeMs(
   { senderCursor }: Link,
-  { periodMs, checkpoint }: RunContext,
+  { periodMs, yieldIfDue }: RunContext,
 ): Promise<number> {
   for (let stepCount = 1; senderCursor.upUntilMs < periodMs; stepCount += 1) {
     skipDowntime(senderCursor);
-    if (stepCount % STEPS_PER_CHECKPOINT === 0) await checkpoint(1);
+    if (stepCount % STEPS_PER_YIELD_CHECK === 0) await yieldIfDue(1);
   }
   return Math.max(periodMs, senderCursor.upFromMs) - senderCursor.downtimeMs;
 }

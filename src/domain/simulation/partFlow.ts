@@ -43,7 +43,7 @@ export function advancePartFlow(flow: PartFlow, stepCount: number): boolean {
   const { firstLink, periodMs } = flow;
   let { link, partNumber, slotIndex, arrivalMs, processedUptimeMs, releaseUptimeMs } = flow;
 
-  for (let stepsLeft = stepCount; stepsLeft > 0; stepsLeft--) {
+  for (let remainingStepCount = stepCount; remainingStepCount > 0; remainingStepCount--) {
     const { sender, receiver, senderDowntimeMs, receiverDowntimeMs } = link;
     const receiverSlotIndex = partNumber % receiver.slotCount;
     const acceptMs = receiver.slotFreeUptimesMs[receiverSlotIndex] + receiverDowntimeMs;

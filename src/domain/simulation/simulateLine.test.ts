@@ -3,14 +3,14 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '../numbers/units';
 import { TaskCancelledError } from '../task';
 import { simulateLine } from './simulateLine';
 
-const buildStation = (cycleMs, fields) => ({
+const buildStationModel = (cycleMs, fields) => ({
   type: 'station',
   cycleMs,
   parallelCount: 1,
   stops: [],
   ...fields,
 });
-const buildBuffer = (capacity, fields) => ({
+const buildBufferModel = (capacity, fields) => ({
   type: 'buffer',
   capacity,
   handlingInMs: 0,
@@ -20,7 +20,7 @@ const buildBuffer = (capacity, fields) => ({
 });
 const buildInput = (fields) => ({
   periodMs: MS_PER_HOUR,
-  elements: [buildStation(30_000)],
+  elements: [buildStationModel(30_000)],
   failures: [],
   ...fields,
 });
@@ -36,10 +36,10 @@ describe('a 30 min failure at 2 h, ahead of a buffer of 20', () => {
   const input = {
     periodMs: 8 * MS_PER_HOUR,
     elements: [
-      buildStation(30_000),
-      buildBuffer(20),
-      buildStation(45_000, { parallelCount: 2 }),
-      buildStation(40_000),
+      buildStationModel(30_000),
+      buildBufferModel(20),
+      buildStationModel(45_000, { parallelCount: 2 }),
+      buildStationModel(40_000),
     ],
     failures: [{ elementIndex: 0, startMs: 2 * MS_PER_HOUR, durationMs: 30 * MS_PER_MINUTE }],
   };
@@ -71,7 +71,7 @@ test('a failure is clipped at the end of the period', async () => {
 });
 
 test('buffers that never hold a part save nothing', async () => {
-  const elements = [buildStation(30_000), buildBuffer(5), buildStation(20_000)];
+  const elements = [buildStationModel(30_000), buildBufferModel(5), buildStationModel(20_000)];
   const failures = [{ elementIndex: 0, startMs: 60_001, durationMs: MS_PER_MINUTE }];
 
   expect((await simulateLine(buildInput({ elements, failures }))).savedPartCount).toBe(0);
@@ -81,13 +81,19 @@ const createStops = (trigger, interval) => Array(20).fill({ trigger, interval, d
 
 test.each([
   ['the shortest period', { periodMs: 1 }],
-  ['the shortest cycle', { elements: [buildStation(100)] }],
-  ['the longest cycle', { elements: [buildStation(24 * MS_PER_HOUR, { parallelCount: 100 })] }],
-  ['100 elements', { elements: Array(100).fill(buildStation(30_000)) }],
-  ['10,000 places', { elements: [buildStation(1_000), buildBuffer(10_000), buildStation(30_000)] }],
+  ['the shortest cycle', { elements: [buildStationModel(100)] }],
+  [
+    'the longest cycle',
+    { elements: [buildStationModel(24 * MS_PER_HOUR, { parallelCount: 100 })] },
+  ],
+  ['100 elements', { elements: Array(100).fill(buildStationModel(30_000)) }],
+  [
+    '10,000 places',
+    { elements: [buildStationModel(1_000), buildBufferModel(10_000), buildStationModel(30_000)] },
+  ],
   [
     '20 stops every minute',
-    { elements: [buildStation(30_000, { stops: createStops('everyHours', 1 / 60) })] },
+    { elements: [buildStationModel(30_000, { stops: createStops('everyHours', 1 / 60) })] },
   ],
   [
     '100 failures at the end of the period',
@@ -98,8 +104,8 @@ test.each([
 });
 
 test('a slow buffer saves a negative number of parts', async () => {
-  const buffer = buildBuffer(5, { handlingInMs: 60_000 });
-  const elements = [buildStation(30_000), buffer, buildStation(30_000)];
+  const buffer = buildBufferModel(5, { handlingInMs: 60_000 });
+  const elements = [buildStationModel(30_000), buffer, buildStationModel(30_000)];
 
   const result = await simulateLine(buildInput({ elements }));
 
@@ -108,7 +114,7 @@ test('a slow buffer saves a negative number of parts', async () => {
 });
 
 describe('a long run', () => {
-  const input = buildInput({ periodMs: 720 * MS_PER_HOUR, elements: [buildStation(2_000)] });
+  const input = buildInput({ periodMs: 720 * MS_PER_HOUR, elements: [buildStationModel(2_000)] });
 
   test('reports progress that rises to 1', async () => {
     const ratios = [];
@@ -121,7 +127,7 @@ describe('a long run', () => {
 
   test('rejects when it is cancelled midway', async () => {
     const controller = new AbortController();
-    const slowInput = { ...input, elements: Array(100).fill(buildStation(100)) };
+    const slowInput = { ...input, elements: Array(100).fill(buildStationModel(100)) };
 
     const promise = simulateLine(slowInput, {
       signal: controller.signal,
@@ -139,19 +145,22 @@ test('rejects a signal that is already aborted', async () => {
 
 const validFailure = { elementIndex: 0, startMs: 0, durationMs: 1 };
 const buildStopElements = (trigger, interval) => [
-  buildStation(1_000, { stops: [{ trigger, interval, durationMs: 1 }] }),
+  buildStationModel(1_000, { stops: [{ trigger, interval, durationMs: 1 }] }),
 ];
 
 test.each([
   ['periodMs is 0', { periodMs: 0 }],
   ['periodMs is NaN', { periodMs: NaN }],
   ['periodMs is 2592000001', { periodMs: 720 * MS_PER_HOUR + 1 }],
-  ['elements must contain at least one station', { elements: [buildBuffer(1)] }],
-  ['elements is an array of 101', { elements: Array(101).fill(buildStation(1_000)) }],
-  ['elements[0].cycleMs is 0', { elements: [buildStation(0)] }],
-  ['elements[0].cycleMs is 1000.5', { elements: [buildStation(1_000.5)] }],
-  ['elements[0].parallelCount is 0', { elements: [buildStation(1_000, { parallelCount: 0 })] }],
-  ['elements[1].capacity is -1', { elements: [buildStation(1_000), buildBuffer(-1)] }],
+  ['elements must contain at least one station', { elements: [buildBufferModel(1)] }],
+  ['elements is an array of 101', { elements: Array(101).fill(buildStationModel(1_000)) }],
+  ['elements[0].cycleMs is 0', { elements: [buildStationModel(0)] }],
+  ['elements[0].cycleMs is 1000.5', { elements: [buildStationModel(1_000.5)] }],
+  [
+    'elements[0].parallelCount is 0',
+    { elements: [buildStationModel(1_000, { parallelCount: 0 })] },
+  ],
+  ['elements[1].capacity is -1', { elements: [buildStationModel(1_000), buildBufferModel(-1)] }],
   ['elements[0].stops[0].interval is 0.01', { elements: buildStopElements('everyHours', 0.01) }],
   ['elements[0].stops[0].interval is 2.5', { elements: buildStopElements('everyParts', 2.5) }],
   ['failures is an array of 101', { failures: Array(101).fill(validFailure) }],

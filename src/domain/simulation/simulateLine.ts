@@ -51,12 +51,12 @@ export async function simulateLine(
   function beginRun(stageCount: number): RunContext {
     const finishedStageCount = startedStageCount;
     startedStageCount += stageCount;
-    async function checkpoint(runProgressRatio: number): Promise<void> {
+    async function yieldIfDue(runProgressRatio: number): Promise<void> {
       if (!scheduler.shouldYield()) return;
       const progressRatio = (finishedStageCount + stageCount * runProgressRatio) / totalStageCount;
       await scheduler.yieldToEventLoop(progressRatio);
     }
-    return { periodMs, checkpoint };
+    return { periodMs, yieldIfDue };
   }
 
   const run = await runInDetail(elements, beginRun(elements.length));

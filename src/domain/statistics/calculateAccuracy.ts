@@ -10,15 +10,15 @@ export type Accuracy = {
   requiredSampleCount: number;
 };
 
-const PROBABILITY = 0.975;
-const NORMAL_QUANTILE = normal.inv(PROBABILITY, 0, 1);
+const QUANTILE_PROBABILITY = 0.975;
+const NORMAL_QUANTILE = normal.inv(QUANTILE_PROBABILITY, 0, 1);
 /** Beyond this, Student's t equals the normal quantile to 6 digits and jStat loses precision. */
 const MAX_DEGREES_OF_FREEDOM = 1e6;
 
 const getStudentQuantile = memoize((degreesOfFreedom: number): number =>
   degreesOfFreedom > MAX_DEGREES_OF_FREEDOM
     ? NORMAL_QUANTILE
-    : studentt.inv(PROBABILITY, degreesOfFreedom),
+    : studentt.inv(QUANTILE_PROBABILITY, degreesOfFreedom),
 );
 
 function calculateEpsilon(variationRatio: number, sampleCount: number): number {

@@ -4,7 +4,7 @@ import { analyzeRevision } from './analyzeRevision';
 import { appendTime } from './appendTime';
 
 const OPTIONS = { method: 'mean', iqrFactor: 1.5, accuracyTargetPercent: 5 };
-const RARE = { frequency: { occurrenceCount: 1, cycleCount: 10 } };
+const RARE_STEP_FIELDS = { frequency: { occurrenceCount: 1, cycleCount: 10 } };
 
 /** `stepFields` overrides the fields of the step at the same index. */
 function buildRevision(cyclesMs, stepFields = []) {
@@ -14,7 +14,7 @@ function buildRevision(cyclesMs, stepFields = []) {
   return { ...revision, steps };
 }
 
-function analyze(revision, options = {}) {
+function analyzeWithDefaults(revision, options = {}) {
   return analyzeRevision(revision, { ...OPTIONS, ...options });
 }
 
@@ -35,34 +35,34 @@ describe('with an outlier in the first of two steps', () => {
     ['median', 12_000, 0],
     ['iqr', 12_250, 1],
   ])('the method %s gives %d ms and removes %d', (method, realCycleMs, removedCount) => {
-    expect(analyze(revision, { method })).toMatchObject({ realCycleMs, removedCount });
+    expect(analyzeWithDefaults(revision, { method })).toMatchObject({ realCycleMs, removedCount });
   });
 
   test('a larger IQR factor keeps the value', () => {
-    expect(analyze(revision, { method: 'iqr', iqrFactor: 19 }).removedCount).toBe(0);
+    expect(analyzeWithDefaults(revision, { method: 'iqr', iqrFactor: 19 }).removedCount).toBe(0);
   });
 
   test('the outlier is identified under the mean too', () => {
-    const { outlierEntryIds, cycles } = analyze(revision);
+    const { outlierEntryIds, cycles } = analyzeWithDefaults(revision);
     expect([...outlierEntryIds]).toEqual([cycles[4].entries[0].id]);
   });
 
   test("a step's accuracy uses the values that the method keeps", () => {
-    const { accuracy } = analyze(revision, { method: 'iqr' }).steps[0];
+    const { accuracy } = analyzeWithDefaults(revision, { method: 'iqr' }).steps[0];
     expect(accuracy.epsilonRatio).toBeCloseTo((3.182 * 0.5) / (10.25 * 2), 4);
   });
 
   test("the cycle's accuracy leaves out the cycle with the removed value", () => {
-    const { cycleAccuracy } = analyze(revision, { method: 'iqr' });
+    const { cycleAccuracy } = analyzeWithDefaults(revision, { method: 'iqr' });
     expect(cycleAccuracy.epsilonRatio).toBeCloseTo((3.182 * 0.5) / (12.25 * 2), 4);
   });
 
   test('the cycle statistics include the cycle with the removed value', () => {
-    expect(analyze(revision, { method: 'iqr' }).cycleStatistics.maxMs).toBe(32_000);
+    expect(analyzeWithDefaults(revision, { method: 'iqr' }).cycleStatistics.maxMs).toBe(32_000);
   });
 
   test('equal inputs give the same reference', () => {
-    expect(analyze(revision)).toBe(analyze(revision));
+    expect(analyzeWithDefaults(revision)).toBe(analyzeWithDefaults(revision));
   });
 });
 
@@ -74,12 +74,15 @@ describe('deleted data', () => {
 
   test('a deleted cycle is left out', () => {
     const cycles = markDeleted(revision.cycles, ({ index }) => index === 1);
-    expect(analyze({ ...revision, cycles })).toMatchObject({ cycleCount: 1, realCycleMs: 11_000 });
+    expect(analyzeWithDefaults({ ...revision, cycles })).toMatchObject({
+      cycleCount: 1,
+      realCycleMs: 11_000,
+    });
   });
 
   test('a deleted time is left out and makes its cycle incomplete', () => {
     const timeEntries = markDeleted(revision.timeEntries, (entry) => entry.durationMs === 3_000);
-    expect(analyze({ ...revision, timeEntries })).toMatchObject({
+    expect(analyzeWithDefaults({ ...revision, timeEntries })).toMatchObject({
       cycleCount: 2,
       completeCycleCount: 1,
       realCycleMs: 16_000,
@@ -88,7 +91,7 @@ describe('deleted data', () => {
 
   test('a removed step is left out', () => {
     const steps = [{ ...revision.steps[0], deleted: true }, revision.steps[1]];
-    expect(analyze({ ...revision, steps })).toMatchObject({
+    expect(analyzeWithDefaults({ ...revision, steps })).toMatchObject({
       completeCycleCount: 2,
       realCycleMs: 15_000,
     });
@@ -97,7 +100,7 @@ describe('deleted data', () => {
 
 describe('missing and skipped times', () => {
   test('a revision without times has no real cycle time', () => {
-    expect(analyze(buildRevision([[null]]))).toMatchObject({
+    expect(analyzeWithDefaults(buildRevision([[null]]))).toMatchObject({
       realCycleMs: null,
       standardTime: null,
       cycleCount: 0,
@@ -105,7 +108,7 @@ describe('missing and skipped times', () => {
   });
 
   test('a step without times adds nothing and is named', () => {
-    expect(analyze(buildRevision([[4_000, null]]))).toMatchObject({
+    expect(analyzeWithDefaults(buildRevision([[4_000, null]]))).toMatchObject({
       realCycleMs: 4_000,
       stepsWithoutTimes: [{ name: 'Step 2' }],
       cycleStatistics: null,
@@ -115,33 +118,35 @@ describe('missing and skipped times', () => {
   test('a 10 s step done in 2 of 10 cycles adds 2 s', () => {
     const cells = [10_000, 10_000, ...new Array(8).fill('skipped')];
     const revision = buildRevision(cells.map((cell) => [5_000, cell]));
-    expect(analyze(revision).realCycleMs).toBe(7_000);
+    expect(analyzeWithDefaults(revision).realCycleMs).toBe(7_000);
   });
 
   test('a cycle with a skipped step is complete', () => {
-    expect(analyze(buildRevision([[5_000, 'skipped']])).completeCycleCount).toBe(1);
+    expect(analyzeWithDefaults(buildRevision([[5_000, 'skipped']])).completeCycleCount).toBe(1);
   });
 
   test('a cycle of skipped steps alone is not counted', () => {
-    expect(analyze(buildRevision([[5_000], ['skipped']])).cycleCount).toBe(1);
+    expect(analyzeWithDefaults(buildRevision([[5_000], ['skipped']])).cycleCount).toBe(1);
   });
 
   test('two times of one step do not make up for a missing step', () => {
     const entry = { kind: 'step', durationMs: 1_000 };
     const revision = appendEntry(buildRevision([[5_000, null]]), 0, entry);
-    expect(analyze(revision).completeCycleCount).toBe(0);
+    expect(analyzeWithDefaults(revision).completeCycleCount).toBe(0);
   });
 });
 
 describe('frequency', () => {
   test("it multiplies the step's value", () => {
-    const revision = buildRevision([[5_000, 60_000]], [{}, RARE]);
-    expect(analyze(revision).realCycleMs).toBe(11_000);
+    const revision = buildRevision([[5_000, 60_000]], [{}, RARE_STEP_FIELDS]);
+    expect(analyzeWithDefaults(revision).realCycleMs).toBe(11_000);
   });
 
   test('a rare step stays out of the cycle sums', () => {
     const cyclesMs = [60_000, null].map((cell) => [5_000, cell]);
-    const { cycleStatistics } = analyze(buildRevision(cyclesMs, [{}, RARE]));
+    const { cycleStatistics } = analyzeWithDefaults(
+      buildRevision(cyclesMs, [{}, RARE_STEP_FIELDS]),
+    );
     expect(cycleStatistics).toMatchObject({ sampleCount: 2, maxMs: 5_000 });
   });
 });
@@ -151,23 +156,31 @@ describe('special times', () => {
 
   test('they stay out of the cycle sum and the real cycle time', () => {
     const revision = appendEntry(buildRevision([[15_000]]), 0, entry);
-    expect(analyze(revision)).toMatchObject({ realCycleMs: 15_000, cycles: [{ sumMs: 15_000 }] });
+    expect(analyzeWithDefaults(revision)).toMatchObject({
+      realCycleMs: 15_000,
+      cycles: [{ sumMs: 15_000 }],
+    });
   });
 
   test('their share refers to step times and special times together', () => {
     const revision = appendEntry(buildRevision([[15_000]]), 0, entry);
-    expect(analyze(revision).specialTimes).toMatchObject({ totalMs: 5_000, shareRatio: 0.25 });
+    expect(analyzeWithDefaults(revision).specialTimes).toMatchObject({
+      totalMs: 5_000,
+      shareRatio: 0.25,
+    });
   });
 
   test('a cycle of special times alone is not counted', () => {
-    expect(analyze(appendEntry(buildRevision([[15_000]]), 1, entry)).cycleCount).toBe(1);
+    expect(analyzeWithDefaults(appendEntry(buildRevision([[15_000]]), 1, entry)).cycleCount).toBe(
+      1,
+    );
   });
 });
 
 describe('standard time', () => {
   test('34.2 s at 105 % with a 12 % allowance gives 35.91 s and 40.22 s', () => {
     const revision = buildRevision([[34_200]], [{ ratingPercent: 105 }]);
-    expect(analyze({ ...revision, allowancePercent: 12 }).standardTime).toMatchObject({
+    expect(analyzeWithDefaults({ ...revision, allowancePercent: 12 }).standardTime).toMatchObject({
       basicTimeMs: expect.closeTo(35_910),
       timePerUnitMs: expect.closeTo(40_219.2),
     });
@@ -175,12 +188,14 @@ describe('standard time', () => {
 
   test('a machine step stays at 100 %', () => {
     const revision = buildRevision([[10_000]], [{ ratingPercent: 120, isMachine: true }]);
-    expect(analyze(revision).standardTime.basicTimeMs).toBe(10_000);
+    expect(analyzeWithDefaults(revision).standardTime.basicTimeMs).toBe(10_000);
   });
 
   test('allowance and recovery add up before the division by parts per cycle', () => {
     const fields = { allowancePercent: 12, recoveryPercent: 8, partsPerCycle: 2 };
-    expect(analyze({ ...buildRevision([[10_000]]), ...fields }).standardTime).toMatchObject({
+    expect(
+      analyzeWithDefaults({ ...buildRevision([[10_000]]), ...fields }).standardTime,
+    ).toMatchObject({
       timePerUnitMs: 6_000,
       partsPerHour: 600,
     });
@@ -188,7 +203,9 @@ describe('standard time', () => {
 
   test('the basic time is split by value class', () => {
     const stepFields = [{ valueClass: 'waste' }, { valueClass: 'waste' }];
-    const { standardTime } = analyze(buildRevision([[1_000, 2_000, 4_000]], stepFields));
+    const { standardTime } = analyzeWithDefaults(
+      buildRevision([[1_000, 2_000, 4_000]], stepFields),
+    );
     expect(standardTime.basicTimeMsByValueClass).toEqual({
       valueAdding: 0,
       necessary: 0,

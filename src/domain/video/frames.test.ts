@@ -20,10 +20,10 @@ function stepRepeatedly(positionMs, frameCount, stepCount) {
 
 test('10,000 frame steps forward and back at 29.97 fps return to the same frame', () => {
   const startMs = getFramePositionMs(7, NTSC_GRID);
-  const farthestMs = stepRepeatedly(startMs, 1, 10_000);
-  expect(getFrameIndex(farthestMs, 29.97)).toBe(10_007);
-  expect(farthestMs).toBe(333_901);
-  expect(stepRepeatedly(farthestMs, -1, 10_000)).toBe(startMs);
+  const maxPositionMs = stepRepeatedly(startMs, 1, 10_000);
+  expect(getFrameIndex(maxPositionMs, 29.97)).toBe(10_007);
+  expect(maxPositionMs).toBe(333_901);
+  expect(stepRepeatedly(maxPositionMs, -1, 10_000)).toBe(startMs);
 });
 
 describe.each([

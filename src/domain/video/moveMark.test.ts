@@ -67,9 +67,9 @@ describe('at 29.97 fps', () => {
     let frameIndex = 3;
     const commands = [getPositionMs(frameIndex)];
     for (const { frameCount, isInterrupted } of steps) {
-      const advance = () => getPositionMs((frameIndex += frameCount));
-      if (isInterrupted) commands.push(interruptAt(advance()), advance());
-      commands.push(advance());
+      const advancePositionMs = () => getPositionMs((frameIndex += frameCount));
+      if (isInterrupted) commands.push(interruptAt(advancePositionMs()), advancePositionMs());
+      commands.push(advancePositionMs());
     }
     return commands;
   }

@@ -27,13 +27,17 @@ export function createWrappedText(
   };
 }
 
-/** `kicker` stands above the title, as in 'Study 2'. */
-export function createChapterHeading(title: string, kicker: string, entry?: ContentsEntry): Block {
+/** `overline` stands above the title, as in 'Study 2'. */
+export function createChapterHeading(
+  title: string,
+  overline: string,
+  entry?: ContentsEntry,
+): Block {
   const { html, heightPx } = createWrappedText(title, CONTENT.widthPx, TEXT_STYLES.title);
   const anchor = entry ? ` id="${entry.anchorId}"` : '';
   return {
     head: {
-      html: `<div class="kicker"${anchor}>${escape(kicker)}</div><h1>${html}</h1>`,
+      html: `<div class="overline"${anchor}>${escape(overline)}</div><h1>${html}</h1>`,
       heightPx: heightPx + 18,
     },
     spaceBeforePx: 0,

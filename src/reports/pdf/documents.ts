@@ -10,7 +10,7 @@ import type { ReportTask } from '../reportTask';
 import { createContentsPages, formatCover } from './frontMatter';
 import { createLineChapter, type ChartImage } from './lineChapter';
 import { PAGE } from './pageGeometry';
-import { paginate, type Page } from './paginate';
+import { paginateBlocks, type Page } from './paginate';
 import { createSectionContext } from './sectionContext';
 import { createStudyChapter } from './studyChapter';
 import { buildStyles } from './styles';
@@ -35,14 +35,14 @@ async function formatDocument(
   const coverPageCount = coverHtml ? 1 : 0;
   const pageCount = coverPageCount + pages.length;
   assertWithinLimit('pagesPerReport', pageCount);
-  const imprint = `<b>${t('common.appName')}</b>&emsp;${formatDate(createdAt, language)}`;
+  const appCreditHtml = `<b>${t('common.appName')}</b>&emsp;${formatDate(createdAt, language)}`;
   const formatPage = ({ chapterTitle, html }: Page, index: number): string => {
     const pageLabel = t('reports.document.pageOf', {
       pageNumber: coverPageCount + index + 1,
       pageCount,
     });
     const header = `<header><span>${escape(runningTitle)}</span><span>${escape(chapterTitle)}</span></header>`;
-    const footer = `<footer><span>${imprint}</span><span>${pageLabel}</span></footer>`;
+    const footer = `<footer><span>${appCreditHtml}</span><span>${pageLabel}</span></footer>`;
     return `<section class="page">${header}<main>${html}</main>${footer}</section>`;
   };
   const pagesHtml = await task.mapItems(pages, formatPage, 0);
@@ -64,7 +64,7 @@ export async function buildStudyHtml(
   context: ReportContext,
   task: ReportTask,
 ): Promise<string> {
-  const { pages } = paginate(await createStudyChapter(report, context, task));
+  const { pages } = paginateBlocks(await createStudyChapter(report, context, task));
   const runningTitle = context.t('reports.document.studyReport');
   return formatDocument({ title: report.study.name, runningTitle, pages }, fonts, context, task);
 }
@@ -76,7 +76,9 @@ export async function buildLineHtml(
   task: ReportTask,
 ): Promise<string> {
   const lineContext = createSectionContext(context, report.unit, task);
-  const { pages, entries } = paginate(await createLineChapter(report, chartImage, lineContext));
+  const { pages, entries } = paginateBlocks(
+    await createLineChapter(report, chartImage, lineContext),
+  );
   for (const [studyIndex, studyReport] of report.studyReports.entries()) {
     const number = String(FIRST_STUDY_CHAPTER_NUMBER + studyIndex);
     const entry = {
@@ -86,7 +88,9 @@ export async function buildLineHtml(
       isChapter: true,
     };
     entries.push({ ...entry, pageIndex: pages.length });
-    pages.push(...paginate(await createStudyChapter(studyReport, context, task, entry)).pages);
+    pages.push(
+      ...paginateBlocks(await createStudyChapter(studyReport, context, task, entry)).pages,
+    );
     // Refuses before the remaining studies are laid out.
     assertWithinLimit('pagesPerReport', pages.length);
   }

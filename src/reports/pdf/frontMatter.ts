@@ -4,7 +4,7 @@ import type { LineReport } from '../model/lineReport';
 import { createChapterHeading, createKeyFigures, createWrappedText } from './blocks';
 import { createLineKeyFigures } from './lineChapter';
 import { CONTENT, TEXT_STYLES } from './pageGeometry';
-import { paginate, type Fragment, type Page, type Pagination } from './paginate';
+import { paginateBlocks, type Fragment, type Page, type Pagination } from './paginate';
 import type { SectionContext } from './sectionContext';
 
 /** The first whose `maxLength` admits the line's name sets the cover's title. */
@@ -36,12 +36,12 @@ export function formatCover(report: LineReport, context: SectionContext): string
   const bottleneckName = line.elements[analysis.bottleneckIndex].name;
   return `<section class="page cover">
 <div class="banner">
-<div class="kicker">${t('reports.document.lineReport')}</div>
+<div class="overline">${t('reports.document.lineReport')}</div>
 <h1 class="wrap" style="font-size:${titleSize?.fontSizePx}px">${escape(line.name)}</h1>
 ${formatStationBars(report)}
 </div>
 <div class="summary">
-<div class="kicker">${t('reports.line.bottleneck')}</div>
+<div class="overline">${t('reports.line.bottleneck')}</div>
 <h2>${escape(bottleneckName)}</h2>
 ${createKeyFigures(createLineKeyFigures(report, context), false).head.html}
 </div>
@@ -62,7 +62,7 @@ function formatContentsRow(entry: Pagination['entries'][number], pageNumber: num
 /** The contents follow the cover and precede the pages that `entries` count from 0. */
 export function createContentsPages(entries: Pagination['entries'], { t }: SectionContext): Page[] {
   const paginateContents = (firstBodyPageNumber: number): Page[] =>
-    paginate([
+    paginateBlocks([
       createChapterHeading(t('reports.document.contents'), t('reports.document.lineReport')),
       {
         head: { html: '', heightPx: 0 },

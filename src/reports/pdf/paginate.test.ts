@@ -1,5 +1,5 @@
 import { CONTENT } from './pageGeometry';
-import { paginate } from './paginate';
+import { paginateBlocks } from './paginate';
 
 function buildBlock(html, heightPx, fields = {}) {
   return { head: { html, heightPx }, spaceBeforePx: 0, ...fields };
@@ -18,7 +18,7 @@ function buildTable(rowCount) {
 }
 
 function getPageTexts(blocks) {
-  return paginate(blocks).pages.map(({ html }) => html.replace(/(<[^>]*>)+/g, ' ').trim());
+  return paginateBlocks(blocks).pages.map(({ html }) => html.replace(/(<[^>]*>)+/g, ' ').trim());
 }
 
 test('a block that fits exactly stays on the page', () => {
@@ -49,7 +49,7 @@ test('a heading moves with the block after it, and its entry follows', () => {
     contentsEntry: { number: '1.1' },
   });
   const blocks = [buildFirstBlock(50), heading, buildBlock('text', 30)];
-  expect(paginate(blocks).entries).toEqual([{ number: '1.1', pageIndex: 1 }]);
+  expect(paginateBlocks(blocks).entries).toEqual([{ number: '1.1', pageIndex: 1 }]);
 });
 
 test('a chapter starts a page and names the pages that follow', () => {
@@ -58,7 +58,7 @@ test('a chapter starts a page and names the pages that follow', () => {
     buildBlock('second', 10, { chapterTitle: 'Two' }),
     buildTable(12),
   ];
-  expect(paginate(blocks).pages.map(({ chapterTitle }) => chapterTitle)).toEqual([
+  expect(paginateBlocks(blocks).pages.map(({ chapterTitle }) => chapterTitle)).toEqual([
     'One',
     'Two',
     'Two',

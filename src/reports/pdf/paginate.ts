@@ -46,7 +46,7 @@ function getRequiredHeightPx(blocks: readonly Block[], blockIndex: number): numb
  * Gives each part of a block an absolute position, so that the web view breaks no page itself.
  * The first block must have a `chapterTitle`.
  */
-export function paginate(blocks: readonly Block[]): Pagination {
+export function paginateBlocks(blocks: readonly Block[]): Pagination {
   const pages: Page[] = [];
   const entries: Pagination['entries'] = [];
   let chapterTitle = '';
@@ -58,7 +58,7 @@ export function paginate(blocks: readonly Block[]): Pagination {
   }
 
   /** Places the head and as many rows as fit, at least one. Returns the next row's index. */
-  function placeRows({ head, rows = [], tailHtml = '' }: Block, firstRowIndex: number): number {
+  function layOutRows({ head, rows = [], tailHtml = '' }: Block, firstRowIndex: number): number {
     let { html, heightPx } = head;
     let rowIndex = firstRowIndex;
     for (; rowIndex < rows.length; rowIndex += 1) {
@@ -82,10 +82,10 @@ export function paginate(blocks: readonly Block[]): Pagination {
     if (block.chapterTitle !== undefined || (isTooHigh && topPx > 0)) startPage();
     if (topPx > 0) topPx += block.spaceBeforePx;
     if (block.contentsEntry) entries.push({ ...block.contentsEntry, pageIndex: pages.length - 1 });
-    let rowIndex = placeRows(block, 0);
+    let rowIndex = layOutRows(block, 0);
     while (rowIndex < (block.rows?.length ?? 0)) {
       startPage();
-      rowIndex = placeRows(block, rowIndex);
+      rowIndex = layOutRows(block, rowIndex);
     }
   });
   return { pages, entries };

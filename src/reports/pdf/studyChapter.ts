@@ -106,7 +106,7 @@ export async function createStudyChapter(
   const { study, revision, subtitle, details, notes, analysis } = report;
   const context = createSectionContext(reportContext, study.unit, task);
   const { t } = context;
-  const kicker = entry
+  const overline = entry
     ? `${entry.number} · ${t('reports.study.study')}`
     : t('reports.document.studyReport');
   const isEarlierRevision = entry !== undefined && revision.id !== study.currentRevisionId;
@@ -121,7 +121,7 @@ export async function createStudyChapter(
           ...(await createTimesSection(report, context)),
         ];
   return [
-    createChapterHeading(study.name, kicker, entry),
+    createChapterHeading(study.name, overline, entry),
     { ...createParagraph(subtitle), spaceBeforePx: 2 },
     ...(isEarlierRevision ? [createParagraph(t('reports.line.earlierRevision'), 'caption')] : []),
     ...createFactList([...details, ...notes]),

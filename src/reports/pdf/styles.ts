@@ -48,7 +48,7 @@ img, svg { display: block; }
 svg { ${FIGURE_FONT} fill: ${COLORS.textMuted}; }`;
 
 const TEXT_RULES = `
-.kicker { color: ${COLORS.accentText}; font: 600 10px/18px ${FAMILIES.text}; letter-spacing: 1.5px; text-transform: uppercase; }
+.overline { color: ${COLORS.accentText}; font: 600 10px/18px ${FAMILIES.text}; letter-spacing: 1.5px; text-transform: uppercase; }
 h1 { ${formatFont(TEXT_STYLES.title, FAMILIES.title, 600)} }
 h2 { display: flex; justify-content: space-between; align-items: baseline; font: 600 17px/26px ${FAMILIES.title}; white-space: nowrap; }
 h2 b { margin-right: 4px; color: ${COLORS.accentText}; font-weight: 600; }
@@ -100,7 +100,7 @@ const COVER_PADDING_PX = PAGE.marginPx - COVER_INSET_PX;
 
 const COVER_RULES = `
 .banner { position: relative; height: 700px; margin: ${COVER_INSET_PX}px; padding: 80px ${COVER_PADDING_PX}px 0; border-radius: 20px; background: ${COLORS.graphite}; color: ${COLORS.onGraphite}; }
-.banner .kicker { color: ${COLORS.accent}; font-size: 14px; line-height: 28px; letter-spacing: 3px; }
+.banner .overline { color: ${COLORS.accent}; font-size: 14px; line-height: 28px; letter-spacing: 3px; }
 .banner h1 { line-height: 1.45; -webkit-line-clamp: 8; }
 .skyline { position: absolute; bottom: 0; left: ${COVER_PADDING_PX}px; right: ${COVER_PADDING_PX}px; height: 260px; display: flex; justify-content: space-between; align-items: flex-end; border-top: 1px dashed ${COLORS.onGraphiteMuted}; }
 .skyline i { border-radius: 8px 8px 0 0; background: ${COLORS.graphiteBar}; }

@@ -76,15 +76,15 @@ function buildTypeCells(report: LineReport, elementIndex: number): ElementCells 
   const [quantity, passage, handlingIn, handlingOut] = (
     ['quantity', 'passage', 'handlingIn', 'handlingOut'] as const
   ).map((columnKey) => getElementAddress(columnKey, elementIndex));
-  const dividedTime = durations.createFormula(`${passage}/${quantity}`, netTimeMs);
+  const netTimeCell = durations.createFormula(`${passage}/${quantity}`, netTimeMs);
   switch (model.type) {
     case 'station':
-      return { quantity: createInputCell(model.parallelCount), netTime: dividedTime };
+      return { quantity: createInputCell(model.parallelCount), netTime: netTimeCell };
     case 'conveyor':
       return {
         quantity: createInputCell(model.slotCount),
         passage: durations.createInput(model.transportMs),
-        netTime: dividedTime,
+        netTime: netTimeCell,
       };
     case 'buffer':
       return {

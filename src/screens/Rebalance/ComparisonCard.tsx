@@ -35,11 +35,14 @@ function MetricColumn({
   const isHigher = planned.analysis[field] > original[field];
   const isBetter = field === 'lineCycleMs' ? !isHigher : isHigher;
   const trendColor = isBetter ? 'success' : 'danger';
-  const spoken = { label, value: `${value} ${unit}`, previous: `${previous} ${unit}` };
+  const labelParameters = { label, value: `${value} ${unit}`, previous: `${previous} ${unit}` };
   return (
     <View
       accessible
-      aria-label={t(`rebalance.comparison.${isChanged ? 'changedFigure' : 'figure'}`, spoken)}
+      aria-label={t(
+        `rebalance.comparison.${isChanged ? 'changedFigure' : 'figure'}`,
+        labelParameters,
+      )}
       style={styles.column}
     >
       <AppText preset="micro" color="textMuted">

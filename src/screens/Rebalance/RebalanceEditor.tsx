@@ -56,7 +56,7 @@ export function RebalanceEditor({ original, tasks, onSaved }: RebalanceEditorPro
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
-  function leaveForSnapshot(lineId: string): void {
+  function navigateToSnapshot(lineId: string): void {
     allowLeaving();
     onSaved(lineId);
   }
@@ -104,7 +104,7 @@ export function RebalanceEditor({ original, tasks, onSaved }: RebalanceEditorPro
         style={isChanged ? styles.secondaryButton : styles.onlyButton}
         onPress={() => setSheet({ type: 'optimize' })}
       />
-      {isChanged && <SaveSnapshotButton editor={editor} onSaved={leaveForSnapshot} />}
+      {isChanged && <SaveSnapshotButton editor={editor} onSaved={navigateToSnapshot} />}
     </View>
   );
 

@@ -14,24 +14,24 @@ import { SPACING } from '@/theme/metrics';
 import { CLOCK_INTERVAL_MS, ClockFigure } from './ClockFigure';
 import { StepTitle } from './StepTitle';
 
-/** `usualMs` is the step's value so far, or null before its first time. */
-type CurrentStepProps = { view: RecordingView; usualMs: number | null };
+/** `typicalMs` is the step's value so far, or null before its first time. */
+type CurrentStepProps = { view: RecordingView; typicalMs: number | null };
 
 function StepClock({
   view,
-  usualMs,
+  typicalMs,
   showsBar,
 }: CurrentStepProps & { showsBar: boolean }): ReactNode {
   const { t } = useTranslation();
   const { progress } = view.recording;
   const reading = useClockReading(view.recording, CLOCK_INTERVAL_MS);
-  const ratio = usualMs && !progress.isUntimed ? reading.stepMs / usualMs : 0;
+  const ratio = typicalMs && !progress.isUntimed ? reading.stepMs / typicalMs : 0;
   return (
     <View style={styles.clock}>
       <ClockFigure progress={progress} reading={reading} unit={view.study.unit} />
       {showsBar && (
         <ProgressBar
-          label={t('recorder.usualTimeProgress')}
+          label={t('recorder.typicalTimeProgress')}
           ratio={ratio}
           color={getFilledColor(progress) ?? 'accent'}
         />
@@ -40,7 +40,7 @@ function StepClock({
   );
 }
 
-function StepNotes({ view: { recording, study, steps }, usualMs }: CurrentStepProps): ReactNode {
+function StepNotes({ view: { recording, study, steps }, typicalMs }: CurrentStepProps): ReactNode {
   const { t, language } = useTranslation();
   const { phase, currentStepIndex, isUntimed } = recording.progress;
 
@@ -56,16 +56,16 @@ function StepNotes({ view: { recording, study, steps }, usualMs }: CurrentStepPr
       </AppText>
     );
   }
-  const usualTime =
-    usualMs === null
+  const typicalTime =
+    typicalMs === null
       ? t('recorder.noUsualTime')
-      : t('recorder.usualTime', {
-          duration: formatDurationWithUnit(usualMs, study.unit, language),
+      : t('recorder.typicalTime', {
+          duration: formatDurationWithUnit(typicalMs, study.unit, language),
         });
   return (
     <View style={styles.notes}>
       <AppText preset="caption" color={isUntimed ? 'warning' : 'textMuted'} numberOfLines={1}>
-        {isUntimed ? t('recorder.untimed') : usualTime}
+        {isUntimed ? t('recorder.untimed') : typicalTime}
       </AppText>
       {study.mode === 'time' && (
         <AppText
@@ -84,7 +84,7 @@ function StepNotes({ view: { recording, study, steps }, usualMs }: CurrentStepPr
   );
 }
 
-export function CurrentStepCard({ view, usualMs }: CurrentStepProps): ReactNode {
+export function CurrentStepCard({ view, typicalMs }: CurrentStepProps): ReactNode {
   const { t } = useTranslation();
   const { recording, study, steps } = view;
   const { progress } = recording;
@@ -105,8 +105,8 @@ export function CurrentStepCard({ view, usualMs }: CurrentStepProps): ReactNode 
         color={getFilledColor(progress)}
       />
       <StepTitle view={view} isSingleLine={isReduced} />
-      <StepClock view={view} usualMs={usualMs} showsBar={!isReduced} />
-      {!isReduced && <StepNotes view={view} usualMs={usualMs} />}
+      <StepClock view={view} typicalMs={typicalMs} showsBar={!isReduced} />
+      {!isReduced && <StepNotes view={view} typicalMs={typicalMs} />}
     </PhaseCard>
   );
 }

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { SPACING } from '@/theme/metrics';
+import type { RecorderBodyProps } from './bodyProps';
 import { CurrentStepCard } from './CurrentStepCard';
 import { LastTimes } from './LastTimes';
-import type { RecorderBodyProps } from './bodyProps';
 import { StepGrid } from './StepGrid';
 import { StepStrip } from './StepStrip';
 
@@ -25,7 +25,7 @@ export function StepRecorder({
         {study.mode === 'time' && !isCompact && (
           <StepStrip steps={steps} currentIndex={currentStepIndex} />
         )}
-        <CurrentStepCard view={view} usualMs={stepAnalysis?.valueMs ?? null} />
+        <CurrentStepCard view={view} typicalMs={stepAnalysis?.valueMs ?? null} />
       </View>
       <ScrollView contentContainerStyle={styles.section}>
         {notice}

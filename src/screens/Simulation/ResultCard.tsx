@@ -64,14 +64,14 @@ export const ResultCard = memo(function ResultCard({ run }: { run: SimRun }): Re
   const sentences = describePartCounts(run, language);
   const lostColor = getGainColor(-lostPartCount);
   const savedColor = getGainColor(savedPartCount);
-  const goodLabel = t('simulation.result.goodParts');
+  const goodPartsLabel = t('simulation.result.goodParts');
 
   return (
     <Card variant="highlighted" style={styles.card}>
       <View style={styles.figures}>
-        <View accessible aria-label={`${goodPartCount} ${goodLabel}`}>
+        <View accessible aria-label={`${goodPartCount} ${goodPartsLabel}`}>
           <AppText preset="label" color="textSecondary">
-            {goodLabel}
+            {goodPartsLabel}
           </AppText>
           <Figure value={String(goodPartCount)} preset="figureHero" />
         </View>

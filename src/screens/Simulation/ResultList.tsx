@@ -68,12 +68,12 @@ export function ResultList({ run, children, summary, placeholder }: ResultListPr
   const rows = useMemo(() => (run ? createRows(run, t) : []), [run, t]);
   const { height: windowHeight } = useWindowDimensions();
   const listRef = useRef<FlatList>(null);
-  const revealedRunIdRef = useRef(run?.id);
+  const scrolledRunIdRef = useRef(run?.id);
 
   /** The marker above the summary is keyed by the run, so it reports its position for each. */
-  function revealNewRun({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (run?.id === revealedRunIdRef.current) return;
-    revealedRunIdRef.current = run?.id;
+  function scrollToNewRun({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (run?.id === scrolledRunIdRef.current) return;
+    scrolledRunIdRef.current = run?.id;
     const isFormTall = layout.y > windowHeight * MAX_VISIBLE_FORM_HEIGHT_RATIO;
     listRef.current?.scrollToOffset({ offset: isFormTall ? layout.y : 0 });
   }
@@ -86,7 +86,7 @@ export function ResultList({ run, children, summary, placeholder }: ResultListPr
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
-          <View key={run?.id} onLayout={revealNewRun} style={styles.marker} />
+          <View key={run?.id} onLayout={scrollToNewRun} style={styles.marker} />
           {summary}
         </View>
       }

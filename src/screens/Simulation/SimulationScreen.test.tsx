@@ -70,7 +70,7 @@ describe('the period', () => {
 });
 
 describe('a failure', () => {
-  const LATE_MESSAGE = 'The failure must start before the period ends at 8 h.';
+  const START_AFTER_PERIOD_MESSAGE = 'The failure must start before the period ends at 8 h.';
 
   test('starts at a quarter of the period by default', async () => {
     await openSimulation();
@@ -116,7 +116,7 @@ describe('a failure', () => {
   test('is refused if it starts after the period', async () => {
     await openSimulation();
     await addFailure({ 'Starts after': '9' });
-    expect(screen.getByText(LATE_MESSAGE)).toBeVisible();
+    expect(screen.getByText(START_AFTER_PERIOD_MESSAGE)).toBeVisible();
   });
 
   test('prevents the run once the period is shortened to before its start', async () => {
@@ -125,7 +125,7 @@ describe('a failure', () => {
     await addFailure({ 'Starts after': '12' });
     await pressControl('Shift 8 h', 'radio');
     await pressControl('Run simulation');
-    expect(screen.getAllByText(LATE_MESSAGE)).toHaveLength(2);
+    expect(screen.getAllByText(START_AFTER_PERIOD_MESSAGE)).toHaveLength(2);
     expect(listStoredRuns()).toEqual([]);
   });
 

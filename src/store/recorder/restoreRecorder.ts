@@ -75,8 +75,8 @@ function chooseInitialScreen(storedState: RecorderState): InitialScreen | undefi
   const { studyId } = recording;
   if (isRecordingActive(recording)) return { name: 'Recorder', studyId };
   const isStopReplayed = storedState.recording?.progress !== recording.progress;
-  const hasJustStopped = isStopReplayed || getResumeTimeoutMs(recording) > 0;
-  return hasJustStopped ? { name: 'StudyDetail', studyId } : undefined;
+  const isRecentlyStopped = isStopReplayed || getResumeTimeoutMs(recording) > 0;
+  return isRecentlyStopped ? { name: 'StudyDetail', studyId } : undefined;
 }
 
 /** Replays the journal, captures again if a recording is running, and chooses the first screen. */

@@ -57,7 +57,7 @@ export function expandState(
   }
 
   let tightLoadCount = 0;
-  function offerLoad(optionalTasks: number[], idleMs: number): boolean {
+  function addCandidateLoad(optionalTasks: number[], idleMs: number): boolean {
     const tasks = dueTasks.concat(optionalTasks);
     if (tasks.length === 0) return true;
     const bonusMs = parent.state.bonusMs + sumTaskValues(bonusesMs, tasks);
@@ -82,6 +82,6 @@ export function expandState(
     capacityMs: freeCapacityMs,
     maxIdleMs: slackMs,
     nodeLimit,
-    onLoad: offerLoad,
+    onLoad: addCandidateLoad,
   });
 }

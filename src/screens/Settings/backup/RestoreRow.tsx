@@ -26,7 +26,7 @@ export function RestoreRow(): ReactNode {
 
   function startRestore(): Promise<void> {
     return task.start(async (options, showPhase) => {
-      async function confirm(summary: BackupSummary): Promise<boolean> {
+      async function confirmSummary(summary: BackupSummary): Promise<boolean> {
         showPhase(undefined);
         const isConfirmed = await confirmRestore(summary);
         if (isConfirmed) showPhase('restoring');
@@ -36,7 +36,8 @@ export function RestoreRow(): ReactNode {
       const document = await getServices().documentPicker.pickDocument();
       if (!document) return;
       showPhase('checking');
-      if (await restoreBackup(document, { ...options, confirm })) showRestoredData();
+      if (await restoreBackup(document, { ...options, confirm: confirmSummary }))
+        showRestoredData();
     });
   }
 
