@@ -37,6 +37,11 @@ export function buildStudy({ stepNames = ['A', 'B', 'C'], cyclesMs = [], ...fiel
   return replaceRevision(study, revision);
 }
 
+export function buildOneStepStudy(valuesMs, fields = {}) {
+  const cyclesMs = valuesMs.map((valueMs) => [valueMs]);
+  return buildStudy({ stepNames: ['A'], cyclesMs, ...fields });
+}
+
 function createTable(rows) {
   return Object.fromEntries(rows.map((row) => [row.id, row]));
 }

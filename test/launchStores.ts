@@ -1,4 +1,6 @@
+import { getDatabase } from '@/store/databaseStore';
 import { launchApp } from '@/store/launch';
+import { getServices } from '@/store/services';
 import { buildDatabase } from './builders';
 import { createFakeServices } from './fakes/services';
 import { seedStorage } from './seedStorage';
@@ -13,4 +15,14 @@ export async function launchStores(database = buildDatabase(), services = create
 /** Resolves once every promise chain that depends only on the fakes has settled. */
 export function waitForPendingWork() {
   return new Promise((resolve) => setImmediate(resolve));
+}
+
+export function getStudyNames() {
+  return Object.values(getDatabase().studies).map(({ name }) => name);
+}
+
+/** Presses a volume key on the launched stores and waits until its result is stored. */
+export async function pressKey(key, options) {
+  getServices().recorderInput.pressKey(key, options);
+  await waitForPendingWork();
 }

@@ -1,4 +1,5 @@
-import { createTestId, TEST_CONTEXT } from './builders';
+import { resolveLine } from '@/domain/line/resolveLine';
+import { buildDatabase, createTestId, TEST_CONTEXT } from './builders';
 
 /** Builders of stored records. Each option overrides the field of the same name. */
 
@@ -55,4 +56,9 @@ export function buildThreeStationLine(fields = {}) {
 export function buildBufferedLine(fields = {}) {
   const [firstStation, ...otherStations] = buildThreeStationLine().elements;
   return buildLine({ elements: [firstStation, buildBuffer(), ...otherStations], ...fields });
+}
+
+export function resolveWithStudies(line, studies = []) {
+  const database = buildDatabase({ studies });
+  return resolveLine(line, database.studies, database.settings);
 }

@@ -57,3 +57,14 @@ export async function enterText(label, text) {
 export async function pressHardwareBack() {
   await runAndSettle(() => BackHandler.mockPressBack());
 }
+
+/** Switches the step editor to text and replaces it. */
+export async function enterStepText(text) {
+  await pressControl('Text', 'radio');
+  await enterText('Steps, one per line', text);
+}
+
+export async function chooseRowMenuItem(rowName, itemLabel) {
+  await pressControl(`More for ${rowName}`);
+  await pressControl(itemLabel);
+}

@@ -42,3 +42,7 @@ export function editEntry(revision, entryIndex, changes) {
   const { durationMs = entry.durationMs } = changes;
   return putTimeEntry(revision, { ...applyTimeChanges(entry, { durationMs }), ...changes });
 }
+
+export function nameStep(atMs, newStepName) {
+  return { type: 'next', atMs, newStepName };
+}

@@ -1,7 +1,6 @@
-import { buildDatabase, buildStudy, createTestId } from '@test/builders';
-import { createFakeServices } from '@test/fakes/services';
-import { seedStorage } from '@test/seedStorage';
 import { appendTime } from '@/domain/study/appendTime';
+import { buildDatabase, buildStudy, createTestId } from '@test/builders';
+import { launchStores } from '@test/launchStores';
 import { flushDatabase, getDatabase, useDatabaseStore } from './databaseStore';
 import { launchApp } from './launch';
 import {
@@ -12,11 +11,8 @@ import {
 } from './studyActions';
 import { updateRevision } from './studyUpdates';
 
-async function launchWithStudies(...studies) {
-  const services = createFakeServices();
-  await seedStorage(services.storage, buildDatabase({ studies }));
-  await launchApp(services);
-  return services;
+function launchWithStudies(...studies) {
+  return launchStores(buildDatabase({ studies }));
 }
 
 describe('duplicateStudy', () => {

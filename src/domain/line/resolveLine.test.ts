@@ -1,4 +1,5 @@
-import { buildDatabase, buildStudy } from '../../../test/builders';
+import { resolveWithStudies } from '@test/lineBuilders';
+import { buildStudy } from '../../../test/builders';
 import {
   buildBuffer,
   buildBufferedLine,
@@ -10,11 +11,6 @@ import {
 } from '../../../test/lineBuilders';
 import { resolveLine } from './resolveLine';
 import { buildStationBars } from './stationBars';
-
-function resolveWithStudies(line, studies = []) {
-  const database = buildDatabase({ studies });
-  return resolveLine(line, database.studies, database.settings);
-}
 
 function resolveLinkedStation(study, lineFields = {}) {
   const line = buildLine({ elements: [buildStation({ studyId: study.id })], ...lineFields });

@@ -1,14 +1,8 @@
-import { buildDatabase, buildStudy } from '@test/builders';
-import { buildBufferedLine, buildLine, buildStation } from '@test/lineBuilders';
+import { buildStudy } from '@test/builders';
+import { buildBufferedLine, buildLine, buildStation, resolveWithStudies } from '@test/lineBuilders';
 import { buildSimRun } from '@test/simulationBuilders';
-import { resolveLine } from '../line/resolveLine';
 import { simRunSchema } from './schema';
 import { hasLineChanged } from './simRun';
-
-function resolveWithStudies(line, studies = []) {
-  const database = buildDatabase({ studies });
-  return resolveLine(line, database.studies, database.settings);
-}
 
 test('a run passes its schema unchanged after a JSON round trip', async () => {
   const run = await buildSimRun(buildBufferedLine());

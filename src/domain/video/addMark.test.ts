@@ -5,6 +5,7 @@ import {
   describeTimes,
   editEntry,
   interruptAt,
+  nameStep,
 } from '@test/videoBuilders';
 import { getAllItems } from '../pagedList';
 import { applyStepDrafts, createStepDrafts } from '../steps/stepEdits';
@@ -52,7 +53,6 @@ test.each([
 });
 
 describe('without steps', () => {
-  const nameStep = (atMs, newStepName) => ({ type: 'next', atMs, newStepName });
   const buildNamedRevision = (...marks) =>
     buildVideoRevision({
       stepNames: [],

@@ -1,10 +1,14 @@
 import { createTestId } from '@test/builders';
-import { addMarks, buildVideoRevision, describeTimes, interruptAt } from '@test/videoBuilders';
+import {
+  addMarks,
+  buildVideoRevision,
+  describeTimes,
+  interruptAt,
+  nameStep,
+} from '@test/videoBuilders';
 import { applyStepDrafts, createStepDrafts } from '../steps/stepEdits';
 import { addTypedCycle } from '../times/timeEdits';
 import { undoMark } from './undoMark';
-
-const nameStep = (atMs, newStepName) => ({ type: 'next', atMs, newStepName });
 
 test.each([
   ['the start', [], 500],

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { parse } from 'papaparse';
-import { buildStudy } from '@test/builders';
+import { buildOneStepStudy, buildStudy } from '@test/builders';
 import { editRevision, renderStudyFile } from '@test/reportBuilders';
 
 async function renderCsv(study, language = 'en') {
@@ -9,14 +9,6 @@ async function renderCsv(study, language = 'en') {
 
 async function renderRows(study) {
   return parse(await renderCsv(study), { header: true, delimiter: ',', skipEmptyLines: true }).data;
-}
-
-function buildOneStepStudy(valuesMs, fields = {}) {
-  return buildStudy({
-    stepNames: ['A'],
-    cyclesMs: valuesMs.map((valueMs) => [valueMs]),
-    ...fields,
-  });
 }
 
 test('an English file has a byte order mark, commas and decimal points', async () => {

@@ -1,5 +1,6 @@
 import { buildStudy } from '@test/builders';
 import {
+  enterStepText,
   enterText,
   getCurrentRoute,
   pressControl,
@@ -17,11 +18,6 @@ async function openEditor(editedStudy = study) {
   await openStudyDetail(editedStudy);
   await pressControl('Study actions');
   await pressControl('Edit steps');
-}
-
-async function enterStepText(text) {
-  await pressControl('Text', 'radio');
-  await enterText('Steps, one per line', text);
 }
 
 function listCells() {

@@ -1,17 +1,12 @@
-import { screen } from '@testing-library/react-native';
 import { buildDatabase, buildStudy } from '@test/builders';
 import { buildLine, buildStation, buildThreeStationLine } from '@test/lineBuilders';
-import { enterText, pressControl, renderApp } from '@test/renderApp';
+import { chooseRowMenuItem, enterText, pressControl, renderApp } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
 
 const LINES_TAB = ['Tabs', { screen: 'Lines' }];
 
 function renderLines(lines) {
   return renderApp({ database: buildDatabase({ lines }), route: LINES_TAB });
-}
-
-async function chooseMenuItem(label) {
-  await pressControl('More for Gear motor line');
-  await pressControl(label);
 }
 
 test('without lines it shows the empty state', async () => {
@@ -41,7 +36,7 @@ test('breaks as long as the shift are refused', async () => {
 
 test('a new name survives a restart', async () => {
   const { relaunch } = await renderLines([buildThreeStationLine()]);
-  await chooseMenuItem('Rename');
+  await chooseRowMenuItem('Gear motor line', 'Rename');
   await enterText('Name', 'Pump line');
   await pressControl('Save');
   await relaunch();
@@ -51,7 +46,7 @@ test('a new name survives a restart', async () => {
 
 test('a duplicate has the same stations', async () => {
   await renderLines([buildThreeStationLine()]);
-  await chooseMenuItem('Duplicate');
+  await chooseRowMenuItem('Gear motor line', 'Duplicate');
   expect(screen.getByText('Gear motor line (copy)')).toBeVisible();
   expect(screen.getAllByText('90 /h')).toHaveLength(2);
 });
@@ -61,7 +56,7 @@ test.each([
   ['Cancel', 'Gear motor line'],
 ])('answering %s to the deletion leaves "%s"', async (answer, expectedText) => {
   await renderLines([buildThreeStationLine()]);
-  await chooseMenuItem('Delete');
+  await chooseRowMenuItem('Gear motor line', 'Delete');
   await pressControl(answer);
   expect(screen.getByText(expectedText)).toBeVisible();
 });

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { getDatabase } from '@/store/databaseStore';
 import { buildDatabase } from '@test/builders';
 import {
+  enterStepText,
   enterText,
   getCurrentRoute,
   pressControl,
@@ -8,16 +9,11 @@ import {
   renderApp,
   runAndSettle,
 } from '@test/renderApp';
-import { getDatabase } from '@/store/databaseStore';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 async function openForm({ name = 'Press bearing', settings } = {}) {
   await renderApp({ database: buildDatabase({ settings }), route: ['NewStudy'] });
   await enterText('Name', name);
-}
-
-async function enterStepText(text) {
-  await pressControl('Text', 'radio');
-  await enterText('Steps, one per line', text);
 }
 
 async function enterStepRows(text) {

@@ -92,7 +92,7 @@ describe('display', () => {
   test('a key event recalculates nothing on the covered Studies screen', async () => {
     await startRecording();
     await pressVolumeKey('volumeUp', { delayMs: 1_000 });
-    expect(screen.getByText(/no times yet/, { includeHiddenElements: true })).toBeTruthy();
+    expect(screen.getByText(/no times yet/, { includeHiddenElements: true })).toBeOnTheScreen();
   });
 });
 

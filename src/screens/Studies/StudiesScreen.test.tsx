@@ -1,6 +1,8 @@
 import { getDatabase } from '@/store/databaseStore';
 import { buildDatabase, buildStudy } from '@test/builders';
+import { getStudyNames } from '@test/launchStores';
 import {
+  chooseRowMenuItem,
   enterText,
   getCurrentRoute,
   navigateTo,
@@ -12,15 +14,6 @@ import { screen } from '@testing-library/react-native';
 
 function renderStudies(...studies) {
   return renderApp({ database: buildDatabase({ studies }) });
-}
-
-function getStudyNames() {
-  return Object.values(getDatabase().studies).map(({ name }) => name);
-}
-
-async function chooseMenuItem(studyName, itemLabel) {
-  await pressControl(`More for ${studyName}`);
-  await pressControl(itemLabel);
 }
 
 test('the app starts empty, and the empty state leads to New Study', async () => {
@@ -78,7 +71,7 @@ test('a search without a match leads back to all studies', async () => {
 
 test('a new name survives a restart', async () => {
   const { relaunch } = await renderStudies(buildStudy());
-  await chooseMenuItem('Press bearing', 'Rename');
+  await chooseRowMenuItem('Press bearing', 'Rename');
   await enterText('Name', ' Press seal ');
   await pressControl('Save');
   await relaunch();
@@ -87,7 +80,7 @@ test('a new name survives a restart', async () => {
 
 test('renaming refuses a blank name', async () => {
   await renderStudies(buildStudy());
-  await chooseMenuItem('Press bearing', 'Rename');
+  await chooseRowMenuItem('Press bearing', 'Rename');
   await enterText('Name', ' ');
   await pressControl('Save');
   expect(screen.getByText('Enter a name.')).toBeVisible();
@@ -96,7 +89,7 @@ test('renaming refuses a blank name', async () => {
 
 test('the Back button asks before it discards a typed name, and closes only the top sheet', async () => {
   await renderStudies(buildStudy());
-  await chooseMenuItem('Press bearing', 'Rename');
+  await chooseRowMenuItem('Press bearing', 'Rename');
   await enterText('Name', 'Press seal');
   await pressHardwareBack();
   expect(screen.getByText('Discard your changes?')).toBeVisible();
@@ -106,14 +99,14 @@ test('the Back button asks before it discards a typed name, and closes only the 
 
 test('a duplicate is listed without times', async () => {
   await renderStudies(buildStudy({ cyclesMs: [[1_000, 2_000, 3_000]] }));
-  await chooseMenuItem('Press bearing', 'Duplicate');
+  await chooseRowMenuItem('Press bearing', 'Duplicate');
   expect(screen.getByText('Press bearing (copy)')).toBeVisible();
   expect(screen.getByText('Time study · no times yet')).toBeVisible();
 });
 
 test('a confirmed deletion survives a restart', async () => {
   const { relaunch } = await renderStudies(buildStudy());
-  await chooseMenuItem('Press bearing', 'Delete');
+  await chooseRowMenuItem('Press bearing', 'Delete');
   await pressControl('Delete study');
   await relaunch();
   expect(screen.getByText('No studies yet')).toBeVisible();
@@ -121,7 +114,7 @@ test('a confirmed deletion survives a restart', async () => {
 
 test('a cancelled deletion keeps the study', async () => {
   await renderStudies(buildStudy());
-  await chooseMenuItem('Press bearing', 'Delete');
+  await chooseRowMenuItem('Press bearing', 'Delete');
   await pressControl('Cancel');
   expect(getStudyNames()).toEqual(['Press bearing']);
 });

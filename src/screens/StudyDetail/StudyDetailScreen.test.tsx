@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { buildStudy } from '@test/builders';
+import { getDatabase } from '@/store/databaseStore';
+import { buildOneStepStudy, buildStudy } from '@test/builders';
 import { enterText, getCurrentRoute, pressControl } from '@test/renderApp';
 import { buildRevisedStudy } from '@test/revisedStudy';
 import {
@@ -7,12 +7,7 @@ import {
   openStudyDetail,
   startRecordingInBackground,
 } from '@test/studyDetailHelpers';
-import { getDatabase } from '@/store/databaseStore';
-
-function buildOneStepStudy(valuesS, fields = {}) {
-  const cyclesMs = valuesS.map((valueS) => [valueS * 1_000]);
-  return buildStudy({ stepNames: ['A'], cyclesMs, ...fields });
-}
+import { screen } from '@testing-library/react-native';
 
 async function chooseMenuItem(label) {
   await pressControl('Study actions');
@@ -27,7 +22,7 @@ describe('result card', () => {
   });
 
   test('the chosen method is stored', async () => {
-    const study = buildOneStepStudy([10, 11, 30]);
+    const study = buildOneStepStudy([10_000, 11_000, 30_000]);
     const { relaunch } = await openStudyDetail(study);
     await pressControl('Median', 'radio');
     await relaunch();
@@ -35,13 +30,13 @@ describe('result card', () => {
   });
 
   test('the accuracy names the cycles still needed', async () => {
-    await openStudyDetail(buildOneStepStudy([8, 7, 8, 8, 7]));
+    await openStudyDetail(buildOneStepStudy([8_000, 7_000, 8_000, 8_000, 7_000]));
     expect(screen.getByLabelText('5 cycles · ±8.9 %, about 6 more cycles')).toBeVisible();
   });
 
   test('the accuracy follows the target of the settings', async () => {
     const settings = { accuracyTargetPercent: 10 };
-    await openStudyDetail(buildOneStepStudy([8, 7, 8, 8, 7]), { settings });
+    await openStudyDetail(buildOneStepStudy([8_000, 7_000, 8_000, 8_000, 7_000]), { settings });
     expect(screen.getByLabelText('5 cycles · ±8.9 %, enough cycles')).toBeVisible();
   });
 
@@ -87,7 +82,7 @@ describe('an older revision', () => {
 });
 
 test('Continue recording opens the Recorder', async () => {
-  await openStudyDetail(buildOneStepStudy([6]));
+  await openStudyDetail(buildOneStepStudy([6_000]));
   await pressControl('Continue recording');
   expect(getCurrentRoute().name).toBe('Recorder');
 });
@@ -130,7 +125,7 @@ describe('menu', () => {
 
 describe('while the study is being recorded', () => {
   async function openRecordedStudy() {
-    const study = buildOneStepStudy([10, 11, 30]);
+    const study = buildOneStepStudy([10_000, 11_000, 30_000]);
     const { services } = await openStudyDetail(study);
     await startRecordingInBackground(study, services);
   }

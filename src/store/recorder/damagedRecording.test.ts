@@ -1,5 +1,5 @@
 import { buildDatabase, buildStudy } from '@test/builders';
-import { launchStores, waitForPendingWork } from '@test/launchStores';
+import { launchStores, pressKey } from '@test/launchStores';
 import { listTimes } from '@test/recordingDriver';
 import { seedStorage } from '@test/seedStorage';
 import { flushDatabase, getDatabase } from '../databaseStore';
@@ -14,11 +14,6 @@ function getTimes() {
   return listTimes(getDatabase().studies[study.id].revisions[0]);
 }
 
-async function pressKey(key, delayMs = 0) {
-  services.recorderInput.pressKey(key, { delayMs });
-  await waitForPendingWork();
-}
-
 function editStoredText(keySuffix, edit) {
   const { values } = services.storage;
   const key = [...values.keys()].find((storageKey) => storageKey.endsWith(keySuffix));
@@ -30,21 +25,21 @@ beforeEach(async () => {
   services = await launchStores(buildDatabase({ studies: [study] }));
   await openRecorder(study.id);
   await pressKey('volumeDown');
-  await pressKey('volumeUp', 1_000);
-  await pressKey('volumeUp', 2_000);
+  await pressKey('volumeUp', { delayMs: 1_000 });
+  await pressKey('volumeUp', { delayMs: 2_000 });
   await seedStorage(services.storage, getDatabase());
   await launchApp(services);
 });
 
 describe('after an unreadable log', () => {
   beforeEach(async () => {
-    await pressKey('volumeUp', 3_000);
+    await pressKey('volumeUp', { delayMs: 3_000 });
     editStoredText('/log', (text) => text.slice(0, 50));
     await launchApp(services);
   });
 
   test('the next press stores no time that spans the lost presses', async () => {
-    await pressKey('volumeUp', 4_000);
+    await pressKey('volumeUp', { delayMs: 4_000 });
     expect(getTimes()).toEqual([
       [1, 'A', 'step', 1_000],
       [1, 'B', 'step', 2_000],
@@ -63,7 +58,7 @@ test('after a damaged time, Undo cannot time a step twice', async () => {
   editStoredText(pageKeySuffix, (text) => text.replace('"durationMs":1000', '"durationMs":"x"'));
   await launchApp(services);
   sendInput({ type: 'action', action: 'undo' });
-  await pressKey('volumeUp', 3_000);
+  await pressKey('volumeUp', { delayMs: 3_000 });
   expect(getTimes()).toEqual([
     [1, 'B', 'step', 2_000],
     [1, 'C', 'step', 3_000],

@@ -3,7 +3,7 @@ import { applyJournalEntries } from '@/domain/recorder/applyJournal';
 import { buildDatabase, buildStudy, createTestId } from '@test/builders';
 import { rejectWrite } from '@test/fakes/memoryStorage';
 import { installFakeTimers } from '@test/fakeTimers';
-import { launchStores, waitForPendingWork } from '@test/launchStores';
+import { launchStores, pressKey, waitForPendingWork } from '@test/launchStores';
 import { listTimes } from '@test/recordingDriver';
 import { getDatabase, useDatabaseStore } from '../databaseStore';
 import { launchApp } from '../launch';
@@ -20,11 +20,6 @@ function getTimes() {
 
 function getPhase() {
   return getDatabase().recorder.recording?.progress.phase;
-}
-
-async function pressKey(key, options) {
-  services.recorderInput.pressKey(key, options);
-  await waitForPendingWork();
 }
 
 async function sendVolumeUp(delayMs, phase) {

@@ -1,5 +1,5 @@
 import { buildDatabase, buildStudy } from '@test/builders';
-import { launchStores, waitForPendingWork } from '@test/launchStores';
+import { launchStores, pressKey } from '@test/launchStores';
 import { getDatabase } from '../databaseStore';
 import { launchApp } from '../launch';
 import { useCaptureStore } from './capture';
@@ -11,11 +11,6 @@ let recorderInput;
 
 function getRecording() {
   return getDatabase().recorder.recording;
-}
-
-async function pressKey(key, options) {
-  recorderInput.pressKey(key, options);
-  await waitForPendingWork();
 }
 
 /** The key is journaled and applied while the next call to startCapture is in flight. */

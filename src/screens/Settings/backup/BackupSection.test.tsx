@@ -1,6 +1,6 @@
-import { getDatabase } from '@/store/databaseStore';
 import { buildBackupData, createBackup, editJson } from '@test/backupHelpers';
 import { buildDatabase, buildStudy } from '@test/builders';
+import { getStudyNames } from '@test/launchStores';
 import { advanceClock, pressVolumeKey, renderRecorder } from '@test/recorderControls';
 import {
   getCurrentRoute,
@@ -37,8 +37,6 @@ function pauseWriting({ files }) {
   files.openWriter = (path) => pause.then(() => openWriter(path));
   return () => runAndSettle(resume);
 }
-
-const getStudyNames = () => Object.values(getDatabase().studies).map(({ name }) => name);
 
 test('the date of the last backup appears and survives a restart', async () => {
   const { relaunch } = await renderSettings();
