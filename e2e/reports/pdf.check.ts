@@ -156,7 +156,7 @@ for (const language of ['en', 'de']) {
   }
 }
 
-test('awkward names stay text', async ({ page }) => {
+test('names with special characters stay text', async ({ page }) => {
   await printLine(page, 'line-edge-case-en.pdf', buildEdgeCaseLine());
   expect(await page.locator('.entry.chapter .wrap').allTextContents()).toEqual([
     'Line analysis',

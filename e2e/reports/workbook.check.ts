@@ -192,7 +192,7 @@ test('the line of acceptance check 8 recalculates to 90 parts per hour and a bal
   expect(figures).toEqual(['90.0', '77.1%']);
 });
 
-test.describe('a line with awkward names', () => {
+test.describe('a line with special characters in its names', () => {
   let bytes, workbook;
 
   test.beforeAll(async () => {
