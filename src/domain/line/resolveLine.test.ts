@@ -1,4 +1,3 @@
-import { resolveWithStudies } from '@test/lineBuilders';
 import { buildStudy } from '../../../test/builders';
 import {
   buildBuffer,
@@ -9,7 +8,6 @@ import {
   buildStop,
   buildThreeStationLine,
 } from '../../../test/lineBuilders';
-import { resolveLine } from './resolveLine';
 import { buildStationBars } from './stationBars';
 
 function resolveLinkedStation(study, lineFields = {}) {
