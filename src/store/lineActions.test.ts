@@ -1,6 +1,6 @@
-import { buildDatabase } from '../../test/builders';
-import { launchStores } from '../../test/launchStores';
-import { buildLine } from '../../test/lineBuilders';
+import { buildDatabase } from '@test/builders';
+import { launchStores } from '@test/launchStores';
+import { buildLine } from '@test/lineBuilders';
 import { getDatabase, updateDatabase } from './databaseStore';
 import { deleteLine } from './lineActions';
 

@@ -1,11 +1,11 @@
 import times from 'lodash/times';
-import { TEST_CONTEXT } from '../../../test/builders';
+import { TEST_CONTEXT } from '@test/builders';
 import {
   buildLine,
   buildPlannedStep,
   buildStation,
   buildThreeStationLine,
-} from '../../../test/lineBuilders';
+} from '@test/lineBuilders';
 import { LimitError } from '../limits';
 import { copyLine, moveElement, putElement } from './lineEdits';
 

@@ -1,5 +1,5 @@
-import { buildDatabase, buildStudy } from '../../../test/builders';
-import { buildLine, buildStation } from '../../../test/lineBuilders';
+import { buildDatabase, buildStudy } from '@test/builders';
+import { buildLine, buildStation } from '@test/lineBuilders';
 import { preloadStationTimes } from './preloadStationTimes';
 import { resolveLine } from './resolveLine';
 

@@ -1,4 +1,4 @@
-import { buildStudy } from '../../../test/builders';
+import { buildStudy } from '@test/builders';
 import {
   buildBuffer,
   buildBufferedLine,
@@ -7,7 +7,8 @@ import {
   buildStation,
   buildStop,
   buildThreeStationLine,
-} from '../../../test/lineBuilders';
+  resolveWithStudies,
+} from '@test/lineBuilders';
 import { buildStationBars } from './stationBars';
 
 function resolveLinkedStation(study, lineFields = {}) {

@@ -6,7 +6,7 @@ import {
   buildPlannedStep,
   buildStation,
   buildStop,
-} from '../../../test/lineBuilders';
+} from '@test/lineBuilders';
 import { lineSchema } from './schema';
 
 describe('lineSchema', () => {

@@ -1,5 +1,5 @@
-import { buildDatabase, buildStudy } from '../../../test/builders';
-import { buildLine, buildStation, buildThreeStationLine } from '../../../test/lineBuilders';
+import { buildDatabase, buildStudy } from '@test/builders';
+import { buildLine, buildStation, buildThreeStationLine } from '@test/lineBuilders';
 import { lineSchema } from './schema';
 import { findLinesUsingStudy, unlinkStudyFromLines } from './studyLinks';
 
