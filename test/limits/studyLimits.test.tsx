@@ -1,13 +1,11 @@
-import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { LIMITS } from '@/domain/limits';
 import { getDatabase } from '@/store/databaseStore';
 import { buildDatabase, buildStudy } from '@test/builders';
-import { installFakeTimers, pressVolumeKey, renderRecorder } from '@test/recorderControls';
+import { pressVolumeKey, renderRecorder } from '@test/recorderControls';
 import { enterText, pressControl, renderApp } from '@test/renderApp';
 import { openStudyDetail } from '@test/studyDetailHelpers';
-
-installFakeTimers();
+import { screen } from '@testing-library/react-native';
 
 function getStudy() {
   return Object.values(getDatabase().studies)[0];
