@@ -1,9 +1,19 @@
 import * as fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import mapKeys from 'lodash/mapKeys';
+import { lineSchema } from '@/domain/line/schema';
+import { getAllItems } from '@/domain/pagedList';
+import { settingsSchema } from '@/domain/settings';
+import { simRunSchema } from '@/domain/simulation/schema';
+import {
+  cycleSchema,
+  revisionHeaderSchema,
+  studyHeaderSchema,
+  timeEntrySchema,
+} from '@/domain/study/schema';
 import {
   buildBackupData,
-  buildVideoStudy,
+  buildStudyWithVideoFile,
   createBackup,
   editEntries,
   launchWithData,
@@ -15,16 +25,6 @@ import { buildDatabase, buildStudy } from '@test/builders';
 import { databaseArbitrary } from '@test/databaseArbitrary';
 import { buildLine, buildStation } from '@test/lineBuilders';
 import { listFieldPaths } from '@test/schemaArbitrary';
-import { lineSchema } from '@/domain/line/schema';
-import { getAllItems } from '@/domain/pagedList';
-import { settingsSchema } from '@/domain/settings';
-import { simRunSchema } from '@/domain/simulation/schema';
-import {
-  cycleSchema,
-  revisionHeaderSchema,
-  studyHeaderSchema,
-  timeEntrySchema,
-} from '@/domain/study/schema';
 import { shareBackup } from './backupActions';
 import { getDatabase } from './databaseStore';
 import { launchApp } from './launch';
@@ -107,7 +107,7 @@ test('a video that contains zip signatures comes back byte for byte', async () =
 
 test('a line whose study is missing, and a revision whose video is missing, stay as they are', async () => {
   const line = buildLine({ elements: [buildStation({ studyId: 'lost-study' })] });
-  const database = buildDatabase({ studies: [buildVideoStudy()], lines: [line] });
+  const database = buildDatabase({ studies: [buildStudyWithVideoFile()], lines: [line] });
   const { archive } = await createBackup({ database });
   expect((await restoreOnOtherDevice(archive)).database).toEqual(database);
 });

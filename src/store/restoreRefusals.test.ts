@@ -1,9 +1,11 @@
 import * as fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import times from 'lodash/times';
+import { BackupError } from '@/backup/backupError';
+import { LimitError } from '@/domain/limits';
 import {
   buildBackupData,
-  buildVideoStudy,
+  buildStudyWithVideoFile,
   createBackup,
   editEntries,
   editJson,
@@ -12,8 +14,6 @@ import {
   restoreArchive,
 } from '@test/backupHelpers';
 import { buildDatabase } from '@test/builders';
-import { BackupError } from '@/backup/backupError';
-import { LimitError } from '@/domain/limits';
 
 const FUZZ_OPTIONS = { seed: 20_270_111, numRuns: 400, endOnFailure: true };
 const DIRECTORY_SIGNATURE = 'PK\x01\x02';
@@ -27,7 +27,7 @@ beforeAll(async () => {
 
 /** Returns the error of a restore, having checked that the data is all old or all new. */
 async function attemptRestore(bytes, expectedNewData = backupData) {
-  const database = buildDatabase({ studies: [buildVideoStudy('old.mp4')] });
+  const database = buildDatabase({ studies: [buildStudyWithVideoFile('old.mp4')] });
   const services = await launchWithData({ database, videos: { 'old.mp4': strToU8('old') } });
   const oldData = await readStoredData();
   const error = await restoreArchive(bytes).then(
