@@ -12,7 +12,6 @@ type ChipProps = {
   icon?: IconName;
   trailingIcon?: IconName;
   isSelected?: boolean;
-  isDisabled?: boolean;
   /** Without it the chip is plain text. */
   onPress?: () => void;
 };
@@ -26,7 +25,6 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected,
-  isDisabled,
   onPress,
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -36,7 +34,6 @@ export function Chip({
       role={onPress ? 'button' : undefined}
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
-      disabled={isDisabled}
       hitSlop={{ top: VERTICAL_SLOP, bottom: VERTICAL_SLOP }}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}

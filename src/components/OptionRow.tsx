@@ -16,8 +16,6 @@ type OptionRowProps = {
   title: string;
   description?: string;
   icon?: IconName;
-  /** Passive content before the check mark, such as a figure. */
-  trailing?: ReactNode;
   isSelected: boolean;
   isDisabled?: boolean;
   onPress: () => void;
@@ -29,7 +27,6 @@ export function OptionRow({
   title,
   description,
   icon,
-  trailing,
   isSelected,
   isDisabled,
   onPress,
@@ -56,7 +53,6 @@ export function OptionRow({
           </AppText>
         ) : null}
       </View>
-      {trailing}
       <Icon
         name={MARK_ICONS[role][isSelected ? 'selected' : 'unselected']}
         color={isSelected ? 'textPrimary' : 'textMuted'}

@@ -18,8 +18,6 @@ export type ScreenHeaderProps = {
   /** True if `title` is a name that the user typed. Other titles are set in capitals. */
   isTitleUserText?: boolean;
   backButton?: keyof typeof BACK_BUTTONS | 'none';
-  /** Replaces `navigation.goBack`. */
-  onBack?: () => void;
   /** `IconButton`s or a plain `Button`. */
   actions?: ReactNode;
 };
@@ -28,7 +26,6 @@ export function ScreenHeader({
   title,
   isTitleUserText,
   backButton = 'back',
-  onBack,
   actions,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +39,7 @@ export function ScreenHeader({
             label={t(BACK_BUTTONS[backButton].labelKey)}
             icon={BACK_BUTTONS[backButton].icon}
             iconSize={24}
-            onPress={onBack ?? (() => navigation.goBack())}
+            onPress={() => navigation.goBack()}
           />
         )}
       </View>

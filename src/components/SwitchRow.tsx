@@ -8,18 +8,11 @@ type SwitchRowProps = {
   label: string;
   description?: string;
   value: boolean;
-  isDisabled?: boolean;
   onChange: (value: boolean) => void;
 };
 
 /** Has no horizontal padding: it belongs in a form or a padded card. */
-export function SwitchRow({
-  label,
-  description,
-  value,
-  isDisabled,
-  onChange,
-}: SwitchRowProps): ReactNode {
+export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
@@ -34,7 +27,6 @@ export function SwitchRow({
       <Switch
         aria-label={label}
         value={value}
-        disabled={isDisabled}
         onValueChange={onChange}
         trackColor={{ false: colors.controlBorder, true: colors.success }}
         ios_backgroundColor={colors.controlBorder}

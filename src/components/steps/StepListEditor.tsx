@@ -35,7 +35,6 @@ type StepListEditorProps = {
   isHidden?: boolean;
   /** Content that scrolls with the steps, above and below them. */
   header?: ReactNode;
-  footer?: ReactNode;
 };
 
 const NO_ROWS: StepRow[] = [];
@@ -54,7 +53,6 @@ export function StepListEditor({
   hint,
   isHidden,
   header,
-  footer,
 }: StepListEditorProps): ReactNode {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<StepRow>>(null);
@@ -135,10 +133,7 @@ export function StepListEditor({
         </View>
       }
       ListFooterComponent={
-        <View style={styles.footer}>
-          {!isHidden && (showsRows ? addRow : textField)}
-          {footer}
-        </View>
+        <View style={styles.footer}>{!isHidden && (showsRows ? addRow : textField)}</View>
       }
       contentContainerStyle={listContentStyles.regular}
       {...keyboardProps}
