@@ -13,6 +13,20 @@ function seedLocalStorage(entries) {
   for (const [key, value] of entries) localStorage.setItem(key, value);
 }
 
+/** Runs in the page. Returns how far the sheet around `element` has yet to slide in. */
+function measureSheetOffset(element) {
+  const sheet = element.closest('[role="dialog"]');
+  return sheet ? Math.max(0, Math.round(sheet.getBoundingClientRect().bottom - innerHeight)) : 0;
+}
+
+/** Under load, a sliding sheet can stand still for Playwright's stability check and lose the click. */
+export async function pressElement(locator) {
+  await expect
+    .poll(() => locator.evaluate(measureSheetOffset), { intervals: [50], timeout: 15_000 })
+    .toBe(0);
+  await locator.click();
+}
+
 export const test = baseTest.extend({
   theme: ['dark', { option: true }],
   language: ['en', { option: true }],
@@ -52,14 +66,16 @@ export const test = baseTest.extend({
         await page.getByRole('heading').first().waitFor();
       },
       /** Presses the control with exactly this accessibility label, or one that matches a RegExp. */
-      pressControl: (name, role = 'button') => page.getByRole(role, { name, exact: true }).click(),
+      pressControl: (name, role = 'button') =>
+        pressElement(page.getByRole(role, { name, exact: true })),
       /** Presses the first list row with this title. */
       pressRow: (title) =>
-        page
-          .getByRole('button')
-          .filter({ has: page.getByText(title, { exact: true }) })
-          .first()
-          .click(),
+        pressElement(
+          page
+            .getByRole('button')
+            .filter({ has: page.getByText(title, { exact: true }) })
+            .first(),
+        ),
       enterText: (name, text) => page.getByRole('textbox', { name, exact: true }).fill(text),
     }),
 });

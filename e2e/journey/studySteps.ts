@@ -1,3 +1,4 @@
+import { pressElement } from '../fixtures';
 import { chooseFile, PORTRAIT_VIDEO } from '../videoControls';
 import { localizeNumbers } from './figures';
 
@@ -48,17 +49,16 @@ export async function chooseMethod({ app, page, t }, method) {
 
 export async function deleteCycle({ app, page, t }, number) {
   await app.pressControl(t('times.cycle.name', { number }));
-  await page.getByRole('dialog').getByText(t('times.cycle.delete', { number })).click();
+  await pressElement(page.getByRole('dialog').getByText(t('times.cycle.delete', { number })));
 }
 
 /** Goes from Study Detail to the list of interruptions, whose only entry gets `reason`. */
 export async function giveInterruptionReason({ app, page, t }, reason) {
   await app.pressRow(t('times.interruptions.count', { count: 1 }));
   await app.pressRow(t('times.interruptions.noReason'));
-  await page
-    .getByRole('dialog')
-    .getByText(t(`times.interruptions.reasons.${reason}`))
-    .click();
+  await pressElement(
+    page.getByRole('dialog').getByText(t(`times.interruptions.reasons.${reason}`)),
+  );
   await app.pressControl(t('common.save'));
 }
 
