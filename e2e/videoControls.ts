@@ -10,10 +10,10 @@ export async function chooseFile(page, openPicker, file) {
   await (await chooser).setFiles(file);
 }
 
-/** Decodes the frame index from the pixels that the player shows. Null while it is seeking. */
+/** Decodes the frame index from the pixels that the player shows. Null while it loads or seeks. */
 export function readDisplayedFrameIndex(page) {
   return page.locator('video').evaluate((video) => {
-    if (video.seeking) return null;
+    if (video.seeking || video.readyState < video.HAVE_CURRENT_DATA) return null;
     const { videoWidth: width, videoHeight: height } = video;
     const context = new OffscreenCanvas(width, height).getContext('2d');
     context.drawImage(video, 0, 0);
