@@ -33,7 +33,7 @@ type StepListEditorProps = {
   hint?: string;
   /** Leaves only `header`, without remounting it. */
   isHidden?: boolean;
-  /** Content that scrolls with the steps, above and below them. */
+  /** Content that scrolls with the steps, above them. */
   header?: ReactNode;
 };
 
@@ -132,9 +132,7 @@ export function StepListEditor({
           )}
         </View>
       }
-      ListFooterComponent={
-        <View style={styles.footer}>{!isHidden && (showsRows ? addRow : textField)}</View>
-      }
+      ListFooterComponent={<View>{!isHidden && (showsRows ? addRow : textField)}</View>}
       contentContainerStyle={listContentStyles.regular}
       {...keyboardProps}
     />
@@ -144,6 +142,5 @@ export function StepListEditor({
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingBottom: SPACING.sm },
   heading: { gap: SPACING.xs },
-  footer: { gap: SPACING.md },
   modeControl: { width: 150 },
 });
