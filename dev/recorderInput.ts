@@ -15,8 +15,9 @@ async function readJournal(): Promise<Journal> {
 /** Stands in for the native module, which neither Expo Go nor a browser contains. */
 export function createRecorderInputStandIn(
   keyCapture: RecorderInputStatus['keyCapture'],
+  notificationPermission: RecorderInputStatus['notificationPermission'] = 'granted',
 ): RecorderInputService & { isCapturing: () => boolean } {
-  const status: RecorderInputStatus = { keyCapture, notificationPermission: 'granted' };
+  const status: RecorderInputStatus = { keyCapture, notificationPermission };
   const clockId = randomUUID();
   const listeners = new Set<() => void>();
   let capturedRecordingId: string | undefined;
@@ -76,9 +77,13 @@ const KEYS_BY_NAME: Record<string, 'volumeUp' | 'volumeDown' | undefined> = {
 
 /** In a browser, the arrow keys act as the volume keys. */
 export function createBrowserRecorderInput(): RecorderInputService {
-  // The screenshot scenes set this item to show the screens of other phones.
+  // The screenshot scenes set these items to show the screens of other phones.
   const keyCapture = localStorage.getItem('centitakt-dev/keyCapture') ?? 'foregroundOnly';
-  const recorderInput = createRecorderInputStandIn(keyCapture as RecorderInputStatus['keyCapture']);
+  const permission = localStorage.getItem('centitakt-dev/notificationPermission') ?? 'granted';
+  const recorderInput = createRecorderInputStandIn(
+    keyCapture as RecorderInputStatus['keyCapture'],
+    permission as RecorderInputStatus['notificationPermission'],
+  );
 
   function handleKeyEvent(event: KeyboardEvent): void {
     const key = KEYS_BY_NAME[event.key];

@@ -80,6 +80,36 @@ test('long names', async ({ app, page, t, language, capture }) => {
   await capture('long-names');
 });
 
+for (const permission of ['undetermined', 'denied']) {
+  test(`notification permission ${permission}`, async ({ app, page, t, language, capture }) => {
+    await page.addInitScript(
+      (value) => localStorage.setItem('centitakt-dev/notificationPermission', value),
+      permission,
+    );
+    await openRecorder({ app, page, t }, buildGearboxStudy(language));
+    await capture(`permission-${permission}`);
+  });
+}
+
+test('another recording is running', async ({ app, page, t, language, capture }) => {
+  const otherStudy = buildStudy();
+  await openRecorder({ app, page, t }, buildGearboxStudy(language), [otherStudy]);
+  await page.keyboard.press('ArrowDown');
+  await app.pressControl(t('common.minimize'));
+  await app.pressControl(t('common.back'));
+  await app.pressRow(otherStudy.name);
+  await app.pressControl(t('studyDetail.actions.start'));
+  await capture('other-recording');
+});
+
+test('no steps', async ({ app, t, capture }) => {
+  const study = buildStudy({ stepNames: [] });
+  await app.launch(buildDatabase({ studies: [study] }));
+  await app.pressRow(study.name);
+  await app.pressControl(t('studyDetail.actions.start'));
+  await capture('no-steps');
+});
+
 test('step timer', async ({ app, page, t, language, capture }) => {
   await openRecorder(
     { app, page, t },

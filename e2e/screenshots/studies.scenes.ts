@@ -68,11 +68,3 @@ test('storage failures', async ({ app, page, t, capture }) => {
   await app.pressControl(t('common.duplicate'));
   await capture('storage-failures');
 });
-
-test('newer schema', async ({ app, page, t, capture }) => {
-  await app.launch();
-  await page.evaluate(() => localStorage.setItem('centitakt/manifest', '{"schemaVersion":99}'));
-  await page.reload();
-  await page.getByText(t('common.launch.newerSchemaTitle')).waitFor();
-  await capture('newer-schema');
-});
