@@ -31,9 +31,9 @@ export const lines: typeof english = {
   studyInUse: {
     title: { one: 'In 1 Linie verwendet', other: 'In %{count} Linien verwendet' },
     needsTime:
-      '%{names}. Diese Studie hat keine verwendbare Zykluszeit. Die verknüpften Stationen brauchen danach eine andere Studie oder eine bekannte Zykluszeit.',
+      '%{names}\nDiese Studie hat keine verwendbare Zykluszeit. Die verknüpften Stationen brauchen danach eine andere Studie oder eine bekannte Zykluszeit.',
     keepsTime:
-      '%{names}. Die verknüpften Stationen behalten ihren letzten Wert als bekannte Zykluszeit.',
+      '%{names}\nDie verknüpften Stationen behalten ihren letzten Wert als bekannte Zykluszeit.',
   },
   notFound: {
     title: 'Diese Linie gibt es nicht mehr',
@@ -184,7 +184,7 @@ export const lines: typeof english = {
       valueAdding: 'Wertschöpfend',
       necessary: 'Notwendig',
       waste: 'Verschwendung',
-      unclassified: 'Nicht eingestuft',
+      unclassified: 'Nicht zugeordnet',
     },
     summary: {
       one: 'Diagramm mit 1 Station: %{name} braucht %{time}.',

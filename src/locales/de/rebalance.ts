@@ -73,7 +73,7 @@ export const rebalance: typeof english = {
   optimize: {
     action: 'Optimieren',
     start: 'Beste Zuordnung suchen',
-    running: 'Suche läuft',
+    running: 'Suche läuft …',
     cancelHint: 'Abbrechen behält die bisher beste Zuordnung.',
     minCycleTime: 'Kürzeste Zykluszeit',
     minCycleTimeHint: { one: 'Mit dieser Station', other: 'Mit diesen %{count} Stationen' },

@@ -4,7 +4,7 @@ export const simulation: typeof english = {
   title: 'Simulation',
   run: 'Simulation starten',
   runAgain: 'Erneut simulieren',
-  running: 'Simulation läuft',
+  running: 'Simulation läuft …',
   intro: {
     title: 'Was kostet eine Störung?',
     message:

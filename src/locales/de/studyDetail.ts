@@ -15,7 +15,7 @@ export const studyDetail: typeof english = {
     longer: '%{duration} länger als Revision %{number}',
     unchanged: 'Wie Rev. %{number}',
     stepsWithoutTimes: {
-      one: '%{name} hat noch keine Zeiten und zählt nicht mit.',
+      one: '„%{name}“ hat noch keine Zeiten und zählt nicht mit.',
       other: '%{count} Abschnitte haben noch keine Zeiten und zählen nicht mit.',
     },
   },

@@ -118,7 +118,7 @@ export const times: typeof english = {
       other: 'Eigener Text',
     },
     ownText: 'Ihr Grund',
-    assign: 'Für %{name} werten',
+    assign: 'Für „%{name}“ werten',
     assignHint: 'Wird zu einer Zeit dieses seltenen Abschnitts.',
     assigned: 'Jetzt eine Zeit von %{name}',
     toCell: 'Als reguläre Zeit werten',

@@ -9,7 +9,7 @@ export const video: typeof english = {
     title: 'Video wird geladen',
     message:
       'Centitakt legt auf diesem Telefon eine eigene Kopie an. Ein langes Video braucht einen Moment.',
-    copying: 'Wird kopiert',
+    copying: 'Wird kopiert …',
   },
   states: {
     none: {

@@ -28,8 +28,8 @@ export const lines = {
   studyInUse: {
     title: { one: 'Used in 1 line', other: 'Used in %{count} lines' },
     needsTime:
-      '%{names}. This study has no usable cycle time, so the linked stations will need another study or a known cycle time.',
-    keepsTime: '%{names}. The linked stations keep their last value as a known cycle time.',
+      '%{names}\nThis study has no usable cycle time, so the linked stations will need another study or a known cycle time.',
+    keepsTime: '%{names}\nThe linked stations keep their last value as a known cycle time.',
   },
   notFound: { title: 'This line no longer exists', message: 'Go back and choose another line.' },
   problems: {

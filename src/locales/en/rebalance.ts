@@ -71,7 +71,7 @@ export const rebalance = {
   optimize: {
     action: 'Optimise',
     start: 'Find the best assignment',
-    running: 'Searching',
+    running: 'Searching…',
     cancelHint: 'Cancel keeps the best assignment so far.',
     minCycleTime: 'Shortest cycle time',
     minCycleTimeHint: { one: 'With this station', other: 'With these %{count} stations' },

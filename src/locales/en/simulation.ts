@@ -2,7 +2,7 @@ export const simulation = {
   title: 'Simulation',
   run: 'Run simulation',
   runAgain: 'Run again',
-  running: 'Simulating',
+  running: 'Simulating…',
   intro: {
     title: 'What does a failure cost?',
     message:

@@ -96,7 +96,7 @@ export const statistics = {
     valueAdding: 'Value-adding',
     necessary: 'Necessary',
     waste: 'Waste',
-    unclassified: 'Not classified',
+    unclassified: 'Unclassified',
   },
   explanations: {
     title: 'What the figures mean',

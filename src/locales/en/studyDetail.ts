@@ -13,7 +13,7 @@ export const studyDetail = {
     longer: '%{duration} longer than revision %{number}',
     unchanged: 'Same as rev. %{number}',
     stepsWithoutTimes: {
-      one: '%{name} has no times yet and adds nothing.',
+      one: '“%{name}” has no times yet and adds nothing.',
       other: '%{count} steps have no times yet and add nothing.',
     },
   },

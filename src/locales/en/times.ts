@@ -104,7 +104,7 @@ export const times = {
       other: 'Own text',
     },
     ownText: 'Your reason',
-    assign: 'Count for %{name}',
+    assign: 'Count for “%{name}”',
     assignHint: 'Becomes a time of this rare step.',
     assigned: 'Now a time of %{name}',
     toCell: 'Count as a regular time',

@@ -6,7 +6,7 @@ export const video = {
   import: {
     title: 'Getting the video',
     message: 'Centitakt keeps its own copy on this phone. A long video takes a moment.',
-    copying: 'Copying',
+    copying: 'Copying…',
   },
   states: {
     none: {

@@ -48,7 +48,7 @@ test('shows an own text as the reason', async () => {
 });
 
 test.each([
-  ['Count for Refill', '44.00 s'],
+  ['Count for “Refill”', '44.00 s'],
   ['Count as a regular time', '50.00 s'],
 ])('"%s" gives a real cycle time of %s', async (actionLabel, expectedText) => {
   await openInterruptions();

@@ -73,7 +73,7 @@ describe('deleting a linked study', () => {
 
   test('names the line', async () => {
     await requestStudyDeletion();
-    expect(screen.getByText(/^Gear motor line\. The linked stations keep/)).toBeVisible();
+    expect(screen.getByText(/^Gear motor line\sThe linked stations keep/)).toBeVisible();
   });
 
   test('without a complete cycle promises no last value', async () => {

@@ -163,7 +163,7 @@ describe('optimising', () => {
     enableTimeSlices();
     await openRebalance(buildLooseLine());
     await runOptimization();
-    await screen.findByText('Searching');
+    await screen.findByText('Searching…');
     await pressControl('Cancel');
     await screen.findByText('Best found, not proven');
     expect(screen.getByText('Changes')).toBeVisible();

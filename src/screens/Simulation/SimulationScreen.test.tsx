@@ -204,7 +204,7 @@ describe('a long run', () => {
 
   test('shows its progress and can be cancelled, saving nothing', async () => {
     await startLongRun();
-    expect(screen.getByRole('progressbar', { name: 'Simulating' })).toBeVisible();
+    expect(screen.getByRole('progressbar', { name: 'Simulating…' })).toBeVisible();
     await pressControl('Cancel');
     await advanceTimers();
     expect(screen.getByRole('button', { name: 'Run simulation' })).toBeVisible();

@@ -42,7 +42,7 @@ describe('result card', () => {
 
   test('a step without times is named', async () => {
     await openStudyDetail(buildStudy({ cyclesMs: [[1_000, null, 2_000]] }));
-    expect(screen.getByText('B has no times yet and adds nothing.')).toBeVisible();
+    expect(screen.getByText('“B” has no times yet and adds nothing.')).toBeVisible();
   });
 
   test('the change since the previous revision is shown', async () => {
