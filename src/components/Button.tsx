@@ -13,6 +13,7 @@ export const BUTTON_CONTENT_COLORS = {
   warning: 'onAccent',
   danger: 'textInverse',
   outline: 'textPrimary',
+  dangerOutline: 'danger',
   tonal: 'textPrimary',
   plain: 'textPrimary',
 } as const satisfies Record<string, ColorName>;
@@ -96,6 +97,7 @@ export const useButtonVariantStyles = createStylesHook(({ colors }) => ({
   warning: { backgroundColor: colors.warningFill },
   danger: { backgroundColor: colors.danger },
   outline: { borderWidth: 1, borderColor: colors.controlBorder },
+  dangerOutline: { borderWidth: 1, borderColor: colors.controlBorder },
   tonal: { backgroundColor: colors.fill },
   plain: {},
 }));
@@ -103,7 +105,7 @@ export const useButtonVariantStyles = createStylesHook(({ colors }) => ({
 const useStyles = createStylesHook(() => ({
   button: { justifyContent: 'center', paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   small: { minHeight: SMALL_HEIGHT, borderRadius: RADIUS.small + 2 },
-  regular: { minHeight: SIZE.button, borderRadius: RADIUS.control },
+  regular: { minHeight: SIZE.button, paddingVertical: SPACING.sm, borderRadius: RADIUS.control },
   large: { minHeight: SIZE.largeButton, borderRadius: RADIUS.card },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   text: { flexShrink: 1, textAlign: 'center' },

@@ -32,13 +32,11 @@ export function Notice({
   actions = [],
 }: NoticeProps): ReactNode {
   const { color, icon: toneIcon } = TONES[tone];
-  const toneColor = useTheme().colors[color];
-  const tint = {
-    backgroundColor: applyAlpha(toneColor, 0.08),
-    borderColor: applyAlpha(toneColor, 0.3),
-  };
+  const { colors } = useTheme();
+  const frame = { backgroundColor: colors.surface, borderColor: applyAlpha(colors[color], 0.3) };
   return (
-    <View style={[styles.notice, tint]}>
+    <View style={[styles.notice, frame]}>
+      <View style={[styles.tint, { backgroundColor: applyAlpha(colors[color], 0.07) }]} />
       <Icon name={icon ?? toneIcon} size={18} color={color} />
       <View style={styles.content}>
         {title ? <AppText preset="captionStrong">{title}</AppText> : null}
@@ -64,7 +62,9 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADIUS.control,
     borderWidth: 1,
+    overflow: 'hidden',
   },
+  tint: StyleSheet.absoluteFill,
   content: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ColorName } from '@/theme/colors';
+import { applyAlpha, type ColorName } from '@/theme/colors';
 import { RADIUS } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
@@ -15,6 +15,7 @@ type ProgressBarProps = {
 export function ProgressBar({ label, ratio, color = 'textPrimary' }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   const percent = clamp(ratio, 0, 1) * 100;
+  const trackColor = color === 'onAccent' ? applyAlpha(colors.onAccent, 0.16) : colors.divider;
   return (
     <View
       accessible
@@ -23,7 +24,7 @@ export function ProgressBar({ label, ratio, color = 'textPrimary' }: ProgressBar
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      style={[styles.bar, { backgroundColor: colors.divider }]}
+      style={[styles.bar, { backgroundColor: trackColor }]}
     >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatMinutesAndSeconds } from '@/domain/numbers/formatDuration';
 import type { Recording } from '@/domain/recorder/schema';
 import { useClockReading } from '@/hooks/useClockReading';
@@ -36,6 +36,7 @@ export function RecordingStatus({
   showsTotal = true,
 }: RecordingStatusProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { phase } = recording.progress;
   const dotStyle =
     phase === 'ready'
@@ -51,7 +52,7 @@ export function RecordingStatus({
       <AppText
         preset="label"
         color={color ?? 'textSecondary'}
-        numberOfLines={1}
+        numberOfLines={fontScale > 1 ? 2 : 1}
         style={showsTotal ? styles.fill : styles.shrink}
       >
         {label}

@@ -17,7 +17,7 @@ export function SectionLabel({
         {label}
       </AppText>
       {typeof trailing === 'string' ? (
-        <AppText preset="caption" color="textMuted" align="right" style={styles.label}>
+        <AppText preset="caption" color="textMuted" style={styles.label}>
           {trailing}
         </AppText>
       ) : (
@@ -32,7 +32,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.md,
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
     marginTop: SPACING.xs,
   },
   label: { flexShrink: 1 },

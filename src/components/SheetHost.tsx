@@ -52,7 +52,7 @@ function SheetModal({ entry, isActive, hostLayout }: SheetModalProps): ReactNode
           pointerEvents="box-none"
           style={styles.fill}
         >
-          <View style={[styles.area, { marginTop: insets.top + SPACING.xl }]}>{entry.content}</View>
+          <View style={[styles.area, { marginTop: insets.top + SPACING.sm }]}>{entry.content}</View>
         </KeyboardAvoidingView>
       </Modal>
     </View>

@@ -75,7 +75,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0, marginVertical: SPACING.xs },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   footer: {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useTranslation } from '@/hooks/useTranslation';
 import { applyAlpha } from '@/theme/colors';
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
+import { SIZE, SPACING } from '@/theme/metrics';
 import { createStylesHook, InvertedTheme } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -72,17 +72,18 @@ export function ToastHost(): ReactNode {
 const useStyles = createStylesHook(({ colors }) => ({
   area: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
-    width: '92%',
+    // As wide as its content, so that it does not look like the main button under it.
     maxWidth: SIZE.maxContentWidth - 2 * SPACING.lg,
+    marginHorizontal: SPACING.lg,
     minHeight: SIZE.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.control,
+    borderRadius: SIZE.button / 2,
     backgroundColor: colors.background,
     boxShadow: `0 1px 6px ${applyAlpha(colors.backdrop, 0.35)}`,
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 }));

@@ -41,7 +41,7 @@ describe.each([
   });
 
   test.each(SURFACES)('chart colours reach 3:1 on %s', (surface) => {
-    const failingColors = [...colors.chartSeries, colors.chartAccent].filter(
+    const failingColors = [...colors.chartSeries, colors.chartAccent, colors.chartWarning].filter(
       (color) => calculateContrast(color, colors[surface]) < 3,
     );
     expect(failingColors).toEqual([]);

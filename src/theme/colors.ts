@@ -31,6 +31,7 @@ export const DARK_COLORS = {
   danger: '#FF8A80',
   chartSeries: ['#5B9BD5', '#3FB5A3', '#A393F0', '#8E9BA8', '#D983AE', '#9DBB5A'],
   chartAccent: '#FF7A1F',
+  chartWarning: '#F2C94C',
   divider: applyAlpha('#EEECE6', 0.11),
   controlBorder: applyAlpha('#EEECE6', 0.38),
 };
@@ -60,6 +61,7 @@ export const LIGHT_COLORS: Colors = {
   danger: '#B3261E',
   chartSeries: ['#2F6FAB', '#1B8273', '#6C58C9', '#64717E', '#AE4A7D', '#5F7D1C'],
   chartAccent: '#CC5500',
+  chartWarning: '#A87C00',
   divider: applyAlpha('#16191C', 0.11),
   controlBorder: applyAlpha('#16191C', 0.42),
 };

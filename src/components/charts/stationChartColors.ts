@@ -19,7 +19,7 @@ export function getWorkPaint(isBottleneck: boolean, colors: Colors): SegmentPain
 }
 
 export function getStopPaint(colors: Colors): SegmentPaint {
-  return { fill: applyAlpha(colors.warning, 0.25), stroke: colors.warning };
+  return { fill: applyAlpha(colors.chartWarning, 0.25), stroke: colors.chartWarning };
 }
 
 export function getSegmentPaint(

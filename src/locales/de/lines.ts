@@ -184,7 +184,7 @@ export const lines: typeof english = {
       valueAdding: 'Wertschöpfend',
       necessary: 'Notwendig',
       waste: 'Verschwendung',
-      unclassified: 'Nicht zugeordnet',
+      unclassified: 'Nicht eingestuft',
     },
     summary: {
       one: 'Diagramm mit 1 Station: %{name} braucht %{time}.',

@@ -96,7 +96,7 @@ export const statistics = {
     valueAdding: 'Value-adding',
     necessary: 'Necessary',
     waste: 'Waste',
-    unclassified: 'Unclassified',
+    unclassified: 'Not classified',
   },
   explanations: {
     title: 'What the figures mean',

@@ -124,7 +124,7 @@ export function ElementSheet({ line, element, onAdd, onClose }: ElementSheetProp
         <Button
           label={t('lines.element.remove')}
           icon="trash-2"
-          variant="outline"
+          variant="dangerOutline"
           onPress={() => removeElement(element)}
         />
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { ScalePressable } from '@/components/ScalePressable';
 import { describeTaktStatus, TaktStatus } from '@/components/TaktStatus';
@@ -8,6 +9,7 @@ import { getStationNumber } from '@/domain/line/lineEdits';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { joinFacts } from '@/locales/formatText';
+import { SPACING } from '@/theme/metrics';
 
 /** A longer name is set smaller. */
 const MAX_FEATURED_NAME_LENGTH = 20;
@@ -31,9 +33,12 @@ export function BottleneckCard({ resolvedLine, onPress }: BottleneckCardProps): 
       onPress={onPress}
     >
       <Card variant="highlighted">
-        <AppText preset="label" color="textSecondary">
-          {joinFacts([t('lines.view.bottleneck'), position])}
-        </AppText>
+        <View style={styles.heading}>
+          <AppText preset="label" color="textSecondary" style={styles.label}>
+            {joinFacts([t('lines.view.bottleneck'), position])}
+          </AppText>
+          {line.isSample && <Badge label={t('common.sample')} />}
+        </View>
         <AppText
           preset={name.length > MAX_FEATURED_NAME_LENGTH ? 'title' : 'featured'}
           numberOfLines={2}
@@ -48,5 +53,7 @@ export function BottleneckCard({ resolvedLine, onPress }: BottleneckCardProps): 
 }
 
 const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
   name: { marginVertical: 2 },
 });

@@ -3,6 +3,7 @@ import { FlatList, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Swatch } from '@/components/charts/StationChartLegend';
 import type { SegmentPaint } from '@/components/charts/stationChartColors';
+import { Figure, splitQuantity } from '@/components/Figure';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
@@ -38,7 +39,7 @@ function CalculationRowView({ label, value, operator, note, paint }: Calculation
           </AppText>
         ) : null}
       </View>
-      <AppText preset="figure">{value}</AppText>
+      <Figure {...splitQuantity(value)} />
     </View>
   );
 }

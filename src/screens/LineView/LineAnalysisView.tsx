@@ -15,10 +15,8 @@ import { LineFigures } from './LineFigures';
 import { OlderRevisionNotice } from './OlderRevisionNotice';
 import { StationChartCard } from './StationChartCard';
 
-type LineAnalysisViewProps = { resolvedLine: ResolvedLine; badge: ReactNode };
-
 /** The content of Line View for a line whose stations all have a time. */
-export function LineAnalysisView({ resolvedLine, badge }: LineAnalysisViewProps): ReactNode {
+export function LineAnalysisView({ resolvedLine }: { resolvedLine: ResolvedLine }): ReactNode {
   const format = useLineFormat();
   const { t } = format;
   const { line, stations, takt } = resolvedLine;
@@ -29,7 +27,6 @@ export function LineAnalysisView({ resolvedLine, badge }: LineAnalysisViewProps)
 
   const header = (
     <View style={styles.header}>
-      {badge}
       <LineFigures resolvedLine={resolvedLine} />
       <OlderRevisionNotice stations={stations} />
       <StationChartCard

@@ -21,7 +21,6 @@ function LineView({ line }: { line: Line }): ReactNode {
   const lineId = line.id;
   const resolution = useLineResolution(line);
   const isReady = resolution.status === 'ready';
-  const badge = line.isSample && <Badge label={t('common.sample')} />;
 
   return (
     <Screen
@@ -60,10 +59,10 @@ function LineView({ line }: { line: Line }): ReactNode {
       }
     >
       {isReady ? (
-        <LineAnalysisView resolvedLine={resolution} badge={badge} />
+        <LineAnalysisView resolvedLine={resolution} />
       ) : (
         <>
-          {badge}
+          {line.isSample && <Badge label={t('common.sample')} />}
           <LineProblemState lineId={lineId} problem={resolution} />
         </>
       )}

@@ -82,13 +82,13 @@ export function RebalanceEditor({ original, tasks, onSaved }: RebalanceEditorPro
     <>
       <IconButton
         label={t('common.undo')}
-        icon="corner-up-left"
+        icon="rotate-ccw"
         isDisabled={!editor.canUndo}
         onPress={editor.undoChange}
       />
       <IconButton
         label={t('rebalance.reset')}
-        icon="rotate-ccw"
+        icon="skip-back"
         isDisabled={!isChanged}
         onPress={editor.resetPlan}
       />

@@ -44,7 +44,7 @@ function LapRow({ row: { entry, cycleNumber }, statistics, unit }: LapRowProps):
           {isSpecial ? t('recorder.interruption') : t('times.lap.name', { number: cycleNumber })}
         </AppText>
         {mark && (
-          <AppText preset="caption" color={color}>
+          <AppText preset="caption" color={color} numberOfLines={1} adjustsFontSizeToFit>
             {t(mark.labelKey)}
           </AppText>
         )}

@@ -37,7 +37,7 @@ export function RecorderControls({ view, onOpenMenu }: RecorderControlsProps): R
     },
     {
       action: 'stop',
-      icon: 'square',
+      icon: 'stop-circle',
       label: t('recorder.stop'),
       isDisabled: progress.phase === 'ready',
     },

@@ -29,7 +29,7 @@ function PartCount({
 }): ReactNode {
   return (
     <View accessible aria-label={`${count} ${label}`} style={styles.partCount}>
-      <Figure value={String(count)} preset="figureMedium" color={color} />
+      <Figure value={String(count).replace('-', '−')} preset="figureMedium" color={color} />
       <AppText preset="caption" color="textSecondary">
         {label}
       </AppText>

@@ -24,7 +24,7 @@ function useStateColors(): Record<StationState, string> {
   const [, teal, violet, grey] = colors.chartSeries;
   return {
     workingMs: teal,
-    blockedMs: colors.warning,
+    blockedMs: colors.chartWarning,
     idleMs: grey,
     plannedStopMs: violet,
     failureMs: colors.danger,
@@ -104,7 +104,7 @@ export const StationTimesRow = memo(function StationTimesRow({
               {...CELL_TEXT_PROPS}
             />
             {ratio > 0 && (
-              <AppText preset="figureMicro" color="textMuted" {...CELL_TEXT_PROPS}>
+              <AppText preset="micro" color="textMuted" {...CELL_TEXT_PROPS}>
                 {duration}
               </AppText>
             )}

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { offsetPosition } from '@/domain/video/frames';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import type { Playback } from './playback';
 
@@ -33,4 +32,4 @@ export function Scrubber({ playback }: { playback: Playback }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: 40, marginVertical: -SPACING.sm } });
+const styles = StyleSheet.create({ slider: { height: 44, marginVertical: -10 } });

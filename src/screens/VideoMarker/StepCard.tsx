@@ -119,7 +119,7 @@ export function StepCard({ playback, marking, segments, unit }: StepCardProps): 
             value={formatValue(
               isInterrupted ? atMs - segmentStartedAtMs : getStepElapsedMs(progress, atMs),
             )}
-            unit={isInterrupted ? undefined : unitSymbol}
+            unit={unitSymbol}
             preset={isCompact ? 'figureMedium' : 'figureLarge'}
             color={color ?? 'accentText'}
           />

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import sum from 'lodash/sum';
 import { useCallback, useState, type ReactNode } from 'react';
-import { Figure } from '@/components/Figure';
+import { Figure, splitQuantity } from '@/components/Figure';
 import { ListRow } from '@/components/ListRow';
 import { runAction } from '@/components/runAction';
 import { formatByteSize } from '@/domain/numbers/formatByteSize';
@@ -42,7 +42,7 @@ export function SpaceUsageRow(): ReactNode {
       title={t('backup.space.title')}
       subtitle={parts.length > 1 ? parts.join('\n') : undefined}
       trailing={
-        <Figure value={usage ? formatByteSize(sum(Object.values(usage)), language) : null} />
+        usage && <Figure {...splitQuantity(formatByteSize(sum(Object.values(usage)), language))} />
       }
     />
   );

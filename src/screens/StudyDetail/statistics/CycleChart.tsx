@@ -71,7 +71,7 @@ export function CycleChart({
           <Path
             d={createCirclesPath(outliers, isDense ? 2.5 : 4)}
             fill={colors.surface}
-            stroke={colors.warning}
+            stroke={colors.chartWarning}
             strokeWidth={isDense ? 1.25 : 1.75}
           />
         </Svg>

@@ -72,7 +72,7 @@ export function DotPlot({
           <Path
             d={createCirclesPath(getCenters(true), OUTLIER_RADIUS)}
             fill="none"
-            stroke={colors.warning}
+            stroke={colors.chartWarning}
             strokeWidth={1.75}
           />
           <Rect

@@ -47,6 +47,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     height: 10,
     borderRadius: RADIUS.pill,
     borderWidth: 2,
-    borderColor: colors.warning,
+    borderColor: colors.chartWarning,
   },
 }));

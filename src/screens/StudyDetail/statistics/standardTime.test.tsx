@@ -83,7 +83,7 @@ test('the chart shows the share of each value class', async () => {
   await pressControl(/^Refill/);
   await pressControl('Waste');
   await pressControl('Save');
-  const summary = 'Value-adding 0.0 %, Necessary 0.0 %, Waste 25.0 %, Unclassified 75.0 %';
+  const summary = 'Value-adding 0.0 %, Necessary 0.0 %, Waste 25.0 %, Not classified 75.0 %';
   expect(screen.getByLabelText(summary)).toBeVisible();
 });
 

@@ -8,7 +8,7 @@ export const OUTLIER_ICON_SIZE = 12;
 
 const CHARACTER_WIDTH = TEXT_STYLES.figure.fontSize * FIGURE_WIDTH_EM;
 const CELL_PADDING = OUTLIER_ICON_SIZE + SPACING.md;
-const MIN_CYCLE_COLUMN_WIDTH = 52;
+const CYCLE_LABEL_WIDTH = 36;
 const MIN_SUM_CHARACTER_COUNT = 5;
 
 type GridContent = {
@@ -38,7 +38,7 @@ export function calculateGridLayout(content: GridContent): GridLayout {
   const scale = clamp(content.fontScale, 1, MAX_GRID_FONT_SCALE);
   const characterWidth = CHARACTER_WIDTH * scale;
   const cycleWidth = Math.max(
-    MIN_CYCLE_COLUMN_WIDTH * scale,
+    CYCLE_LABEL_WIDTH * scale + SPACING.lg,
     cycleLength * characterWidth + SPACING.lg + 1,
   );
   const minSumWidth = Math.max(sumLength, MIN_SUM_CHARACTER_COUNT) * characterWidth + SPACING.xl;

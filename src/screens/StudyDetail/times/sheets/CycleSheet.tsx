@@ -66,7 +66,7 @@ export function CycleSheet({
               : t('times.cycle.delete', { number: cycle.index + 1 })
           }
           icon={cycle.deleted ? 'rotate-ccw' : 'trash-2'}
-          variant={cycle.deleted ? 'primary' : 'outline'}
+          variant={cycle.deleted ? 'primary' : 'dangerOutline'}
           onPress={toggleCycleDeleted}
         />
       }
