@@ -43,6 +43,7 @@ export function FigureStrip({ figures }: { figures: readonly StripFigure[] }): R
               <Pressable
                 role={onPress ? 'button' : undefined}
                 aria-label={`${label}: ${value === null ? MISSING_VALUE : `${value} ${unit ?? ''}`.trim()}`}
+                focusable={onPress !== undefined}
                 onPress={onPress}
                 style={({ pressed }) => [styles.cell, pressed && onPress && styles.pressed]}
               >

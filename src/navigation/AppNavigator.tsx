@@ -56,7 +56,12 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
     >
       <SheetHost>
         <Stack.Navigator
-          screenOptions={{ headerShown: false, freezeOnBlur: true }}
+          // From iOS 26, a swipe anywhere goes back, which competes with the time grid and the scrubber.
+          screenOptions={{
+            headerShown: false,
+            freezeOnBlur: true,
+            fullScreenGestureEnabled: false,
+          }}
           screenLayout={renderScreenLayout}
           screenListeners={{ blur: hideUndoToast }}
         >
@@ -69,12 +74,7 @@ export function AppNavigator({ initialState }: { initialState?: InitialState }):
           <Stack.Screen name="Rebalance" component={RebalanceScreen} />
           <Stack.Screen name="Simulation" component={SimulationScreen} />
           <Stack.Screen name="StudyDetail" component={StudyDetailScreen} />
-          <Stack.Screen
-            name="VideoMarker"
-            component={VideoMarkerScreen}
-            // From iOS 26, a swipe anywhere goes back, which competes with the scrubber.
-            options={{ fullScreenGestureEnabled: false }}
-          />
+          <Stack.Screen name="VideoMarker" component={VideoMarkerScreen} />
           <Stack.Screen name="EditSteps" component={EditStepsScreen} />
           <Stack.Screen name="Interruptions" component={InterruptionsScreen} />
           <Stack.Screen
