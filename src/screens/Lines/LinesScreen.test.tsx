@@ -78,7 +78,7 @@ describe('deleting a linked study', () => {
 
   test('without a complete cycle promises no last value', async () => {
     await requestStudyDeletion([[10_000, null, null]]);
-    expect(screen.getByText(/^Gear motor line\. This study has no usable/)).toBeVisible();
+    expect(screen.getByText(/^Gear motor line\sThis study has no usable/)).toBeVisible();
   });
 
   test('keeps the last value, also after a restart', async () => {
