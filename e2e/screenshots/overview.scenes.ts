@@ -1,7 +1,8 @@
 import { buildSampleDatabase } from '@test/sampleDatabase';
 import { test } from './scene';
 
-// These four pictures make up docs/images/screens.png.
+// These four pictures make up docs/images/screens.png, which shows no system bars.
+test.use({ safeAreaInsets: { top: 36, bottom: 25 } });
 
 test('sample study', async ({ app, page, t, language, capture }) => {
   await page.clock.install();

@@ -68,7 +68,7 @@ export function FigureStrip({ figures }: { figures: readonly StripFigure[] }): R
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row' },
-  cell: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 14, paddingHorizontal: 2 },
+  cell: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 10, paddingHorizontal: 2 },
   pressed: { backgroundColor: colors.fill },
   separator: { width: 1, marginVertical: SPACING.md, backgroundColor: colors.divider },
 }));
