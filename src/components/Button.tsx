@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '@/theme/colors';
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -103,9 +103,9 @@ export const useButtonVariantStyles = createStylesHook(({ colors }) => ({
 }));
 
 const useStyles = createStylesHook(() => ({
-  button: { justifyContent: 'center', paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  button: { justifyContent: 'center', paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   small: { minHeight: SMALL_HEIGHT, borderRadius: RADIUS.small + 2 },
-  regular: { minHeight: SIZE.button, paddingVertical: SPACING.sm, borderRadius: RADIUS.control },
+  regular: { minHeight: SIZE.button, paddingVertical: SPACE.sm, borderRadius: RADIUS.control },
   large: { minHeight: SIZE.largeButton, borderRadius: RADIUS.card },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   text: { flexShrink: 1, textAlign: 'center' },

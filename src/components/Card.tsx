@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { ColorName } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook, useTheme } from '@/theme/useTheme';
 
 const DIAGONAL_GRADIENT = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
@@ -53,6 +53,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 3px 10px ${colors.shadow}`,
   },
-  padded: { padding: SPACING.lg },
+  padded: { padding: SPACE.lg },
   gradient: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -52,11 +52,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: SPACE.xs,
     minHeight: CHIP_HEIGHT,
     minWidth: SIZE.touchTarget,
     maxWidth: 240,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.fill,
   },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
 /** `isInset` aligns the line with the content of the rows of an unpadded card. */
@@ -11,5 +11,5 @@ export function Divider({ isInset = true }: { isInset?: boolean }): ReactNode {
 
 const useStyles = createStylesHook(({ colors }) => ({
   line: { height: 1, backgroundColor: colors.divider },
-  inset: { marginHorizontal: SPACING.lg },
+  inset: { marginHorizontal: SPACE.lg },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -50,17 +50,17 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.lg,
+    gap: SPACE.sm,
+    padding: SPACE.lg,
   },
   disc: {
     width: 72,
     height: 72,
-    marginBottom: SPACING.xs,
+    marginBottom: SPACE.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
     backgroundColor: colors.fill,
   },
-  actions: { alignSelf: 'stretch', gap: SPACING.md, marginTop: SPACING.md },
+  actions: { alignSelf: 'stretch', gap: SPACE.md, marginTop: SPACE.md },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -32,7 +32,7 @@ export function FieldMessage({ error, hint }: { error?: string; hint?: string })
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', gap: SPACING.xs },
+  error: { flexDirection: 'row', gap: SPACE.xs },
   icon: { paddingTop: 2 },
   text: { flex: 1 },
 });

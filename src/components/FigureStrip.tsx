@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { MISSING_VALUE } from '@/locales/formatText';
 import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Figure } from './Figure';
@@ -70,5 +70,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row' },
   cell: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 10, paddingHorizontal: 2 },
   pressed: { backgroundColor: colors.fill },
-  separator: { width: 1, marginVertical: SPACING.md, backgroundColor: colors.divider },
+  separator: { width: 1, marginVertical: SPACE.md, backgroundColor: colors.divider },
 }));

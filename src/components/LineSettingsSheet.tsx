@@ -9,7 +9,7 @@ import { lineSchema } from '@/domain/line/schema';
 import { hasWorkingTime } from '@/domain/line/workingTime';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useLineFormat } from '@/hooks/useLineFormat';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { Button } from './Button';
 import { FieldMessage } from './FieldMessage';
 import { FormTextField } from './FormFields';
@@ -125,7 +125,7 @@ export function LineSettingsSheet({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACE.md },
   column: { flex: 1 },
-  timeBasis: { gap: SPACING.sm },
+  timeBasis: { gap: SPACE.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -101,10 +101,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACE.md,
     minHeight: SIZE.button,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
   },
   beforeAction: { paddingRight: 0 },
   pressed: { backgroundColor: colors.fill },

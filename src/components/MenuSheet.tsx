@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -42,4 +42,4 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ items: { marginHorizontal: -SPACING.lg } });
+const styles = StyleSheet.create({ items: { marginHorizontal: -SPACE.lg } });

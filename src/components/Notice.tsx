@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyAlpha } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -59,12 +59,12 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     gap: 10,
-    padding: SPACING.md,
+    padding: SPACE.md,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     overflow: 'hidden',
   },
   tint: StyleSheet.absoluteFill,
   content: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -65,9 +65,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACE.md,
     minHeight: SIZE.button,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACE.lg,
     paddingVertical: 10,
     borderRadius: RADIUS.control,
     borderWidth: 1.5,

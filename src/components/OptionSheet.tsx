@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
 
@@ -40,4 +40,4 @@ export function OptionSheet<Value extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ options: { gap: SPACE.sm } });

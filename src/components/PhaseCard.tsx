@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from './Card';
 import type { Progress } from '@/domain/recorder/schema';
 import type { ColorName } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
 /** The text colour on an interruption's filled card; undefined in the other phases. */
@@ -26,7 +26,7 @@ export function PhaseCard({
 
 const useStyles = createStylesHook(({ colors }) => ({
   interrupted: {
-    padding: SPACING.lg,
+    padding: SPACE.lg,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.warningFill,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RecordedTimeRow } from '@/domain/recorder/recordedTimes';
 import type { Unit } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Duration } from './Duration';
 import { Icon } from './Icon';
@@ -41,10 +41,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACE.sm,
     minHeight: 36,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACE.lg,
   },
-  cycle: { minWidth: SPACING.xl },
+  cycle: { minWidth: SPACE.xl },
   name: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import { isRecordingActive } from '@/domain/recorder/recording';
 import { useRecordingView } from '@/hooks/useRecordingView';
 import { useTranslation } from '@/hooks/useTranslation';
 import { applyAlpha } from '@/theme/colors';
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { RecordingStatus } from './RecordingStatus';
 import { ScalePressable } from './ScalePressable';
@@ -33,9 +33,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   banner: {
     justifyContent: 'center',
     minHeight: SIZE.touchTarget,
-    marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    marginHorizontal: SPACE.lg,
+    marginBottom: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: applyAlpha(colors.accent, 0.6),

@@ -4,7 +4,7 @@ import { formatMinutesAndSeconds } from '@/domain/numbers/formatDuration';
 import type { Recording } from '@/domain/recorder/schema';
 import { useClockReading } from '@/hooks/useClockReading';
 import type { ColorName } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -65,7 +65,7 @@ export function RecordingStatus({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 22 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: 22 },
   dot: { width: 9, height: 9, borderRadius: RADIUS.pill, borderWidth: 1.5 },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { IconButton } from './IconButton';
 
 /** The `action` of a `ListRow` that has a menu. `name` names the row for screen readers. */
@@ -21,5 +21,5 @@ export function RowMenuButton({ name, onPress }: { name: string; onPress: () => 
 
 const styles = StyleSheet.create({
   // The touch area overlaps the passive figure, which leaves the name more width.
-  button: { marginLeft: -SPACING.md, paddingLeft: SPACING.sm },
+  button: { marginLeft: -SPACE.md, paddingLeft: SPACE.sm },
 });

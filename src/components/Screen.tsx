@@ -4,7 +4,7 @@ import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 import { FormScrollView } from './FormScrollView';
 import { ScreenBackground } from './ScreenBackground';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -26,7 +26,7 @@ type ScreenProps = ScreenHeaderProps & {
   children: ReactNode;
 };
 
-const FAB_AREA_HEIGHT = SIZE.fab + SPACING.lg;
+const FAB_AREA_HEIGHT = SIZE.fab + SPACE.lg;
 
 export function Screen({
   layout = 'scroll',
@@ -87,23 +87,23 @@ export function Screen({
   );
 }
 
-const contentPadding = { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs };
+const contentPadding = { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs };
 
 /** The `contentContainerStyle` of a list that fills a 'fixed' screen. */
 export const listContentStyles = StyleSheet.create({
-  regular: { ...contentPadding, paddingBottom: SPACING.lg },
-  underFab: { ...contentPadding, paddingBottom: FAB_AREA_HEIGHT + SPACING.lg },
+  regular: { ...contentPadding, paddingBottom: SPACE.lg },
+  underFab: { ...contentPadding, paddingBottom: FAB_AREA_HEIGHT + SPACE.lg },
 });
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center' },
-  spaced: { gap: SPACING.md },
-  floatingAction: { position: 'absolute', right: SPACING.lg, bottom: SPACING.lg },
+  spaced: { gap: SPACE.md },
+  floatingAction: { position: 'absolute', right: SPACE.lg, bottom: SPACE.lg },
   footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
   },
 });

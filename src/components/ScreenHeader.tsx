@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContainerWidth } from '@/hooks/useContainerWidth';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 56,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACE.xs,
   },
   side: { flexDirection: 'row', alignItems: 'center', minWidth: SIZE.touchTarget },
   // Centres a short title between unequal sides, and collapses before a long title is truncated.

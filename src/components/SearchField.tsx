@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '@/hooks/useTranslation';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
@@ -55,8 +55,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingLeft: SPACING.lg,
+    gap: SPACE.sm,
+    paddingLeft: SPACE.lg,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.controlBorder,

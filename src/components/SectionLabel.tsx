@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { AppText } from './AppText';
 
 /** `trailing` is a note or a small control at the end of the line. */
@@ -33,8 +33,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     flexWrap: 'wrap',
-    columnGap: SPACING.md,
-    marginTop: SPACING.xs,
+    columnGap: SPACE.md,
+    marginTop: SPACE.xs,
   },
   label: { flexShrink: 1 },
 });

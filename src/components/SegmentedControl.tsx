@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { ScalePressable } from './ScalePressable';
@@ -76,7 +76,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget - 2 * TRACK_PADDING,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.pill,
   },
   selected: { backgroundColor: colors.textPrimary },

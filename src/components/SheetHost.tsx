@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { removeSheet, useSheetStack, type SheetEntry } from './sheetStack';
 
@@ -52,7 +52,7 @@ function SheetModal({ entry, isActive, hostLayout }: SheetModalProps): ReactNode
           pointerEvents="box-none"
           style={styles.fill}
         >
-          <View style={[styles.area, { marginTop: insets.top + SPACING.sm }]}>{entry.content}</View>
+          <View style={[styles.area, { marginTop: insets.top + SPACE.sm }]}>{entry.content}</View>
         </KeyboardAvoidingView>
       </Modal>
     </View>

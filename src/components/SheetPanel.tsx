@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/hooks/useTranslation';
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { FormScrollView } from './FormScrollView';
@@ -37,7 +37,7 @@ export function SheetPanel({
       aria-label={title}
       onAccessibilityEscape={onClose}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.panel, { paddingBottom: insets.bottom + SPACING.xs }]}
+      style={[styles.panel, { paddingBottom: insets.bottom + SPACE.xs }]}
     >
       <View style={styles.header}>
         <AppText role="heading" preset="title" numberOfLines={2} style={styles.title}>
@@ -70,18 +70,18 @@ const useStyles = createStylesHook(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.xs,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.xs,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
   },
-  title: { flex: 1, minWidth: 0, marginVertical: SPACING.xs },
+  title: { flex: 1, minWidth: 0, marginVertical: SPACE.xs },
   body: { flexGrow: 0, flexShrink: 1 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.md,
   },
 }));

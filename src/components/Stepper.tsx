@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '@/hooks/useTranslation';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Figure } from './Figure';
@@ -59,7 +59,7 @@ export function Stepper({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   label: { flex: 1 },
   track: {
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { AppText } from './AppText';
 
@@ -31,13 +31,13 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
         trackColor={{ false: colors.controlBorder, true: colors.success }}
         ios_backgroundColor={colors.controlBorder}
         thumbColor={colors.textPrimary}
-        hitSlop={SPACING.md}
+        hitSlop={SPACE.md}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: SIZE.touchTarget },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: SIZE.touchTarget },
   text: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import type { ResolvedLine } from '@/domain/line/resolveLine';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import type { LineFormat } from '@/locales/lineFormat';
 import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -40,6 +40,6 @@ export function TaktStatus({ resolvedLine }: { resolvedLine: ResolvedLine }): Re
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs + 2 },
   text: { flex: 1 },
 });

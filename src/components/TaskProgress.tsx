@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Figure } from './Figure';
@@ -26,7 +26,7 @@ export function TaskProgress({ label, ratio, onCancel }: TaskProgressProps): Rea
 }
 
 const styles = StyleSheet.create({
-  block: { gap: SPACING.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  block: { gap: SPACE.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   label: { flex: 1 },
 });

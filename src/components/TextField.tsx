@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/textStyles';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from './AppText';
@@ -86,7 +86,7 @@ const useStyles = createStylesHook(({ colors, scheme }) => ({
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACE.sm,
     paddingHorizontal: 14,
     borderRadius: RADIUS.control,
     borderWidth: 1,
@@ -99,7 +99,7 @@ const useStyles = createStylesHook(({ colors, scheme }) => ({
     lineHeight: TEXT_STYLES.body.lineHeight,
     minHeight: 120,
     maxHeight: 220,
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACE.md,
     textAlignVertical: 'top',
   },
 }));

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useTranslation } from '@/hooks/useTranslation';
 import { applyAlpha } from '@/theme/colors';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 import { createStylesHook, InvertedTheme } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -63,7 +63,7 @@ export function ToastHost(): ReactNode {
         config={TOAST_CONFIG}
         position="bottom"
         avoidKeyboard={false}
-        bottomOffset={SPACING.sm}
+        bottomOffset={SPACE.sm}
       />
     </View>
   );
@@ -73,14 +73,14 @@ const useStyles = createStylesHook(({ colors }) => ({
   area: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     // As wide as its content, so that it does not look like the main button under it.
-    maxWidth: SIZE.maxContentWidth - 2 * SPACING.lg,
-    marginHorizontal: SPACING.lg,
+    maxWidth: SIZE.maxContentWidth - 2 * SPACE.lg,
+    marginHorizontal: SPACE.lg,
     minHeight: SIZE.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
     borderRadius: SIZE.button / 2,
     backgroundColor: colors.background,
     boxShadow: `0 1px 6px ${applyAlpha(colors.backdrop, 0.35)}`,

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 
 const MIN_REGULAR_HEIGHT = 760;
 
@@ -18,12 +18,12 @@ type ScreenLayout = {
 
 export function useScreenLayout(): ScreenLayout {
   const { width, height, fontScale } = useWindowDimensions();
-  const contentWidth = Math.min(width, SIZE.maxContentWidth) - 2 * SPACING.lg;
+  const contentWidth = Math.min(width, SIZE.maxContentWidth) - 2 * SPACE.lg;
   const scaledHeight = height / fontScale;
   return {
     isCompact: scaledHeight < MIN_REGULAR_HEIGHT,
     contentWidth,
-    cardContentWidth: contentWidth - 2 * SPACING.lg - 2,
+    cardContentWidth: contentWidth - 2 * SPACE.lg - 2,
     fontScale,
     scaledWidth: width / fontScale,
     scaledHeight,

@@ -8,7 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
 import { useTranslation } from '@/hooks/useTranslation';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import type { TabRoutes } from './routes';
 
@@ -65,7 +65,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.backgroundEnd,
   },
-  tab: { flex: 1, maxWidth: 200, alignItems: 'center', gap: 3, paddingVertical: SPACING.sm },
+  tab: { flex: 1, maxWidth: 200, alignItems: 'center', gap: 3, paddingVertical: SPACE.sm },
   icon: {
     width: 52,
     height: 30,

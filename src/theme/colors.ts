@@ -36,9 +36,9 @@ export const DARK_COLORS = {
   controlBorder: applyAlpha('#EEECE6', 0.38),
 };
 
-export type Colors = typeof DARK_COLORS;
+export type ColorTokens = typeof DARK_COLORS;
 
-export const LIGHT_COLORS: Colors = {
+export const LIGHT_COLORS: ColorTokens = {
   background: '#F3F1EC',
   backgroundEnd: '#ECE9E3',
   surface: '#FFFFFF',
@@ -66,8 +66,8 @@ export const LIGHT_COLORS: Colors = {
   controlBorder: applyAlpha('#16191C', 0.42),
 };
 
-export type ColorName = Exclude<keyof Colors, 'chartSeries'>;
+export type ColorName = Exclude<keyof ColorTokens, 'chartSeries'>;
 
-export function getSeriesColor({ chartSeries }: Colors, seriesIndex: number): string {
+export function getSeriesColor({ chartSeries }: ColorTokens, seriesIndex: number): string {
   return chartSeries[seriesIndex % chartSeries.length];
 }

@@ -1,4 +1,4 @@
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const RADIUS = { small: 8, control: 14, card: 20, sheet: 24, pill: 999 } as const;
 

@@ -1,9 +1,9 @@
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { useDatabase } from '@/store/databaseStore';
-import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
+import { DARK_COLORS, LIGHT_COLORS, type ColorTokens } from './colors';
 
-type Theme = { scheme: 'dark' | 'light'; colors: Colors };
+type Theme = { scheme: 'dark' | 'light'; colors: ColorTokens };
 
 const DARK_THEME: Theme = { scheme: 'dark', colors: DARK_COLORS };
 const LIGHT_THEME: Theme = { scheme: 'light', colors: LIGHT_COLORS };

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { StationBar } from '@/domain/line/stationBars';
 import { applyAlpha } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
 type ScrollingPlotProps = {
@@ -83,7 +83,7 @@ export function ScrollingPlot({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  overview: { marginTop: SPACING.sm, paddingVertical: SPACING.xs, pointerEvents: 'box-only' },
+  overview: { marginTop: SPACE.sm, paddingVertical: SPACE.xs, pointerEvents: 'box-only' },
   frame: {
     position: 'absolute',
     top: 0,

@@ -6,7 +6,7 @@ import type { StationBar } from '@/domain/line/stationBars';
 import { formatDuration } from '@/domain/numbers/formatDuration';
 import { MS_PER_UNIT } from '@/domain/numbers/units';
 import { useLineFormat } from '@/hooks/useLineFormat';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/textStyles';
 import { AppText } from '../AppText';
 import { MiniatureBars } from './MiniatureBars';
@@ -133,7 +133,7 @@ export function StationChart({
             bars={bars}
             slotWidth={slotWidth}
             visibleCount={visibleCount}
-            minHeight={labelHeight + plotHeight + SPACING.sm + namesHeight}
+            minHeight={labelHeight + plotHeight + SPACE.sm + namesHeight}
             initialCenterIndex={bars.indexOf(longestBar)}
             renderColumn={renderColumn}
             overview={
@@ -154,7 +154,7 @@ export function StationChart({
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: SPACING.sm },
+  chart: { gap: SPACE.sm },
   row: { flexDirection: 'row' },
-  tick: { position: 'absolute', right: SPACING.xs },
+  tick: { position: 'absolute', right: SPACE.xs },
 });

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { UNIT_SYMBOLS } from '@/domain/numbers/units';
 import type { Unit } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -51,8 +51,8 @@ export function StationChartCaption({
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   unit: { flexGrow: 1 },
-  lineKey: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, flexShrink: 1 },
+  lineKey: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, flexShrink: 1 },
   lineLabel: { flexShrink: 1 },
 });

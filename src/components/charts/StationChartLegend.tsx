@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { StationBar } from '@/domain/line/stationBars';
 import type { ValueClassKey } from '@/domain/study/analysis/standardTime';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { AppText } from '../AppText';
 import {
@@ -81,10 +81,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: SPACING.md,
-    rowGap: SPACING.xs,
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
   },
-  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs + 2 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   dashed: { borderWidth: 1, borderStyle: 'dashed' },
 });

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import type { BarSegment, StationBar } from '@/domain/line/stationBars';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { applyAlpha } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { AppText } from '../AppText';
 import { PLOT_BLEED, StationBarShapes } from './StationBarShapes';
@@ -88,7 +88,7 @@ export function StationColumn({
         onPress={onPressBar && (() => onPressBar(bar))}
         style={({ pressed }) => [styles.column, pressed && onPressBar && styles.pressed]}
       >
-        <View style={{ height: labelHeight + scale.height + SPACING.sm, paddingTop: y }}>
+        <View style={{ height: labelHeight + scale.height + SPACE.sm, paddingTop: y }}>
           <View style={labelStyle}>
             <AppText
               {...labelProps}
@@ -149,7 +149,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   pressed: { backgroundColor: colors.fill },
   label: { alignItems: 'center' },
   // A label can be wider than a narrow column whose neighbours show none.
-  overflowingLabel: { marginHorizontal: -SPACING.xl },
+  overflowingLabel: { marginHorizontal: -SPACE.xl },
   name: { maxWidth: '100%' },
   opaque: { paddingHorizontal: 2, backgroundColor: colors.surface },
   segment: { position: 'absolute', left: 0, right: 0 },

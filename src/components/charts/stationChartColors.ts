@@ -1,6 +1,6 @@
 import type { BarSegment, StationBar } from '@/domain/line/stationBars';
 import type { ValueClassKey } from '@/domain/study/analysis/standardTime';
-import { applyAlpha, getSeriesColor, type Colors } from '@/theme/colors';
+import { applyAlpha, getSeriesColor, type ColorTokens } from '@/theme/colors';
 
 export type ChartColorMode = 'step' | 'valueClass';
 
@@ -10,15 +10,15 @@ export type SegmentPaint = { fill: string; stroke?: string };
 const SERIES_INDEX_BY_VALUE_CLASS = { valueAdding: 1, necessary: 0, waste: 4, unclassified: 3 };
 const ALTERNATE_STEP_ALPHA = 0.8;
 
-export function getValueClassPaint(valueClass: ValueClassKey, colors: Colors): SegmentPaint {
+export function getValueClassPaint(valueClass: ValueClassKey, colors: ColorTokens): SegmentPaint {
   return { fill: getSeriesColor(colors, SERIES_INDEX_BY_VALUE_CLASS[valueClass]) };
 }
 
-export function getWorkPaint(isBottleneck: boolean, colors: Colors): SegmentPaint {
+export function getWorkPaint(isBottleneck: boolean, colors: ColorTokens): SegmentPaint {
   return { fill: isBottleneck ? colors.chartAccent : getSeriesColor(colors, 0) };
 }
 
-export function getStopPaint(colors: Colors): SegmentPaint {
+export function getStopPaint(colors: ColorTokens): SegmentPaint {
   return { fill: applyAlpha(colors.chartWarning, 0.25), stroke: colors.chartWarning };
 }
 
@@ -27,7 +27,7 @@ export function getSegmentPaint(
   segment: Pick<BarSegment, 'kind' | 'valueClass'>,
   segmentIndex: number,
   colorMode: ChartColorMode,
-  colors: Colors,
+  colors: ColorTokens,
 ): SegmentPaint {
   if (segment.kind === 'stops') return getStopPaint(colors);
   if (colorMode === 'valueClass') {

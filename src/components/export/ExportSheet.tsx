@@ -4,7 +4,7 @@ import { TaskCancelledError, type TaskOptions } from '@/domain/task';
 import { useTranslation } from '@/hooks/useTranslation';
 import { DiskFullError, type ExportFile } from '@/store/exportFiles';
 import { getServices } from '@/store/services';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
 import { ListRow } from '../ListRow';
@@ -99,4 +99,4 @@ export function ExportSheet({
   );
 }
 
-const styles = StyleSheet.create({ options: { marginHorizontal: -SPACING.lg } });
+const styles = StyleSheet.create({ options: { marginHorizontal: -SPACE.lg } });

@@ -3,7 +3,7 @@ import { StyleSheet, View, type FlatList } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { CardRow } from '../CardRow';
 import { FieldMessage } from '../FieldMessage';
 import { Icon } from '../Icon';
@@ -140,7 +140,7 @@ export function StepListEditor({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
-  heading: { gap: SPACING.xs },
+  header: { gap: SPACE.md, paddingBottom: SPACE.sm },
+  heading: { gap: SPACE.xs },
   modeControl: { width: 150 },
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { AppText } from '../AppText';
 import { AppTextInput } from '../AppTextInput';
 import { CardRow } from '../CardRow';
@@ -74,6 +74,6 @@ export const StepListRow = memo(function StepListRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },
-  number: { minWidth: SPACING.xl, paddingRight: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.lg },
+  number: { minWidth: SPACE.xl, paddingRight: SPACE.xs },
 });

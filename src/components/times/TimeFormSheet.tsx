@@ -7,7 +7,7 @@ import type { TimeEntry, Unit } from '@/domain/study/schema';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { Button } from '../Button';
 import { confirmDiscard } from '../confirmation';
 import { FormDurationField, FormTextField } from '../FormFields';
@@ -123,4 +123,4 @@ export function TimeFormSheet({
   );
 }
 
-const styles = StyleSheet.create({ actions: { marginHorizontal: -SPACING.lg } });
+const styles = StyleSheet.create({ actions: { marginHorizontal: -SPACE.lg } });

@@ -21,7 +21,7 @@ function parseInput(text) {
 }
 
 /** The clock as a notification shows it, which keeps running while a key is down. */
-function formatClock(recording) {
+function formatClockColumn(recording) {
   if (!isRecordingActive(recording)) return '-';
   const { progress, clockAnchor } = recording;
   return String(
@@ -46,7 +46,7 @@ describe('the cases shared with the Kotlin step cursor', () => {
       const { recording } = database.recorder;
       const { phase, currentStepIndex } = recording.progress;
       const feedback = getFeedback(mode, previous, recording, entry) ?? '-';
-      return [atMs, input, phase, String(currentStepIndex), formatClock(recording), feedback];
+      return [atMs, input, phase, String(currentStepIndex), formatClockColumn(recording), feedback];
     });
 
     expect(actualRows).toEqual(rows);

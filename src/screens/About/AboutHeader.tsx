@@ -7,7 +7,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { StopwatchIllustration } from '@/components/StopwatchIllustration';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getServices } from '@/store/services';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 export function AboutHeader(): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +30,6 @@ export function AboutHeader(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, marginBottom: SPACING.md },
-  identity: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.lg },
+  header: { gap: SPACE.md, marginBottom: SPACE.md },
+  identity: { alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.lg },
 });

@@ -17,7 +17,7 @@ import {
 } from '@/domain/steps/stepEdits';
 import { getActiveSteps } from '@/domain/study/study';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 const DELETE_OPTION = 'delete';
 
@@ -126,5 +126,5 @@ export function StepReviewSheet({
 }
 
 const styles = StyleSheet.create({
-  message: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  message: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 });

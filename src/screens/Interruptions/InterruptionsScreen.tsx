@@ -17,7 +17,7 @@ import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackScreenProps } from '@/navigation/routes';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { InterruptionRow } from './InterruptionRow';
 import { InterruptionSheet } from './InterruptionSheet';
 
@@ -123,6 +123,6 @@ export function InterruptionsScreen({ route }: StackScreenProps<'Interruptions'>
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  header: { gap: SPACE.md, paddingBottom: SPACE.md },
   filter: { alignItems: 'flex-start' },
 });

@@ -5,7 +5,7 @@ import type { IconName } from '@/components/Icon';
 import { SectionLabel } from '@/components/SectionLabel';
 import type { TimeEntry } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 type Reason = NonNullable<TimeEntry['reason']>;
 
@@ -43,5 +43,5 @@ export function ReasonPicker({ value, onChange }: ReasonPickerProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });

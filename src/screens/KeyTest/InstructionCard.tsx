@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import type { KeyCheckName } from '@/domain/recorder/keyTest';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { PhoneDrawing } from './PhoneDrawing';
 
 type InstructionCardProps = {
@@ -42,6 +42,6 @@ export function InstructionCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1, gap: SPACING.xs },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  text: { flex: 1, gap: SPACE.xs },
 });

@@ -11,7 +11,7 @@ import {
 } from '@/domain/recorder/keyTest';
 import { useTranslation } from '@/hooks/useTranslation';
 import { startKeyTestCapture } from '@/store/recorder/keyTestCapture';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { CheckList } from './CheckList';
 import { InstructionCard } from './InstructionCard';
 import { PressList } from './PressList';
@@ -91,6 +91,6 @@ export function KeyTestRun({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
   button: { flex: 1 },
 });

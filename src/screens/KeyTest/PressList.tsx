@@ -8,7 +8,7 @@ import { Figure } from '@/components/Figure';
 import { SectionLabel } from '@/components/SectionLabel';
 import type { KeyPress } from '@/domain/recorder/keyTest';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 const VISIBLE_PRESS_COUNT = 3;
 const ROW_HEIGHT = 28;
@@ -70,10 +70,10 @@ export function PressList({ presses }: { presses: readonly KeyPress[] }): ReactN
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.sm },
+  card: { paddingVertical: SPACE.sm },
   // The fixed minimum keeps the checks below from moving as presses arrive.
   content: { minHeight: VISIBLE_PRESS_COUNT * ROW_HEIGHT },
   centered: { justifyContent: 'center' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: ROW_HEIGHT },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: ROW_HEIGHT },
   name: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { TONES, type Tone } from '@/components/Notice';
 import type { KeyTestVerdict } from '@/domain/recorder/keyTest';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 const TONE_BY_VERDICT: Record<KeyTestVerdict, Tone> = {
   complete: 'success',
@@ -35,6 +35,6 @@ export function VerdictCard({ verdict }: { verdict: KeyTestVerdict }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  card: { gap: SPACE.xs },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 });

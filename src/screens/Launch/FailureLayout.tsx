@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import type { IconName } from '@/components/Icon';
 import { ScreenBackground } from '@/components/ScreenBackground';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 type FailureLayoutProps = {
   icon: IconName;
@@ -38,5 +38,5 @@ export function FailureLayout({ error, children, ...stateProps }: FailureLayoutP
 
 const styles = StyleSheet.create({
   safeArea: { flex: 1 },
-  content: { flexGrow: 1, padding: SPACING.lg },
+  content: { flexGrow: 1, padding: SPACE.lg },
 });

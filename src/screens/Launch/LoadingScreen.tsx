@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ScreenBackground } from '@/components/ScreenBackground';
 import { StopwatchIllustration } from '@/components/StopwatchIllustration';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 /** Shows no text, because the fonts may still be loading. */
@@ -19,5 +19,5 @@ export function LoadingScreen({ label }: { label: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xl },
 });

@@ -17,7 +17,7 @@ import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { joinFacts, shortenName } from '@/locales/formatText';
 import { listElementFacts, type LineFormat } from '@/locales/lineFormat';
 import { useDatabase } from '@/store/databaseStore';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
 /** In a narrower window, at the system's text size, the name needs the time's column. */
@@ -129,8 +129,8 @@ export const ElementRow = memo(function ElementRow({
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
-  item: { paddingBottom: SPACING.sm },
-  indented: { paddingLeft: SPACING.xl },
+  item: { paddingBottom: SPACE.sm },
+  indented: { paddingLeft: SPACE.xl },
   numberTile: {
     minWidth: 36,
     minHeight: 36,
@@ -140,6 +140,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.inset,
   },
   // The drag handle's touch area is wider than its icon.
-  time: { marginRight: -SPACING.xs },
-  badge: { marginTop: SPACING.xs },
+  time: { marginRight: -SPACE.xs },
+  badge: { marginTop: SPACE.xs },
 }));

@@ -19,7 +19,7 @@ import { joinFacts } from '@/locales/formatText';
 import { describeShift } from '@/locales/lineFormat';
 import type { StackScreenProps } from '@/navigation/routes';
 import { moveLineElement, updateLineSettings } from '@/store/lineActions';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { ElementRow } from './ElementRow';
 import { ElementSheet } from './ElementSheet';
 
@@ -163,4 +163,4 @@ export function LineEditorScreen(props: LineEditorScreenProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ listHeader: { gap: SPACING.md, paddingBottom: SPACING.sm } });
+const styles = StyleSheet.create({ listHeader: { gap: SPACE.md, paddingBottom: SPACE.sm } });

@@ -10,7 +10,7 @@ import type { Line } from '@/domain/line/schema';
 import type { Study } from '@/domain/study/schema';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { useDatabase } from '@/store/databaseStore';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import type { ElementFormControl } from './elementForm';
 import { StudyPickerSheet } from './StudyPickerSheet';
@@ -92,7 +92,7 @@ export function StationFields({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  field: { gap: SPACING.sm },
+  field: { gap: SPACE.sm },
   frame: {
     borderWidth: 1,
     borderColor: colors.controlBorder,

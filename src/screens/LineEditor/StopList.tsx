@@ -9,7 +9,7 @@ import { assertWithinLimit } from '@/domain/limits';
 import type { LineElement, PlannedStop } from '@/domain/line/schema';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { describeStop } from '@/locales/lineFormat';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import type { ElementFormControl } from './elementForm';
 import { StopSheet } from './StopSheet';
 
@@ -83,6 +83,6 @@ export function StopList({ control, elementType, isDisabled }: StopListProps): R
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
-  removeButton: { marginRight: SPACING.xs },
+  list: { marginHorizontal: -SPACE.lg, marginVertical: -SPACE.xs },
+  removeButton: { marginRight: SPACE.xs },
 });

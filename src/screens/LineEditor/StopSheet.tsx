@@ -12,7 +12,7 @@ import type { LineElement, PlannedStop } from '@/domain/line/schema';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { createRecordContext } from '@/store/services';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import {
   createStopFormSchema,
   getStopFormValues,
@@ -118,8 +118,8 @@ export function StopSheet({ stop, elementType, onSubmit, onClose }: StopSheetPro
 }
 
 const styles = StyleSheet.create({
-  group: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  group: { gap: SPACE.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
   duration: { flex: 1 },
   durationUnit: { width: 116, marginTop: 2 },
 });

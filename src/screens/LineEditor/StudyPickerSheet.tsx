@@ -8,7 +8,7 @@ import type { Line } from '@/domain/line/schema';
 import { findStudies } from '@/domain/study/studyList';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { StudyTimeRow } from './StudyTimeRow';
 
 /** A constant height keeps the search field in position while the results change. */
@@ -68,6 +68,6 @@ export function StudyPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  empty: { padding: SPACING.xl },
+  search: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  empty: { padding: SPACE.xl },
 });

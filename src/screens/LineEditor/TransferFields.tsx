@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormDurationField, FormStepperField } from '@/components/FormFields';
 import { LINE_RANGES } from '@/domain/line/ranges';
 import { useLineFormat } from '@/hooks/useLineFormat';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import type { ElementFormControl } from './elementForm';
 
 const HANDLING_FIELDS = [
@@ -63,6 +63,6 @@ export function ConveyorFields({ control }: { control: ElementFormControl }): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACE.md },
   column: { flex: 1 },
 });

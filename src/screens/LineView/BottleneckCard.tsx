@@ -9,7 +9,7 @@ import { getStationNumber } from '@/domain/line/lineEdits';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { joinFacts } from '@/locales/formatText';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 /** A longer name is set smaller. */
 const MAX_FEATURED_NAME_LENGTH = 20;
@@ -53,7 +53,7 @@ export function BottleneckCard({ resolvedLine, onPress }: BottleneckCardProps): 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   label: { flex: 1 },
   name: { marginVertical: 2 },
 });

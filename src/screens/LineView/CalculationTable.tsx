@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Swatch } from '@/components/charts/StationChartLegend';
 import type { SegmentPaint } from '@/components/charts/stationChartColors';
 import { Figure, splitQuantity } from '@/components/Figure';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
 export type CalculationRow = {
@@ -76,22 +76,22 @@ export function CalculationTable({ header, rows }: CalculationTableProps): React
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  header: { gap: SPACING.md },
-  cell: { paddingHorizontal: SPACING.md, backgroundColor: colors.inset },
+  content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  header: { gap: SPACE.md },
+  cell: { paddingHorizontal: SPACE.md, backgroundColor: colors.inset },
   first: {
-    marginTop: SPACING.md,
-    paddingTop: SPACING.xs,
+    marginTop: SPACE.md,
+    paddingTop: SPACE.xs,
     borderTopLeftRadius: RADIUS.control,
     borderTopRightRadius: RADIUS.control,
   },
   last: {
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACE.xs,
     borderBottomLeftRadius: RADIUS.control,
     borderBottomRightRadius: RADIUS.control,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
   result: { borderTopWidth: 1, borderColor: colors.divider },
-  operator: { minWidth: SPACING.md },
+  operator: { minWidth: SPACE.md },
   label: { flex: 1 },
 }));

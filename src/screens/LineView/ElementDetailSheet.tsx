@@ -15,7 +15,7 @@ import { buildStationBar } from '@/domain/line/stationBars';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { joinFacts, shortenName } from '@/locales/formatText';
 import { listElementFacts } from '@/locales/lineFormat';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { CalculationTable, type CalculationRow } from './CalculationTable';
 import { listEffectiveTimeTerms, listStopShareRows } from './elementCalculation';
@@ -119,6 +119,6 @@ export function ElementDetailSheet({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
+  actions: { flexDirection: 'row', gap: SPACE.sm },
   action: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { CardRow } from '@/components/CardRow';
 import { listContentStyles } from '@/components/Screen';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 import { FlowRow } from './FlowRow';
 
 /** Includes a share of the margins around the diagram. */
@@ -65,6 +65,6 @@ export function FlowList({ resolvedLine, header, onSelectElement }: FlowListProp
 }
 
 const styles = StyleSheet.create({
-  title: { margin: SPACING.lg, marginBottom: SPACING.xs },
-  lastRow: { paddingBottom: SPACING.sm },
+  title: { margin: SPACE.lg, marginBottom: SPACE.xs },
+  lastRow: { paddingBottom: SPACE.sm },
 });

@@ -9,7 +9,7 @@ import type { LineElement } from '@/domain/line/schema';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { joinFacts } from '@/locales/formatText';
 import { listElementFacts } from '@/locales/lineFormat';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
 export const SYMBOL_AREA_HEIGHT = 52;
@@ -89,7 +89,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   node: {
     flexGrow: 1,
     paddingHorizontal: 2,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACE.sm,
     borderRadius: RADIUS.small,
   },
   pressed: { backgroundColor: colors.fill },

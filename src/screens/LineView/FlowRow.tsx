@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { getStationNumber } from '@/domain/line/lineEdits';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { FlowNode, SYMBOL_AREA_HEIGHT } from './FlowNode';
 
@@ -71,7 +71,7 @@ const LEFT_TURN = { left: -TURN_WIDTH, borderLeftWidth: PATH_WIDTH };
 const RIGHT_TURN = { right: -TURN_WIDTH, borderRightWidth: PATH_WIDTH };
 
 const useStyles = createStylesHook(({ colors }) => ({
-  row: { flexDirection: 'row', marginHorizontal: TURN_WIDTH + SPACING.md },
+  row: { flexDirection: 'row', marginHorizontal: TURN_WIDTH + SPACE.md },
   reversedRow: { flexDirection: 'row-reverse' },
   path: {
     position: 'absolute',

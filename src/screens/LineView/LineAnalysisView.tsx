@@ -8,7 +8,7 @@ import type { ResolvedLine } from '@/domain/line/resolveLine';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { describeShift } from '@/locales/lineFormat';
 import { updateLineSettings } from '@/store/lineActions';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { ElementDetailSheet } from './ElementDetailSheet';
 import { FlowList } from './FlowList';
 import { LineFigures } from './LineFigures';
@@ -76,4 +76,4 @@ export function LineAnalysisView({ resolvedLine }: { resolvedLine: ResolvedLine 
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.md, paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ header: { gap: SPACE.md, paddingBottom: SPACE.md } });

@@ -12,7 +12,7 @@ import type { Line } from '@/domain/line/schema';
 import { useLineResolution } from '@/hooks/useLineResolution';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StackScreenProps } from '@/navigation/routes';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { LineAnalysisView } from './LineAnalysisView';
 
 function LineView({ line }: { line: Line }): ReactNode {
@@ -75,6 +75,6 @@ export function LineViewScreen({ route }: StackScreenProps<'LineView'>): ReactNo
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   button: { flexGrow: 1 },
 });

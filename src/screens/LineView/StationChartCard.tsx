@@ -9,7 +9,7 @@ import type { ResolvedLine } from '@/domain/line/resolveLine';
 import { buildStationBars } from '@/domain/line/stationBars';
 import { useCardContentWidth } from '@/hooks/useCardContentWidth';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 const COLOR_MODES = ['step', 'valueClass'] as const;
 
@@ -58,4 +58,4 @@ export const StationChartCard = memo(function StationChartCard({
   );
 });
 
-const styles = StyleSheet.create({ card: { gap: 2 }, colorModes: { marginTop: SPACING.md } });
+const styles = StyleSheet.create({ card: { gap: 2 }, colorModes: { marginTop: SPACE.md } });

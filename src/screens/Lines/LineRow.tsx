@@ -13,7 +13,7 @@ import { useLineResolution } from '@/hooks/useLineResolution';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { shortenName } from '@/locales/formatText';
 import type { Translate } from '@/locales/translate';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { LineThumbnail } from './LineThumbnail';
 
 /** In a narrower window the name needs the space of the thumbnail and the station count. */
@@ -91,5 +91,5 @@ export const LineRow = memo(function LineRow({
 
 const styles = StyleSheet.create({
   result: { alignItems: 'flex-end' },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginTop: SPACE.xs },
 });

@@ -15,7 +15,7 @@ import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
 import { updateLineSettings } from '@/store/lineActions';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { LineIllustration } from './LineIllustration';
 import { LineMenu } from './LineMenu';
 import { LineRow } from './LineRow';
@@ -108,4 +108,4 @@ export function LinesScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ listHeader: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ listHeader: { paddingBottom: SPACE.md } });

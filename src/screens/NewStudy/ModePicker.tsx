@@ -5,7 +5,7 @@ import { OptionRow } from '@/components/OptionRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import type { StudyMode } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 const MODES: readonly StudyMode[] = ['time', 'simple', 'steptimer', 'video'];
 
@@ -30,4 +30,4 @@ export function ModePicker({ value, onChange }: ModePickerProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ options: { gap: SPACE.sm } });

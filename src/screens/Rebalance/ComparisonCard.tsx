@@ -11,7 +11,7 @@ import { formatPercentFigure } from '@/domain/numbers/formatNumber';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { joinFacts } from '@/locales/formatText';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 type Metric = {
   label: string;
@@ -107,8 +107,8 @@ export function ComparisonCard(props: ComparisonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  card: { gap: SPACE.sm },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   column: { flexGrow: 1 },
   previous: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -6,7 +6,7 @@ import { StationChart } from '@/components/charts/StationChart';
 import { findSegmentTask, type PlanView } from '@/domain/balance/planView';
 import { useCardContentWidth } from '@/hooks/useCardContentWidth';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import type { PlanPressHandlers } from './PlanRowContent';
 
 type PlanChartProps = PlanPressHandlers & { view: PlanView };
@@ -42,4 +42,4 @@ export const PlanChart = memo(function PlanChart({
   );
 });
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ card: { gap: SPACE.sm } });

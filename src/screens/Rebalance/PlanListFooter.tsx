@@ -6,7 +6,7 @@ import { runAction } from '@/components/runAction';
 import { showToast } from '@/components/toast';
 import { addStation } from '@/domain/balance/plan';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import type { PlanEditor } from './usePlanEditor';
 
 export function PlanListFooter({ editor }: { editor: PlanEditor }): ReactNode {
@@ -42,4 +42,4 @@ export function PlanListFooter({ editor }: { editor: PlanEditor }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ footer: { gap: SPACING.xs, marginTop: SPACING.md } });
+const styles = StyleSheet.create({ footer: { gap: SPACE.xs, marginTop: SPACE.md } });

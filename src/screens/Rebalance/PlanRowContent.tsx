@@ -9,7 +9,7 @@ import { getDefaultPredecessors } from '@/domain/balance/workOrder';
 import { useLineFormat } from '@/hooks/useLineFormat';
 import { joinFacts } from '@/locales/formatText';
 import { listElementFacts } from '@/locales/lineFormat';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import type { CardContent } from './planRows';
 import type { PlanEditor } from './usePlanEditor';
@@ -138,9 +138,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   change: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
   },
   changeText: { flex: 1 },
 }));

@@ -11,7 +11,7 @@ import { Sheet } from '@/components/Sheet';
 import { findOrderCycle, getDefaultPredecessors } from '@/domain/balance/workOrder';
 import { matchesQuery } from '@/domain/search';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { joinTaskNames } from './descriptions';
 import type { PlanEditor } from './usePlanEditor';
 
@@ -106,8 +106,8 @@ export function PredecessorSheet({ editor, task, onClose }: PredecessorSheetProp
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  header: { gap: SPACING.sm, paddingBottom: SPACING.xs },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  list: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  header: { gap: SPACE.sm, paddingBottom: SPACE.xs },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
   button: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 import type { LineTask } from '@/domain/balance/lineTasks';
 import type { ResolvedLine } from '@/domain/line/resolveLine';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { ComparisonCard } from './ComparisonCard';
 import { OptimizeSheet } from './OptimizeSheet';
 import { PlanChart } from './PlanChart';
@@ -140,9 +140,9 @@ export function RebalanceEditor({ original, tasks, onSaved }: RebalanceEditorPro
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
-  spaced: { marginTop: SPACING.md },
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  header: { gap: SPACE.md },
+  spaced: { marginTop: SPACE.md },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
   onlyButton: { flex: 1 },
-  secondaryButton: { paddingHorizontal: SPACING.lg },
+  secondaryButton: { paddingHorizontal: SPACE.lg },
 });

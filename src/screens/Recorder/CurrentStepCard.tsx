@@ -10,7 +10,7 @@ import type { RecordingView } from '@/hooks/useRecordingView';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeCycleIndex, describeStep } from '@/locales/describeProgress';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { CLOCK_INTERVAL_MS, ClockFigure } from './ClockFigure';
 import { StepTitle } from './StepTitle';
 
@@ -112,11 +112,11 @@ export function CurrentStepCard({ view, typicalMs }: CurrentStepProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  clock: { gap: SPACING.sm },
+  clock: { gap: SPACE.sm },
   notes: {
     flexDirection: 'row',
-    gap: SPACING.md,
-    marginTop: SPACING.sm,
+    gap: SPACE.md,
+    marginTop: SPACE.sm,
   },
   nextStep: { flex: 1 },
 });

@@ -11,7 +11,7 @@ import { listRecordedTimes, type RecordedTimeRow } from '@/domain/recorder/recor
 import type { RevisionAnalysis } from '@/domain/study/analyzeRevision';
 import type { Revision, TimeEntry, Unit } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 const MARKS = {
   fastest: { labelKey: 'recorder.fastest', color: 'success' },
@@ -112,21 +112,21 @@ export const LapList = memo(function LapList({
 });
 
 const styles = StyleSheet.create({
-  header: { marginBottom: SPACING.md },
+  header: { marginBottom: SPACE.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACE.md,
     minHeight: 42,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
   },
   labels: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.md,
+    columnGap: SPACE.md,
   },
   cumulative: { minWidth: 72 },
 });

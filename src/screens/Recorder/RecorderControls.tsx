@@ -7,7 +7,7 @@ import type { RecordingView } from '@/hooks/useRecordingView';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { sendInput } from '@/store/recorder/recorderActions';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 import { MainButton } from './MainButton';
 
 /** Estimates of a label's width, and of what a button adds to it: padding, border and gap. */
@@ -79,6 +79,6 @@ export function RecorderControls({ view, onOpenMenu }: RecorderControlsProps): R
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  control: { flexGrow: 1, flexShrink: 1, minHeight: SIZE.button, paddingHorizontal: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  control: { flexGrow: 1, flexShrink: 1, minHeight: SIZE.button, paddingHorizontal: SPACE.sm },
 });

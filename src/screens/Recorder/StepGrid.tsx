@@ -5,7 +5,7 @@ import { ScalePressable } from '@/components/ScalePressable';
 import type { RecordingView } from '@/hooks/useRecordingView';
 import { useTranslation } from '@/hooks/useTranslation';
 import { sendInput } from '@/store/recorder/recorderActions';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
 type StepCellProps = { name: string; stepIndex: number; timeCount: number; isCurrent: boolean };
@@ -61,15 +61,15 @@ export function StepGrid({ view: { recording, steps } }: { view: RecordingView }
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   cell: {
     flexGrow: 1,
     flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: SPACE.xs,
     minHeight: 56,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.divider,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import type { RecorderBodyProps } from './bodyProps';
 import { CurrentStepCard } from './CurrentStepCard';
 import { LastTimes } from './LastTimes';
@@ -37,5 +37,5 @@ export function StepRecorder({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  section: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import type { Step } from '@/domain/study/schema';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 /** The strip holds only the steps around the current one, however many the study has. */
 const PREVIOUS_STEP_COUNT = 1;
@@ -37,6 +37,6 @@ export function StepStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: SPACING.sm, marginRight: -SPACING.lg, overflow: 'hidden' },
+  strip: { flexDirection: 'row', gap: SPACE.sm, marginRight: -SPACE.lg, overflow: 'hidden' },
   chip: { maxWidth: 170 },
 });

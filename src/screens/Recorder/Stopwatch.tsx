@@ -9,7 +9,7 @@ import type { Unit } from '@/domain/study/schema';
 import { useClockReading } from '@/hooks/useClockReading';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeCycleIndex } from '@/locales/describeProgress';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import type { RecorderBodyProps } from './bodyProps';
 import { CLOCK_INTERVAL_MS, ClockFigure } from './ClockFigure';
 import { LapList } from './LapList';
@@ -63,6 +63,6 @@ export function Stopwatch({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  card: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   status: { alignItems: 'center' },
 });

@@ -8,7 +8,7 @@ import { settingsSchema } from '@/domain/settings';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
 import { updateSettings } from '@/store/settingsActions';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 /** Each language is named in itself, so that it can be found from the other one. */
 const LANGUAGE_OPTIONS = [
@@ -45,4 +45,4 @@ export function AppearanceSection(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ card: { gap: SPACE.sm } });

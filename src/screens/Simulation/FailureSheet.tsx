@@ -17,7 +17,7 @@ import type { Failure } from '@/domain/simulation/schema';
 import { startsWithinPeriod } from '@/domain/simulation/simRun';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useLineFormat } from '@/hooks/useLineFormat';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 type FailureSheetProps = {
   failure: Failure;
@@ -127,6 +127,6 @@ export function FailureSheet({
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: SPACING.md },
+  fields: { flexDirection: 'row', gap: SPACE.md },
   field: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { getSlotCount } from '@/domain/simulation/stage';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeFillLevels } from '@/locales/describeSimRun';
 import { applyAlpha } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { createStepAreaPath } from './chartGeometry';
 import { PeriodChart } from './PeriodChart';
@@ -61,5 +61,5 @@ export const FillLevelRow = memo(function FillLevelRow({
 });
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

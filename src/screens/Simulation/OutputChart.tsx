@@ -6,7 +6,7 @@ import { formatHours } from '@/domain/simulation/formatTimes';
 import type { SimRun } from '@/domain/simulation/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { applyAlpha } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/textStyles';
 import { useTheme } from '@/theme/useTheme';
 import { createCurvePath, listCountTicks, type PlotSize } from './chartGeometry';
@@ -109,7 +109,7 @@ export function OutputChart({ run }: { run: SimRun }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: SPACING.sm },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  chart: { gap: SPACE.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.xs },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

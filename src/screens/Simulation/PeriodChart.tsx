@@ -11,7 +11,7 @@ import {
 import { useContainerWidth } from '@/hooks/useContainerWidth';
 import { useTranslation } from '@/hooks/useTranslation';
 import { applyAlpha } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { listTickHours, type PlotSize } from './chartGeometry';
 
@@ -98,6 +98,6 @@ export function PeriodChart({ setup, height, summary, renderPlot }: PeriodChartP
 }
 
 const styles = StyleSheet.create({
-  axis: { marginTop: SPACING.xs / 2 },
+  axis: { marginTop: SPACE.xs / 2 },
   tickLabel: { position: 'absolute', width: TICK_LABEL_WIDTH },
 });

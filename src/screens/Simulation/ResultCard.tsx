@@ -9,7 +9,7 @@ import type { SimRun } from '@/domain/simulation/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describePartCounts } from '@/locales/describeSimRun';
 import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { OutputChart } from './OutputChart';
 
 /** `gainCount` is positive where the line makes more parts. */
@@ -96,18 +96,18 @@ export const ResultCard = memo(function ResultCard({ run }: { run: SimRun }): Re
 });
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
+  card: { gap: SPACE.md },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.lg,
+    columnGap: SPACE.lg,
   },
-  partCounts: { flexDirection: 'row', flexShrink: 1, gap: SPACING.lg },
+  partCounts: { flexDirection: 'row', flexShrink: 1, gap: SPACE.lg },
   partCount: { flexShrink: 1 },
-  explanations: { gap: SPACING.sm },
-  explanation: { flexDirection: 'row', gap: SPACING.sm },
-  explanationIcon: { paddingTop: SPACING.xs / 2 },
+  explanations: { gap: SPACE.sm },
+  explanation: { flexDirection: 'row', gap: SPACE.sm },
+  explanationIcon: { paddingTop: SPACE.xs / 2 },
   explanationText: { flex: 1 },
 });

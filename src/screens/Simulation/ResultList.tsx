@@ -12,7 +12,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import type { SimRun } from '@/domain/simulation/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Translate } from '@/locales/translate';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { FillLevelRow } from './FillLevelRow';
 import { StationTimesHeader, StationTimesRow } from './StationTimesRow';
 
@@ -98,7 +98,7 @@ export function ResultList({ run, children, summary, placeholder }: ResultListPr
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
-  marker: { height: 1, marginBottom: -SPACING.md - 1 },
-  sectionLabel: { paddingVertical: SPACING.md },
+  header: { gap: SPACE.md },
+  marker: { height: 1, marginBottom: -SPACE.md - 1 },
+  sectionLabel: { paddingVertical: SPACE.md },
 });

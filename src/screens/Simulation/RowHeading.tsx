@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 export function RowHeading({ name, note }: { name: string; note?: string }): ReactNode {
   return (
@@ -19,6 +19,6 @@ export function RowHeading({ name, note }: { name: string; note?: string }): Rea
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
   name: { flex: 1 },
 });

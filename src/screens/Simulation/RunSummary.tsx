@@ -9,7 +9,7 @@ import { hasLineChanged, hasSetupChanged, type SimulationSetup } from '@/domain/
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeSetup } from '@/locales/describeSimRun';
 import { formatDateTime } from '@/locales/formatDate';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { ResultCard } from './ResultCard';
 import { SavedRunsSheet } from './SavedRunsSheet';
 
@@ -66,4 +66,4 @@ export function RunSummary({
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ summary: { gap: SPACE.sm } });

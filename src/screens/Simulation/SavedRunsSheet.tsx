@@ -13,7 +13,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { describeSetup } from '@/locales/describeSimRun';
 import { formatDateTime } from '@/locales/formatDate';
 import { deleteSimRun, saveSimRun } from '@/store/simulationActions';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 type SavedRunsSheetProps = {
   runs: readonly SimRun[];
@@ -84,6 +84,6 @@ export function SavedRunsSheet({
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
-  deleteButton: { marginRight: SPACING.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, marginTop: SPACE.xs },
+  deleteButton: { marginRight: SPACE.xs },
 });

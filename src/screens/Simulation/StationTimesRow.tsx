@@ -8,7 +8,7 @@ import type { SimRun, StationTimes } from '@/domain/simulation/schema';
 import { getStateRatio, STATION_STATES, type StationState } from '@/domain/simulation/simRun';
 import { getSlotCount } from '@/domain/simulation/stage';
 import { useTranslation } from '@/hooks/useTranslation';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { RowHeading } from './RowHeading';
 
@@ -116,11 +116,11 @@ export const StationTimesRow = memo(function StationTimesRow({
 });
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  columns: { flexDirection: 'row', gap: SPACING.xs },
+  row: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  columns: { flexDirection: 'row', gap: SPACE.xs },
   cell: { flex: 1, alignItems: 'flex-end' },
-  headerCell: { gap: SPACING.xs },
-  swatch: { width: SPACING.lg, height: SPACING.xs, borderRadius: RADIUS.pill },
-  bar: { flexDirection: 'row', gap: 2, height: SPACING.sm },
+  headerCell: { gap: SPACE.xs },
+  swatch: { width: SPACE.lg, height: SPACE.xs, borderRadius: RADIUS.pill },
+  bar: { flexDirection: 'row', gap: 2, height: SPACE.sm },
   segment: { minWidth: 2, borderRadius: RADIUS.pill },
 });

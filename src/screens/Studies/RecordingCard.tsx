@@ -9,7 +9,7 @@ import { isRecordingActive } from '@/domain/recorder/recording';
 import { useRecordingView } from '@/hooks/useRecordingView';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeCycleIndex, describeStep } from '@/locales/describeProgress';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 
 export function RecordingCard(): ReactNode {
   const { t } = useTranslation();
@@ -52,5 +52,5 @@ export function RecordingCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 2 },
-  button: { marginTop: SPACING.md, borderRadius: RADIUS.pill },
+  button: { marginTop: SPACE.md, borderRadius: RADIUS.pill },
 });

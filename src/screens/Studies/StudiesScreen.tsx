@@ -15,7 +15,7 @@ import { findStudies } from '@/domain/study/studyList';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { RecordingCard } from './RecordingCard';
 import { StartStopwatchButton } from './StartStopwatchButton';
 import { StorageNotices } from './StorageNotices';
@@ -142,6 +142,6 @@ export function StudiesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  listHeader: { gap: SPACING.md, paddingBottom: SPACING.md },
+  search: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  listHeader: { gap: SPACE.md, paddingBottom: SPACE.md },
 });

@@ -14,7 +14,7 @@ import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useSummaryOptions } from '@/hooks/useSummaryOptions';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeCycleCount } from '@/locales/describeProgress';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 /** In a narrower window the name needs the icon's space. */
 const MIN_WIDTH_FOR_ICON = 360;
@@ -77,5 +77,5 @@ export const StudyRow = memo(function StudyRow({
 
 const styles = StyleSheet.create({
   result: { alignItems: 'flex-end' },
-  badge: { marginTop: SPACING.xs },
+  badge: { marginTop: SPACE.xs },
 });

@@ -6,7 +6,7 @@ import { Duration } from '@/components/Duration';
 import type { RevisionProps } from '@/components/study/revisionProps';
 import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useStudyDetailLayout } from './layout';
 import { MethodPicker } from './MethodPicker';
 import { ResultSummary } from './ResultSummary';
@@ -49,17 +49,17 @@ export function ResultCard({ study, revision }: RevisionProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.md },
-  compactCard: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  card: { paddingTop: SPACE.md },
+  compactCard: { paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   title: { flex: 1 },
   valueRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
-    columnGap: SPACING.md,
+    columnGap: SPACE.md,
   },
-  compactValueRow: { alignItems: 'center', columnGap: SPACING.xs, marginVertical: SPACING.xs },
-  method: { marginTop: SPACING.md },
+  compactValueRow: { alignItems: 'center', columnGap: SPACE.xs, marginVertical: SPACE.xs },
+  method: { marginTop: SPACE.md },
 });

@@ -6,7 +6,7 @@ import type { Study } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeAccuracy } from '@/locales/describeAccuracy';
 import { describeCycleCount } from '@/locales/describeProgress';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { ExplainedText } from './ExplainedText';
 
 type ResultSummaryProps = { study: Study; analysis: RevisionAnalysis };
@@ -47,5 +47,5 @@ export function ResultSummary({ study, analysis }: ResultSummaryProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.xs, marginTop: SPACING.xs },
+  summary: { gap: SPACE.xs, marginTop: SPACE.xs },
 });

@@ -14,7 +14,7 @@ import type { Study } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
 import { appendStudyStation } from '@/store/lineActions';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 type StudyLinesSheetProps = { study: Study; onCreateLine: () => void; onClose: () => void };
 
@@ -75,5 +75,5 @@ export function StudyLinesSheet({ study, onCreateLine, onClose }: StudyLinesShee
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  empty: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
 });

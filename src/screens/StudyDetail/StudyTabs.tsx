@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { RevisionProps } from '@/components/study/revisionProps';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useStudyDetailLayout } from './layout';
 import { ResultCard } from './ResultCard';
 import { RevisionsTab } from './revisions/RevisionsTab';
@@ -33,7 +33,7 @@ export function StudyTabs({ study, revision, tabName, onTabChange }: StudyTabsPr
 
   /** In a short window, the tab opens with the tab bar at the top. */
   function selectTab(name: TabName): void {
-    setInitialOffset(isShort ? resultHeightRef.current + SPACING.md : 0);
+    setInitialOffset(isShort ? resultHeightRef.current + SPACE.md : 0);
     onTabChange(name);
   }
 
@@ -59,4 +59,4 @@ export function StudyTabs({ study, revision, tabName, onTabChange }: StudyTabsPr
   return <Tab study={study} revision={revision} header={header} initialOffset={initialOffset} />;
 }
 
-const styles = StyleSheet.create({ spaced: { gap: SPACING.md } });
+const styles = StyleSheet.create({ spaced: { gap: SPACE.md } });

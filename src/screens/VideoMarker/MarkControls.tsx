@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import type { Marking } from '@/domain/video/markingProgress';
 import { useTranslation } from '@/hooks/useTranslation';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import type { Playback } from './playback';
 import { StepNameSheet } from './StepNameSheet';
 import type { MarkCommands } from './useMarkCommands';
@@ -84,7 +84,7 @@ export function MarkControls({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACE.sm },
   sideButton: { width: '17%', maxWidth: 80, borderRadius: RADIUS.card },
   mainButton: { flex: 1, minHeight: MARK_CONTROL_HEIGHT },
 });

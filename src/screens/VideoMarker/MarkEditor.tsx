@@ -8,7 +8,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import type { Unit } from '@/domain/study/schema';
 import { findSegmentAt, type Segment } from '@/domain/video/timeline';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { getTimeName } from './describeTime';
 import { RepeatButton } from './RepeatButton';
 import type { MarkCommands } from './useMarkCommands';
@@ -104,4 +104,4 @@ export function MarkEditor({
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACING.sm } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACE.sm } });

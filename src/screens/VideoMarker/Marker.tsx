@@ -8,7 +8,7 @@ import { listMarks } from '@/domain/video/marks';
 import { listSegments } from '@/domain/video/timeline';
 import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { ImportState } from './ImportState';
 import { LastMarks } from './LastMarks';
 import { MarkControls, MARK_CONTROL_HEIGHT } from './MarkControls';
@@ -158,6 +158,6 @@ export function Marker({
 const styles = StyleSheet.create({
   controls: { flexGrow: 1, flexShrink: 0 },
   loading: { pointerEvents: 'none', opacity: 0.4 },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
   finishButton: { minHeight: MARK_CONTROL_HEIGHT },
 });

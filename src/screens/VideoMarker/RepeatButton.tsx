@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { useButtonVariantStyles } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 
 const REPEAT_DELAY_MS = 350;
 const REPEAT_INTERVAL_MS = 100;
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: SPACE.xs,
     minHeight: SIZE.touchTarget,
     borderRadius: RADIUS.control,
   },

@@ -11,7 +11,7 @@ import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { RevisionAddress } from '@/store/studyUpdates';
 import { saveFrameRate } from '@/store/videoActions';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import type { Playback } from './playback';
 
 const SPEEDS = [
@@ -79,6 +79,6 @@ export function SpeedControls({ address, playback }: SpeedControlsProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xs },
+  row: { flexDirection: 'row', gap: SPACE.xs },
   frameRate: { flexShrink: 1, marginLeft: 'auto' },
 });

@@ -15,7 +15,7 @@ import { useScreenLayout } from '@/hooks/useScreenLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeCycleIndex, describeStep } from '@/locales/describeProgress';
 import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { getTimeName } from './describeTime';
 import type { Playback } from './playback';
 
@@ -130,7 +130,7 @@ export function StepCard({ playback, marking, segments, unit }: StepCardProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  heading: { flex: 1, marginVertical: -SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  heading: { flex: 1, marginVertical: -SPACE.xs },
   name: { flex: 1 },
 });

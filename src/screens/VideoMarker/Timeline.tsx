@@ -6,7 +6,7 @@ import type { Progress } from '@/domain/recorder/schema';
 import { getTimelineWindow, type Segment, type TimelineWindow } from '@/domain/video/timeline';
 import { useTranslation } from '@/hooks/useTranslation';
 import { applyAlpha, getSeriesColor } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { createStylesHook, useTheme } from '@/theme/useTheme';
 import { describeMarkSelection } from './describeTime';
 import type { Playback } from './playback';
@@ -105,11 +105,11 @@ export function Timeline({ playback, progress, ...segmentsProps }: TimelineProps
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  timeline: { height: HEIGHT, justifyContent: 'center', marginTop: SPACING.xs },
+  timeline: { height: HEIGHT, justifyContent: 'center', marginTop: SPACE.xs },
   span: { position: 'absolute', height: HEIGHT, justifyContent: 'center' },
   inert: { pointerEvents: 'none' },
   pressed: { opacity: 0.6 },
-  bar: { height: BAR_HEIGHT, borderRadius: SPACING.xs },
+  bar: { height: BAR_HEIGHT, borderRadius: SPACE.xs },
   segment: { minWidth: 1, marginRight: 1.5 },
   track: { backgroundColor: colors.fill },
   running: { backgroundColor: applyAlpha(colors.accent, 0.35) },
@@ -117,7 +117,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   playhead: {
     position: 'absolute',
     width: PLAYHEAD_WIDTH,
-    height: HEIGHT - SPACING.md,
+    height: HEIGHT - SPACE.md,
     marginLeft: -PLAYHEAD_WIDTH / 2,
     borderRadius: PLAYHEAD_WIDTH,
     backgroundColor: colors.chartAccent,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/IconButton';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import type { Playback } from './playback';
 import { RepeatButton } from './RepeatButton';
 
@@ -47,6 +47,6 @@ export function TransportControls({ playback }: { playback: Playback }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACE.sm },
   playButton: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { formatDuration } from '@/domain/numbers/formatDuration';
 import { getFrameIndex } from '@/domain/video/frames';
 import { useTranslation } from '@/hooks/useTranslation';
 import { applyAlpha, DARK_COLORS } from '@/theme/colors';
-import { RADIUS, SIZE, SPACING } from '@/theme/metrics';
+import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import type { Playback } from './playback';
 
@@ -85,17 +85,17 @@ const styles = StyleSheet.create({
   video: { position: 'absolute', width: '100%', height: '100%' },
   label: {
     position: 'absolute',
-    left: SPACING.lg,
-    bottom: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    left: SPACE.lg,
+    bottom: SPACE.sm,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.small,
     backgroundColor: OVERLAY_COLOR,
   },
   sizeButton: {
     position: 'absolute',
-    right: SPACING.lg,
-    bottom: SPACING.sm,
+    right: SPACE.lg,
+    bottom: SPACE.sm,
     backgroundColor: OVERLAY_COLOR,
   },
   labelText: { color: DARK_COLORS.textPrimary },

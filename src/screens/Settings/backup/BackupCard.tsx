@@ -9,7 +9,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { formatDateTime } from '@/locales/formatDate';
 import { shareBackup } from '@/store/backupActions';
 import { useDatabase } from '@/store/databaseStore';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { BackupTaskSheet } from './BackupTaskSheet';
 import { useBackupTask } from './useBackupTask';
 
@@ -59,7 +59,7 @@ export function BackupCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: { gap: SPACE.md },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   text: { flex: 1 },
 });

@@ -12,7 +12,7 @@ import type { RevisionComparison } from '@/domain/revisions/compareRevisions';
 import type { Revision, Study } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatDate } from '@/locales/formatDate';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { ComparisonRow, getBarColors } from './ComparisonRow';
 
@@ -113,16 +113,16 @@ export function ComparisonHeader({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.md, paddingVertical: SPACING.md },
+  controls: { gap: SPACE.md, paddingVertical: SPACE.md },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    gap: SPACE.sm,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  labels: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  labels: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   cell: { flex: 1 },
   centered: { justifyContent: 'center' },
   swatch: { width: 14, height: 7, borderRadius: RADIUS.pill },

@@ -10,8 +10,8 @@ import type { Unit } from '@/domain/study/schema';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { MISSING_VALUE } from '@/locales/formatText';
-import type { Colors } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import type { ColorTokens } from '@/theme/colors';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 const DIRECTIONS = {
@@ -20,7 +20,7 @@ const DIRECTIONS = {
   unchanged: { sign: '', color: 'textMuted', icon: undefined },
 } as const;
 
-export function getBarColors({ chartSeries }: Colors): { old: string; new: string } {
+export function getBarColors({ chartSeries }: ColorTokens): { old: string; new: string } {
   return { old: chartSeries[3], new: chartSeries[0] };
 }
 
@@ -118,10 +118,10 @@ export function ComparisonRow({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { gap: 2, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   name: { flex: 1 },
   cell: { flex: 1 },
-  bars: { gap: 3, marginTop: SPACING.xs },
+  bars: { gap: 3, marginTop: SPACE.xs },
   bar: { height: 7, borderRadius: RADIUS.pill },
 });

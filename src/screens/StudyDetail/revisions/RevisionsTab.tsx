@@ -12,7 +12,7 @@ import { compareRevisions, type StepComparison } from '@/domain/revisions/compar
 import { useIsBeingRecorded } from '@/hooks/useIsBeingRecorded';
 import { useSummaryOptions } from '@/hooks/useSummaryOptions';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { NewRevisionSheet } from '../NewRevisionSheet';
 import type { StudyTabProps } from '../tabProps';
 import { useTabScroll } from '../useTabScroll';
@@ -118,4 +118,4 @@ export function RevisionsTab({ study, revision, header, initialOffset }: StudyTa
   );
 }
 
-const styles = StyleSheet.create({ section: { marginTop: SPACING.md } });
+const styles = StyleSheet.create({ section: { marginTop: SPACE.md } });

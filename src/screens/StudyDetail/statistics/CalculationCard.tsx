@@ -7,7 +7,7 @@ import type { StandardTime } from '@/domain/study/analysis/standardTime';
 import type { Revision, Unit } from '@/domain/study/schema';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { CalculationLine } from './CalculationLine';
 
 type CalculationCardProps = {
@@ -101,6 +101,6 @@ export function CalculationCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
-  action: { marginTop: SPACING.xs },
+  card: { gap: SPACE.sm },
+  action: { marginTop: SPACE.xs },
 });

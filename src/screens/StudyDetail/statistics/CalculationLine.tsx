@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Figure } from '@/components/Figure';
 import { MISSING_VALUE } from '@/locales/formatText';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 type CalculationLineProps = {
   operator?: '×' | '+' | '÷' | '=';
@@ -39,7 +39,7 @@ export function CalculationLine({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  operator: { minWidth: SPACING.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  operator: { minWidth: SPACE.md },
   label: { flex: 1 },
 });

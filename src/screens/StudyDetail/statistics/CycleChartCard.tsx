@@ -8,7 +8,7 @@ import type { Study } from '@/domain/study/schema';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeCycleIndex } from '@/locales/describeProgress';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { CHART_HEIGHT, CycleChart } from './CycleChart';
 import { PlotLegend } from './PlotLegend';
 
@@ -76,8 +76,8 @@ export function CycleChartCard({ study, analysis }: CycleChartCardProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
-  chart: { flexDirection: 'row', gap: SPACING.sm },
+  card: { gap: SPACE.sm },
+  chart: { flexDirection: 'row', gap: SPACE.sm },
   valueAxis: { height: CHART_HEIGHT, justifyContent: 'space-between' },
   centered: { justifyContent: 'center' },
   plot: { flex: 1 },

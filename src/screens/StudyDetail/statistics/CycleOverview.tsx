@@ -7,7 +7,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import type { RevisionAnalysis } from '@/domain/study/analyzeRevision';
 import type { Study } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { CycleChartCard } from './CycleChartCard';
 import { FigureGrid } from './FigureGrid';
 
@@ -40,4 +40,4 @@ export function CycleOverview({ study, analysis }: CycleOverviewProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm } });
+const styles = StyleSheet.create({ card: { gap: SPACE.sm } });

@@ -12,7 +12,7 @@ import type { Unit } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useDatabase } from '@/store/databaseStore';
 import { getSeriesColor } from '@/theme/colors';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 import { createStylesHook, useTheme } from '@/theme/useTheme';
 import { FigureGrid } from './FigureGrid';
 import { SegmentBar } from './SegmentBar';
@@ -77,13 +77,13 @@ export function CycleRow({ cycleTimes, analysis, unit, ...position }: CycleRowPr
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: {
-    gap: SPACING.xs,
+    gap: SPACE.xs,
     minHeight: SIZE.touchTarget,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
   },
   pressed: { backgroundColor: colors.fill },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   title: { flex: 1 },
-  figures: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  figures: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
 }));

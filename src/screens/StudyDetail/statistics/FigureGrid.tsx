@@ -9,7 +9,7 @@ import type { Unit } from '@/domain/study/schema';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { MISSING_VALUE } from '@/locales/formatText';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 import { FIGURE_WIDTH_EM, TEXT_STYLES } from '@/theme/textStyles';
 import { ExplanationTrigger } from '../ExplanationTrigger';
 
@@ -26,12 +26,12 @@ const CHARACTER_WIDTH = TEXT_STYLES.figureSmall.fontSize * FIGURE_WIDTH_EM;
 /** The width of a label, in characters of a figure. */
 const MIN_CELL_LENGTH = 5.5;
 /** The screen's margins and the card's padding. */
-const HORIZONTAL_INSET = 4 * SPACING.lg;
+const HORIZONTAL_INSET = 4 * SPACE.lg;
 
 /** One row has cells as wide as their figures; several rows have equal columns. */
 function calculateColumnCount(cellWidths: number[], availableWidth: number): number {
-  if (sum(cellWidths) + 5 * SPACING.sm <= availableWidth) return 6;
-  return cellWidths.every((cellWidth) => 3 * (cellWidth + SPACING.xs) <= availableWidth) ? 3 : 2;
+  if (sum(cellWidths) + 5 * SPACE.sm <= availableWidth) return 6;
+  return cellWidths.every((cellWidth) => 3 * (cellWidth + SPACE.xs) <= availableWidth) ? 3 : 2;
 }
 
 type FigureGridProps = { statistics: Statistics; unit: Unit };
@@ -72,7 +72,7 @@ export function FigureGrid({ statistics, unit }: FigureGridProps): ReactNode {
                   <ExplanationTrigger
                     topics={[topic]}
                     label={accessibilityLabel}
-                    hitSlop={SPACING.sm}
+                    hitSlop={SPACE.sm}
                   >
                     {content}
                   </ExplanationTrigger>
@@ -91,7 +91,7 @@ export function FigureGrid({ statistics, unit }: FigureGridProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: SPACING.sm },
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.xs },
+  grid: { gap: SPACE.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.xs },
   wrappedCell: { flex: 1 },
 });

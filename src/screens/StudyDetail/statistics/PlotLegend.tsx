@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { useTranslation } from '@/hooks/useTranslation';
 import { applyAlpha } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 
 type PlotSymbol = 'value' | 'middleHalf' | 'outlier' | 'mean';
@@ -30,8 +30,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: SPACING.lg,
-    rowGap: SPACING.xs,
+    columnGap: SPACE.lg,
+    rowGap: SPACE.xs,
   },
   item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   value: { width: 2, height: 14, backgroundColor: colors.textPrimary },

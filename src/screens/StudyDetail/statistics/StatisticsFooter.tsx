@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RevisionAnalysis } from '@/domain/study/analyzeRevision';
 import type { Study } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { ExplainedText } from '../ExplainedText';
 import { ALL_TOPICS } from '../ExplanationSheet';
 import { CycleChartCard } from './CycleChartCard';
@@ -26,6 +26,6 @@ export function StatisticsFooter({ study, analysis }: StatisticsFooterProps): Re
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: SPACING.md },
-  explanations: { alignItems: 'center', paddingVertical: SPACING.md },
+  footer: { gap: SPACE.md },
+  explanations: { alignItems: 'center', paddingVertical: SPACE.md },
 });

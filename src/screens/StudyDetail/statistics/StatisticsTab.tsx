@@ -8,7 +8,7 @@ import type { CycleTimes } from '@/domain/study/analysis/collectTimes';
 import type { RevisionAnalysis } from '@/domain/study/analyzeRevision';
 import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import type { StudyTabProps } from '../tabProps';
 import { useTabScroll } from '../useTabScroll';
 import { CycleOverview } from './CycleOverview';
@@ -102,6 +102,6 @@ export function StatisticsTab({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, marginBottom: SPACING.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  header: { gap: SPACE.md, marginBottom: SPACE.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });

@@ -9,7 +9,7 @@ import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeAccuracy } from '@/locales/describeAccuracy';
 import { getSeriesColor } from '@/theme/colors';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { ExplainedText } from '../ExplainedText';
 import { ExplanationTrigger } from '../ExplanationTrigger';
@@ -55,7 +55,7 @@ export function StepCard({ study: { unit, mode }, summary, stepIndex }: StepCard
           <View style={styles.facts}>
             <ExplainedText topics={['accuracy']} text={facts.join(' · ')} />
             {removedCount > 0 && (
-              <ExplanationTrigger topics={['iqr']} label={removal} hitSlop={SPACING.lg}>
+              <ExplanationTrigger topics={['iqr']} label={removal} hitSlop={SPACE.lg}>
                 <AppText preset="caption" color="warning">
                   {removal}
                 </AppText>
@@ -78,7 +78,7 @@ export function StepCard({ study: { unit, mode }, summary, stepIndex }: StepCard
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, marginBottom: SPACING.md, paddingVertical: 14 },
+  card: { gap: SPACE.xs, marginBottom: SPACE.md, paddingVertical: 14 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   marker: { width: 4, height: 18, borderRadius: 2 },
   title: { flex: 1, minWidth: 0 },
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    marginTop: SPACING.xs,
+    columnGap: SPACE.md,
+    marginTop: SPACE.xs,
   },
 });

@@ -11,7 +11,7 @@ import type { RevisionProps } from '@/components/study/revisionProps';
 import { RATING_PERCENT_RANGE, type Step } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { saveStepSettings } from '@/store/evaluationActions';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useStepSettingsForm } from './useStepSettingsForm';
 import { VALUE_CLASS_KEYS } from './valueClasses';
 
@@ -97,7 +97,7 @@ export function StepSettingsSheet({
 }
 
 const styles = StyleSheet.create({
-  frequency: { flexDirection: 'row', gap: SPACING.md },
+  frequency: { flexDirection: 'row', gap: SPACE.md },
   frequencyField: { flex: 1 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, rowGap: SPACE.md },
 });

@@ -7,7 +7,7 @@ import { formatPercent } from '@/domain/numbers/formatNumber';
 import type { StandardTime, ValueClassKey } from '@/domain/study/analysis/standardTime';
 import type { Unit } from '@/domain/study/schema';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { SegmentBar } from './SegmentBar';
 import { getValueClassColor, VALUE_CLASS_KEYS } from './valueClasses';
@@ -63,9 +63,9 @@ export function ValueClassCard({ standardTime, unit }: ValueClassCardProps): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
-  bar: { marginBottom: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  card: { gap: SPACE.sm },
+  bar: { marginBottom: SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   label: { flex: 1 },
   percent: { minWidth: 56 },

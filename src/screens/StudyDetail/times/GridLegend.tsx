@@ -6,7 +6,7 @@ import { getRowNamespace } from '@/components/times/cycleLabels';
 import { INCOMPLETE_PREFIX, MARKER_ICONS, type TimeMarker } from '@/components/times/timeMarkers';
 import { useTranslation } from '@/hooks/useTranslation';
 import { MISSING_VALUE } from '@/locales/formatText';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 const LAP_MARKERS: TimeMarker[] = ['outlier', 'interrupted', 'corrected', 'typed', 'noted'];
 const CYCLE_MARKERS: TimeMarker[] = [...LAP_MARKERS, 'skipped'];
@@ -57,7 +57,7 @@ export function GridLegend({ isStopwatch }: { isStopwatch: boolean }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  legend: { gap: SPACING.sm, paddingTop: SPACING.md, paddingHorizontal: SPACING.xs },
-  items: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
-  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  legend: { gap: SPACE.sm, paddingTop: SPACE.md, paddingHorizontal: SPACE.xs },
+  items: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.xs },
+  item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

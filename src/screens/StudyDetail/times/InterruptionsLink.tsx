@@ -11,7 +11,7 @@ import { useToastClearance } from '@/components/toast';
 import { listSpecialTimes } from '@/domain/times/timeGrid';
 import { useRevisionAnalysis } from '@/hooks/useRevisionAnalysis';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 /** Below this window width, the total would break the title. */
 const MIN_WIDTH_FOR_TOTAL = 360;
@@ -64,6 +64,6 @@ export function InterruptionsLink({
 }
 
 const styles = StyleSheet.create({
-  pinned: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-  inline: { paddingTop: SPACING.md },
+  pinned: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  inline: { paddingTop: SPACE.md },
 });

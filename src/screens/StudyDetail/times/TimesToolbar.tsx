@@ -4,7 +4,7 @@ import { Chip } from '@/components/Chip';
 import { getRowNamespace } from '@/components/times/cycleLabels';
 import type { TimeGrid } from '@/domain/times/timeGrid';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import type { GridOptions } from './grid/gridView';
 
 /** From this many rows, the latest one is far enough away to offer the reverse order. */
@@ -79,6 +79,6 @@ export function TimesToolbar({
 }
 
 const styles = StyleSheet.create({
-  toolbar: { marginHorizontal: -SPACING.lg },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  toolbar: { marginHorizontal: -SPACE.lg },
+  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

@@ -11,7 +11,7 @@ import { getGridCell, type GridRow } from '@/domain/times/timeGrid';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { MISSING_VALUE } from '@/locales/formatText';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { ColumnViewport } from './ColumnViewport';
 import { MAX_GRID_FONT_SCALE } from './gridLayout';
@@ -119,9 +119,9 @@ export const CycleRow = memo(function CycleRow({ row, view, isLast }: CycleRowPr
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row' },
-  cycle: { justifyContent: 'center', paddingLeft: SPACING.lg },
-  sum: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: SPACING.lg },
+  cycle: { justifyContent: 'center', paddingLeft: SPACE.lg },
+  sum: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: SPACE.lg },
   pressed: { backgroundColor: colors.fill },
   deleted: { textDecorationLine: 'line-through' },
-  marker: { position: 'absolute', left: SPACING.lg, bottom: 2 },
+  marker: { position: 'absolute', left: SPACE.lg, bottom: 2 },
 }));

@@ -4,7 +4,7 @@ import { AppText, type AppTextProps } from '@/components/AppText';
 import { CardRow } from '@/components/CardRow';
 import { getRowNamespace } from '@/components/times/cycleLabels';
 import { useTranslation } from '@/hooks/useTranslation';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 import { ColumnPager, PAGER_HEIGHT } from './ColumnPager';
 import { ColumnViewport } from './ColumnViewport';
@@ -68,12 +68,12 @@ export function GridHeader({ view, isStuck }: { view: GridView; isStuck: boolean
   );
 }
 
-const labelCell = { justifyContent: 'flex-end', paddingBottom: SPACING.sm } as const;
+const labelCell = { justifyContent: 'flex-end', paddingBottom: SPACE.sm } as const;
 
 const styles = StyleSheet.create({
   labels: { flexDirection: 'row' },
-  cycle: { ...labelCell, paddingLeft: SPACING.lg },
-  step: { ...labelCell, flex: 1, paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
-  sum: { ...labelCell, paddingRight: SPACING.lg },
+  cycle: { ...labelCell, paddingLeft: SPACE.lg },
+  step: { ...labelCell, flex: 1, paddingLeft: SPACE.sm, paddingRight: SPACE.xs },
+  sum: { ...labelCell, paddingRight: SPACE.lg },
   deleted: { textDecorationLine: 'line-through' },
 });

@@ -12,7 +12,7 @@ import type { Cycle, Step, Unit } from '@/domain/study/schema';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { applyAlpha } from '@/theme/colors';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/useTheme';
 import { MAX_GRID_FONT_SCALE, OUTLIER_ICON_SIZE } from './gridLayout';
 
@@ -76,7 +76,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.small - 2,
   },
   outlier: { backgroundColor: applyAlpha(colors.warning, 0.14) },
@@ -90,5 +90,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     height: 1.5,
     backgroundColor: colors.danger,
   },
-  markers: { position: 'absolute', right: SPACING.xs, bottom: 2, flexDirection: 'row', gap: 3 },
+  markers: { position: 'absolute', right: SPACE.xs, bottom: 2, flexDirection: 'row', gap: 3 },
 }));

@@ -6,7 +6,7 @@ import type { Study } from '@/domain/study/schema';
 import type { GridRow, TimeGrid } from '@/domain/times/timeGrid';
 import { useContainerWidth } from '@/hooks/useContainerWidth';
 import { useDurationFormatter } from '@/hooks/useDurationFormatter';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 import { useTabScroll } from '../../useTabScroll';
 import { CycleRow } from './CycleRow';
 import { getGridHeaderHeight, GridHeader } from './GridHeader';
@@ -18,7 +18,7 @@ import { useColumnScroll } from './useColumnScroll';
 const COLUMN_HEADER = 'columnHeader';
 const STICKY_INDICES = [1];
 /** The list's padding and the card's borders. */
-const HORIZONTAL_INSET = 2 * (SPACING.lg + 1);
+const HORIZONTAL_INSET = 2 * (SPACE.lg + 1);
 const DIVIDER_HEIGHT = 1;
 
 type GridItem = GridRow | typeof COLUMN_HEADER;

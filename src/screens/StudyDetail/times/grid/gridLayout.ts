@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { SIZE, SPACING } from '@/theme/metrics';
+import { SIZE, SPACE } from '@/theme/metrics';
 import { FIGURE_WIDTH_EM, TEXT_STYLES } from '@/theme/textStyles';
 
 /** Beyond this text scale, a narrow phone would have no room left for a step's column. */
@@ -7,7 +7,7 @@ export const MAX_GRID_FONT_SCALE = 1.4;
 export const OUTLIER_ICON_SIZE = 12;
 
 const CHARACTER_WIDTH = TEXT_STYLES.figure.fontSize * FIGURE_WIDTH_EM;
-const CELL_PADDING = OUTLIER_ICON_SIZE + SPACING.md;
+const CELL_PADDING = OUTLIER_ICON_SIZE + SPACE.md;
 const CYCLE_LABEL_WIDTH = 36;
 const MIN_SUM_CHARACTER_COUNT = 5;
 
@@ -38,10 +38,10 @@ export function calculateGridLayout(content: GridContent): GridLayout {
   const scale = clamp(content.fontScale, 1, MAX_GRID_FONT_SCALE);
   const characterWidth = CHARACTER_WIDTH * scale;
   const cycleWidth = Math.max(
-    CYCLE_LABEL_WIDTH * scale + SPACING.lg,
-    cycleLength * characterWidth + SPACING.lg + 1,
+    CYCLE_LABEL_WIDTH * scale + SPACE.lg,
+    cycleLength * characterWidth + SPACE.lg + 1,
   );
-  const minSumWidth = Math.max(sumLength, MIN_SUM_CHARACTER_COUNT) * characterWidth + SPACING.xl;
+  const minSumWidth = Math.max(sumLength, MIN_SUM_CHARACTER_COUNT) * characterWidth + SPACE.xl;
   const minColumnWidth = timeLength * characterWidth + CELL_PADDING;
   const sharedWidth = width - cycleWidth - minSumWidth;
   const fittingCount = Math.floor(sharedWidth / minColumnWidth);
@@ -51,7 +51,7 @@ export function calculateGridLayout(content: GridContent): GridLayout {
   const sumWidth = minSumWidth + spareWidth / (visibleColumnCount + 1);
   return {
     rowHeight: Math.round(SIZE.touchTarget + TEXT_STYLES.figure.lineHeight * (scale - 1)),
-    labelsHeight: Math.round(2 * TEXT_STYLES.micro.lineHeight * scale + SPACING.lg),
+    labelsHeight: Math.round(2 * TEXT_STYLES.micro.lineHeight * scale + SPACE.lg),
     cycleWidth,
     columnWidth: (width - cycleWidth - sumWidth) / visibleColumnCount,
     sumWidth,

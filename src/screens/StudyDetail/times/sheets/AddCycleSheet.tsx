@@ -17,7 +17,7 @@ import { getTimeGrid } from '@/domain/times/timeGrid';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useTranslation } from '@/hooks/useTranslation';
 import { saveTypedCycle } from '@/store/timeActions';
-import { SPACING } from '@/theme/metrics';
+import { SPACE } from '@/theme/metrics';
 
 /** About as many fields as a phone shows at once. */
 const INITIAL_FIELD_COUNT = 8;
@@ -112,6 +112,6 @@ export function AddCycleSheet({ study, revision, onClose }: AddCycleSheetProps):
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
   button: { flex: 1 },
 });
